@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { done, houseId, instant, planId, publicUser, text } from './fields';
+
+export const MAX_AVATAR_BYTES = 10 * 1024 * 1024;
+
+export const username = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^[a-z0-9_]{3,20}$/, 'Use 3 to 20 letters (a–z), digits or underscores.');
+export const displayName = text(1, 40);
+
+export const me = publicUser.extend({
+  email: z.string().nullable(),
+  houseChangedAt: instant.nullable(),
+  /** Set while a House change is blocked, by the server's clock. */
+  nextHouseChangeAt: instant.nullable(),
+  /** "free" once a plan has lapsed. */
+  plan: planId,
+  planExpiresAt: instant.nullable(),
+  isOperator: z.boolean(),
+  createdAt: instant,
+});
+export type Me = z.infer<typeof me>;
+
+export const getMe = endpoint({
+  method: 'GET',
+  path: '/me',
+  access: 'member',
+  summary: 'The signed-in account',
+  response: me,
+});
+
+export const updateMe = endpoint({
+  method: 'PATCH',
+  path: '/me',
+  access: 'member',
+  summary: 'Change the name, username or House (409 username_taken, house_change_blocked)',
+  body: z.object({ displayName, username, houseId }).partial(),
+  response: me,
+});
+
+export const setAvatar = endpoint({
+  method: 'PUT',
+  path: '/me/avatar',
+  access: 'member',
+  summary: 'Replace the avatar with a JPEG, PNG or WebP (400 not_an_image, 413 too_large)',
+  body: z.object({ imageBase64: z.string().min(1) }),
+  response: me,
+});
+
+export const deleteMe = endpoint({
+  method: 'DELETE',
+  path: '/me',
+  access: 'member',
+  summary: 'Delete the account and all that it holds',
+  response: done.extend({
+    /** The account used Apple sign-in and the server could not revoke it. */
+    revokeAppleByHand: z.boolean(),
+  }),
+});

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+
+export const getFeatures = endpoint({
+  method: 'GET',
+  path: '/features',
+  access: 'public',
+  summary: 'What this server has switched on',
+  response: z.object({
+    /** The app offers a simulated run. */
+    localMode: z.boolean(),
+    /** Sign-in codes are printed in the server's console instead of being mailed. */
+    codesInConsole: z.boolean(),
+    /** The database holds the sample community. */
+    sampleData: z.boolean(),
+    sandboxPurchases: z.boolean(),
+    appleSignIn: z.boolean(),
+  }),
+});
