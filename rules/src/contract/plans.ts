@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { done, id, idParams, instant, planId, text } from './fields';
+
+export const MAX_SANDBOX_DAYS = 35;
+export const MAX_PAID_DAYS = 400;
+
+export const supportPlanId = planId.exclude(['free']);
+export type SupportPlanId = z.infer<typeof supportPlanId>;
+
+/** A sandbox period unlocks what its plan offers, but only a paid one counts as money. */
+export const planSource = z.enum(['sandbox', 'paid']);
+
+export const entitlement = z.object({
+  /** Names the purchase, so that reporting it again changes nothing. */
+  id,
+  plan: supportPlanId,
+  expiresAt: instant,
+});
+export type Entitlement = z.infer<typeof entitlement>;
+
+export const planStatus = z.object({
+  plan: planId,
+  planExpiresAt: instant.nullable(),
+  source: planSource.nullable(),
+  /** The sandbox plan that is due again, and when; null if there is none or it was cancelled. */
+  renewal: z.object({ plan: supportPlanId, at: instant }).nullable(),
+});
+export type PlanStatus = z.infer<typeof planStatus>;
+
+export const getPlanStatus = endpoint({
+  method: 'GET',
+  path: '/me/plan',
+  access: 'member',
+  summary: "The account's plan",
+  response: planStatus,
+});
+
+export const reportEntitlement = endpoint({
+  method: 'POST',
+  path: '/me/plan/sandbox',
+  access: 'member',
+  summary: 'Report a sandbox purchase; it never lowers the plan (400 sandbox_too_long; 403 sandbox_off)',
+  body: entitlement,
+  response: planStatus,
+});
+
+export const cancelPlan = endpoint({
+  method: 'POST',
+  path: '/me/plan/cancel',
+  access: 'member',
+  summary: 'Stop the sandbox plan from renewing; it runs to its expiry',
+  response: planStatus,
+});
+
+export const planPeriod = z.object({
+  id,
+  plan: supportPlanId,
+  source: planSource,
+  startsAt: instant,
+  /** The first instant that it no longer covers. */
+  endsAt: instant,
+  /** The operator's own record of the payment, such as an invoice number. */
+  reference: z.string(),
+});
+export type PlanPeriod = z.infer<typeof planPeriod>;
+
+const lengthInDays = (period: { startsAt: string; endsAt: string }) =>
+  (Date.parse(period.endsAt) - Date.parse(period.startsAt)) / 86_400_000;
+
+export const paidPeriodInput = z
+  .object({ plan: supportPlanId, startsAt: instant, endsAt: instant, reference: text(0, 200).default('') })
+  .refine((period) => lengthInDays(period) > 0, { path: ['endsAt'], message: 'End it after its start.' })
+  .refine((period) => lengthInDays(period) <= MAX_PAID_DAYS, {
+    path: ['endsAt'],
+    message: `Record at most ${MAX_PAID_DAYS} days at a time.`,
+  });
+export type PaidPeriodInput = z.output<typeof paidPeriodInput>;
+
+export const listPlanPeriods = endpoint({
+  method: 'GET',
+  path: '/admin/api/users/:id/plan-periods',
+  access: 'operator',
+  summary: "A user's plan periods, latest first",
+  params: idParams,
+  response: z.object({ periods: z.array(planPeriod) }),
+});
+
+export const recordPaidPeriod = endpoint({
+  method: 'POST',
+  path: '/admin/api/users/:id/plan-periods',
+  access: 'operator',
+  summary: 'Record a paid period and score the activities in it again (409 period_overlaps)',
+  params: idParams,
+  body: paidPeriodInput,
+  response: planPeriod,
+});
+
+export const removePlanPeriod = endpoint({
+  method: 'DELETE',
+  path: '/admin/api/plan-periods/:id',
+  access: 'operator',
+  summary: 'Remove a mistaken or refunded period and score the activities in it again',
+  params: idParams,
+  response: done,
+});
