@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
+import { done } from './fields';
 
 export const getFeatures = endpoint({
   method: 'GET',
@@ -16,4 +17,12 @@ export const getFeatures = endpoint({
     sandboxPurchases: z.boolean(),
     appleSignIn: z.boolean(),
   }),
+});
+
+export const getHealth = endpoint({
+  method: 'GET',
+  path: '/health',
+  access: 'public',
+  summary: 'Whether the server and its database answer (503 unavailable)',
+  response: done,
 });

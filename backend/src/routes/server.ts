@@ -1,0 +1,17 @@
+import { getFeatures, getHealth } from '@charity/rules/contract/server';
+import { checkDatabase } from '../services/health';
+import { DONE, route } from './route';
+
+export const serverRoutes = [
+  route(getHealth, async (ctx) => {
+    await checkDatabase(ctx);
+    return DONE;
+  }),
+  route(getFeatures, ({ settings }) => ({
+    localMode: settings.localMode,
+    codesInConsole: !settings.smtpUrl,
+    sampleData: settings.sampleData,
+    sandboxPurchases: settings.sandboxPurchases,
+    appleSignIn: false,
+  })),
+];

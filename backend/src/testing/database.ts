@@ -1,0 +1,57 @@
+import { PGlite } from '@electric-sql/pglite';
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import pg from 'pg';
+import manifest from '../../package.json';
+import { adoptPglite } from '../db/embedded';
+import { openPostgres } from '../db/postgres';
+import type { OpenDatabase } from '../db/types';
+
+const EMPTY_CLUSTER = fileURLToPath(
+  new URL(
+    `../../../node_modules/.cache/pglite-${manifest.dependencies['@electric-sql/pglite']}.tar`,
+    import.meta.url,
+  ),
+);
+
+/** Loading an empty cluster is several times quicker than making one. */
+async function emptyCluster(): Promise<Blob> {
+  if (!existsSync(EMPTY_CLUSTER)) {
+    const client = await PGlite.create();
+    const draft = `${EMPTY_CLUSTER}.${randomUUID()}`;
+    await mkdir(dirname(draft), { recursive: true });
+    await writeFile(draft, Buffer.from(await (await client.dumpDataDir('none')).arrayBuffer()));
+    await rename(draft, EMPTY_CLUSTER);
+    await client.close();
+  }
+  return new Blob([await readFile(EMPTY_CLUSTER)]);
+}
+
+async function runStatement(url: string, statement: string): Promise<void> {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** A new, empty database in the PostgreSQL at `serverUrl`. */
+export async function createScratchDatabase(serverUrl: string) {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await runStatement(serverUrl, `create database ${name}`);
+  const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
+  return { url, drop: () => runStatement(serverUrl, `drop database ${name}`) };
+}
+
+export async function openMemoryDatabase(): Promise<OpenDatabase> {
+  return adoptPglite(await PGlite.create({ loadDataDir: await emptyCluster() }));
+}
+
+/** In memory, or in the PostgreSQL that TEST_DATABASE_URL names. Only there can a race show. */
+export async function openTestDatabase(): Promise<OpenDatabase> {
+  if (!process.env.TEST_DATABASE_URL) return openMemoryDatabase();
+  const scratch = await createScratchDatabase(process.env.TEST_DATABASE_URL);
+  const database = await openPostgres(scratch.url);
+  return { db: database.db, close: () => database.close().then(scratch.drop) };
+}

@@ -1,0 +1,84 @@
+import { requestCode, verifyCode } from '@charity/rules/contract/auth';
+import { requestFor, type Endpoint, type InputArgs, type ReplyOf } from '@charity/rules/contract/endpoint';
+import { readReply } from '@charity/rules/contract/errors';
+import { updateMe } from '@charity/rules/contract/me';
+import type { HouseId } from '@charity/rules/houses';
+import type { FastifyInstance, InjectOptions } from 'fastify';
+import { buildApp } from '../app';
+import { SettableClock } from '../core/clock';
+import type { Context } from '../core/context';
+import { readSettings } from '../core/settings';
+import { openTestDatabase } from './database';
+
+export const TEST_NOW = '2027-01-15T12:00:00.000Z';
+
+function clientFor(app: FastifyInstance, token?: string) {
+  /** Any request, answered raw. */
+  const inject = (options: InjectOptions) =>
+    app.inject({
+      ...options,
+      headers: { ...(token && { authorization: `Bearer ${token}` }), ...options.headers },
+    });
+
+  /** A contract call. A refusal rejects with an `ApiError`, which has `status` and `reply`. */
+  async function call<E extends Endpoint>(target: E, ...input: InputArgs<E>): Promise<ReplyOf<E>> {
+    const { method, url, json } = requestFor(target, ...input);
+    const headers = json === undefined ? {} : { 'content-type': 'application/json' };
+    const response = await inject({ method, url, headers, payload: json });
+    return readReply(response.statusCode, response.body) as ReplyOf<E>;
+  }
+
+  return { inject, call };
+}
+
+interface SignUpOptions {
+  email?: string;
+  /** Water by default; null leaves the House unpicked. */
+  houseId?: HouseId | null;
+  username?: string;
+  displayName?: string;
+}
+
+interface TestServerOptions {
+  now?: Date | string;
+  /** Settings, as environment variables. */
+  env?: Record<string, string>;
+}
+
+/** The real app on a new database, with a clock that stands still. Its own `call` and `inject` are a stranger's. */
+export async function startTestServer({ now = TEST_NOW, env = {} }: TestServerOptions = {}) {
+  const database = await openTestDatabase();
+  const clock = new SettableClock(now);
+  /** The last code sent to each address. */
+  const codes = new Map<string, string>();
+  const mailer = { sendCode: async (email: string, code: string) => void codes.set(email, code) };
+  const ctx: Context = { db: database.db, clock, mailer, settings: readSettings(env) };
+  const app = await buildApp(ctx);
+  const stranger = clientFor(app);
+  let memberCount = 0;
+
+  async function signUp(options: SignUpOptions = {}) {
+    const { email = `member${++memberCount}@example.com`, houseId = 'water', ...names } = options;
+    await stranger.call(requestCode, { body: { email } });
+    const { token } = await stranger.call(verifyCode, { body: { email, code: codes.get(email) ?? '' } });
+    const client = clientFor(app, token);
+    const user = await client.call(updateMe, { body: { ...names, houseId: houseId ?? undefined } });
+    return { ...client, id: user.id, email, token, user };
+  }
+
+  return {
+    ...stranger,
+    app,
+    ctx,
+    db: ctx.db,
+    clock,
+    codes,
+    signUp,
+    signUpOperator: () => signUp({ email: ctx.settings.operatorEmails[0], houseId: null }),
+    withToken: (token: string) => clientFor(app, token),
+    close: () => app.close().then(database.close),
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestMember = Awaited<ReturnType<TestServer['signUp']>>;
