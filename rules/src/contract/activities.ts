@@ -14,25 +14,24 @@ export const POINT_KINDS = ['distance', 'pace', 'plan', 'streak'] as const;
 export const pointLine = z.object({ kind: z.enum(POINT_KINDS), points: count });
 export type PointLine = z.infer<typeof pointLine>;
 
-export const zeroReason = z.enum([
-  'too_short',
-  'too_long',
-  'too_fast',
-  'future',
-  'inconsistent',
-  'overlap',
-  'voided',
-]);
+/** Why an activity earns nothing, whatever else its runner does. */
+export const flaw = z.enum(['too_short', 'too_long', 'too_fast', 'future', 'inconsistent']);
+export type Flaw = z.infer<typeof flaw>;
+
+export const zeroReason = z.enum([...flaw.options, 'overlap', 'voided']);
 export type ZeroReason = z.infer<typeof zeroReason>;
 
-export const activityUpload = z.object({
+// Each number of a polyline ends on a character below "_", and no coordinate needs more than seven.
+const BROKEN_POLYLINE = /[^?-~]|[_-~]{7}|[_-~]$/;
+
+const recording = z.object({
   id,
   type: activityType,
   title: activityTitle.default(''),
   startedAt: instant,
   endedAt: instant,
-  /** The IANA zone where it was recorded. */
-  timeZone: z.string().max(64),
+  /** The IANA zone where it was recorded. A name that the server does not know is kept, and counts as UTC. */
+  timeZone: z.string().regex(/^[ -~]{0,64}$/, 'Use a time zone such as Europe/Paris.'),
   movingSeconds: count.max(30 * 86_400),
   distanceM: count.max(2_000_000),
   elevationGainM: count.max(100_000),
@@ -42,7 +41,7 @@ export const activityUpload = z.object({
   polyline: z
     .string()
     .max(500_000)
-    .regex(/^[?-~]*$/, 'This is not an encoded polyline.'),
+    .refine((encoded) => !BROKEN_POLYLINE.test(encoded), 'This is not an encoded polyline.'),
   /** Indexes of the route's points that start a new segment; no line joins them to the point before. */
   segmentBreaks: z.array(count.max(500_000)).max(5000),
   /** The training session that it completes. */
@@ -51,9 +50,14 @@ export const activityUpload = z.object({
     .regex(/^[\w-]{1,64}$/)
     .nullish(),
 });
+
+export const activityUpload = recording.refine(
+  ({ startedAt, endedAt }) => !(Date.parse(endedAt) < Date.parse(startedAt)),
+  { path: ['endedAt'], message: 'An activity cannot end before it starts.' },
+);
 export type ActivityUpload = z.output<typeof activityUpload>;
 
-const scoredActivity = activityUpload.extend({
+const scoredActivity = recording.extend({
   avgPaceSecPerKm: count,
   houseIdAtTime: houseId,
   /** The UTC month that it counts toward. */
@@ -77,6 +81,10 @@ export const activitySummary = scoredActivity
   });
 export type ActivitySummary = z.output<typeof activitySummary>;
 
+/** An activity with no trace of where it went. */
+export const activityLine = activitySummary.omit({ thumbnail: true });
+export type ActivityLine = z.output<typeof activityLine>;
+
 export const shareChange = z.object({ before: share, after: share });
 export type ShareChange = z.infer<typeof shareChange>;
 
@@ -84,6 +92,7 @@ export const activityEdit = z.object({ title: activityTitle, type: activityType 
 export type ActivityEdit = z.output<typeof activityEdit>;
 
 const activityWithShare = z.object({ activity, share: shareChange });
+export type ActivityWithShare = z.output<typeof activityWithShare>;
 
 export const saveActivity = endpoint({
   method: 'POST',

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { activitySummary } from './activities';
+import { pointConfig } from '../scoring/config';
+import { activityLine, activityType, flaw } from './activities';
 import { endpoint } from './endpoint';
-import { count, cursor, month } from './fields';
+import { count, cursor, houseId, id, instant, month, planId } from './fields';
 
 export const getMyPoints = endpoint({
   method: 'GET',
@@ -14,7 +15,40 @@ export const getMyPoints = endpoint({
     points: count,
     distanceM: count,
     activityCount: count,
-    activities: z.array(activitySummary.omit({ thumbnail: true })),
+    activities: z.array(activityLine),
     nextCursor: cursor.nullable(),
   }),
+});
+
+const scoringFacts = z.object({
+  id,
+  type: activityType,
+  startedAtMs: z.number(),
+  endedAtMs: z.number(),
+  timeZone: z.string(),
+  distanceM: count,
+  movingSeconds: count,
+  flaw: flaw.nullable(),
+  voided: z.boolean(),
+});
+export type ScoringFacts = z.infer<typeof scoringFacts>;
+
+const scoringBasis = z.object({
+  asOf: instant,
+  config: pointConfig,
+  plan: planId,
+  planExpiresAt: instant.nullable(),
+  /** Of the month that `asOf` is in. */
+  housePoints: z.record(houseId, count),
+  /** The caller's activities that can bear on a new one's bonuses. */
+  recent: z.array(scoringFacts),
+});
+export type ScoringBasis = z.infer<typeof scoringBasis>;
+
+export const getScoringBasis = endpoint({
+  method: 'GET',
+  path: '/me/scoring-basis',
+  access: 'member',
+  summary: 'What the app keeps in order to estimate points and share offline',
+  response: scoringBasis,
 });

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { pointConfig } from '../scoring/config';
+import { activityLine } from './activities';
+import { endpoint } from './endpoint';
+import { cursor, idParams, instant, text } from './fields';
+
+const pointSettings = z.object({
+  config: pointConfig,
+  /** Newest first. Before the oldest, the defaults stood. */
+  history: z.array(z.object({ effectiveAt: instant, config: pointConfig })),
+});
+export type PointSettings = z.infer<typeof pointSettings>;
+
+export const getPointSettings = endpoint({
+  method: 'GET',
+  path: '/admin/api/point-config',
+  access: 'operator',
+  summary: 'The point parameters, and each change to them',
+  response: pointSettings,
+});
+
+export const setPointConfig = endpoint({
+  method: 'PUT',
+  path: '/admin/api/point-config',
+  access: 'operator',
+  summary: 'Set the point parameters for activities that start from now on',
+  body: pointConfig,
+  response: pointSettings,
+});
+
+export const listUserActivities = endpoint({
+  method: 'GET',
+  path: '/admin/api/users/:id/activities',
+  access: 'operator',
+  summary: "A user's activities without their routes, newest first, 50 a page",
+  params: idParams,
+  query: z.object({ cursor: cursor.optional() }),
+  response: z.object({ activities: z.array(activityLine), nextCursor: cursor.nullable() }),
+});
+
+export const voidDecision = z.object({ reason: text(1, 300) });
+
+export const voidActivity = endpoint({
+  method: 'POST',
+  path: '/admin/api/activities/:id/void',
+  access: 'operator',
+  summary: "Take away an activity's points; its runner is shown the reason",
+  params: idParams,
+  body: voidDecision,
+  response: activityLine,
+});
+
+export const restoreActivity = endpoint({
+  method: 'POST',
+  path: '/admin/api/activities/:id/restore',
+  access: 'operator',
+  summary: 'Undo a void; the reason goes to the audit log',
+  params: idParams,
+  body: voidDecision,
+  response: activityLine,
+});

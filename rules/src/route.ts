@@ -1,0 +1,71 @@
+import polyline from '@mapbox/polyline';
+
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+/** Stretches of a route. No line joins one to the next: a pause lies between them. */
+export type Segments = readonly (readonly Position[])[];
+
+export interface EncodedRoute {
+  polyline: string;
+  segmentBreaks: number[];
+}
+
+const EARTH_RADIUS_M = 6_371_008.8;
+const RADIANS = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
+
+const THUMBNAIL_POINTS = 48;
+const THUMBNAIL_SEGMENTS = 12;
+
+/** Along the great circle, by the haversine formula. */
+export function metresBetween(from: Position, to: Position): number {
+  const north = Math.sin(((to.lat - from.lat) * RADIANS) / 2);
+  const east = Math.sin(((to.lon - from.lon) * RADIANS) / 2);
+  const haversine = north ** 2 + Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS) * east ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(Math.max(0, haversine))));
+}
+
+export function routeLengthM(segments: Segments): number {
+  let lengthM = 0;
+  for (const segment of segments) {
+    segment.forEach((point, index) => (lengthM += metresBetween(segment[index - 1] ?? point, point)));
+  }
+  return lengthM;
+}
+
+const encodeLine = (points: readonly Position[]) => polyline.encode(points.map(({ lat, lon }) => [lat, lon]));
+
+/** One polyline, such as a segment of a thumbnail. */
+export function decodeLine(encoded: string): Position[] {
+  return polyline.decode(encoded).map(([lat, lon]) => ({ lat, lon }));
+}
+
+export function encodeRoute(segments: Segments): EncodedRoute {
+  const drawn = segments.filter((segment) => segment.length > 0);
+  let pointCount = 0;
+  return {
+    polyline: encodeLine(drawn.flat()),
+    segmentBreaks: drawn.slice(0, -1).map((segment) => (pointCount += segment.length)),
+  };
+}
+
+export function decodeRoute(route: EncodedRoute): Position[][] {
+  const points = decodeLine(route.polyline);
+  const starts = [0, ...route.segmentBreaks].sort((a, b) => a - b);
+  return starts
+    .map((start, index) => points.slice(start, starts[index + 1]))
+    .filter((segment) => segment.length > 0);
+}
+
+/** A few dozen points of the longest segments, as one polyline each. */
+export function routeThumbnail(segments: Segments): string[] {
+  const longest = new Set([...segments].sort((a, b) => b.length - a.length).slice(0, THUMBNAIL_SEGMENTS));
+  const kept = segments.filter((segment) => longest.has(segment));
+  const stride = Math.ceil(kept.reduce((sum, segment) => sum + segment.length, 0) / THUMBNAIL_POINTS);
+  return kept.map((segment) =>
+    encodeLine(segment.filter((_, index) => index % stride === 0 || index === segment.length - 1)),
+  );
+}

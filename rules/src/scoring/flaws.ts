@@ -1,0 +1,62 @@
+import type { ActivityUpload, Flaw } from '../contract/activities';
+import type { ScoringFacts } from '../contract/points';
+import { decodeRoute, routeLengthM, type Segments } from '../route';
+
+export const MIN_SCORING_DISTANCE_M = 500;
+export const MAX_SCORING_SECONDS = 6 * 3600;
+
+const CLOCK_ERROR_MS = 15 * 60_000;
+/** About the world record for two kilometres. */
+const RIDE_SPEED_MPS = 7;
+const RIDE_DISTANCE_M = 2000;
+/** The recorder drops anything faster, so no recording can average it. */
+const IMPOSSIBLE_SPEED_MPS = 12;
+/** A stored route is thinned out, which makes it a little shorter than the distance measured along it. */
+const ROUTE_SLACK = { ratio: 1.15, metres: 100 };
+const TIME_SLACK_SECONDS = 60;
+
+function isRide({ distanceM, movingSeconds, splitSeconds }: ActivityUpload): boolean {
+  const fast = splitSeconds.map((seconds) => seconds * RIDE_SPEED_MPS < 1000);
+  return (
+    fast.some((isFast, index) => isFast && fast[index + 1]) ||
+    (distanceM >= RIDE_DISTANCE_M && distanceM > movingSeconds * RIDE_SPEED_MPS)
+  );
+}
+
+/** Only a claim of too much is a contradiction: claiming too little gains nothing. */
+function contradictsItself(upload: ActivityUpload, route: Segments): boolean {
+  const elapsedSeconds = (Date.parse(upload.endedAt) - Date.parse(upload.startedAt)) / 1000;
+  return (
+    upload.movingSeconds > elapsedSeconds + TIME_SLACK_SECONDS ||
+    upload.distanceM > upload.movingSeconds * IMPOSSIBLE_SPEED_MPS ||
+    upload.distanceM > routeLengthM(route) * ROUTE_SLACK.ratio + ROUTE_SLACK.metres
+  );
+}
+
+/** The type plays no part, so a flaw is settled once, on arrival, and no edit can bring or remove one. */
+function flawOf(upload: ActivityUpload, route: Segments, receivedAtMs: number): Flaw | null {
+  if (upload.distanceM < MIN_SCORING_DISTANCE_M) return 'too_short';
+  if (upload.movingSeconds > MAX_SCORING_SECONDS) return 'too_long';
+  if (Date.parse(upload.startedAt) > receivedAtMs + CLOCK_ERROR_MS) return 'future';
+  if (contradictsItself(upload, route)) return 'inconsistent';
+  return isRide(upload) ? 'too_fast' : null;
+}
+
+/** All that scoring needs to remember of an upload. */
+export function factsOf(
+  upload: ActivityUpload,
+  receivedAtMs: number,
+  route: Segments = decodeRoute(upload),
+): ScoringFacts {
+  return {
+    id: upload.id,
+    type: upload.type,
+    startedAtMs: Date.parse(upload.startedAt),
+    endedAtMs: Date.parse(upload.endedAt),
+    timeZone: upload.timeZone,
+    distanceM: upload.distanceM,
+    movingSeconds: upload.movingSeconds,
+    flaw: flawOf(upload, route, receivedAtMs),
+    voided: false,
+  };
+}

@@ -1,0 +1,51 @@
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
+
+// Phones' own Intl data is missing or wrong for some zones, so the app and the server both carry this table.
+// It holds five years either side of the package's release. Beyond them a zone keeps its nearest known offset,
+// so summer time is an hour out until the package is updated.
+
+const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
+
+/** What Android reports when the clock was set by offset: "GMT+01:00". */
+const FIXED_OFFSET = /^(?:GMT|UTC)?([+-])([01]?\d)(?::?([0-5]\d))?$/;
+
+function fixedOffsetMinutes(zone: string): number {
+  const [, sign, hours = 0, minutes = 0] = FIXED_OFFSET.exec(zone) ?? [];
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+}
+
+export function isKnownZone(zone: string): boolean {
+  return moment.tz.zone(zone) !== null || FIXED_OFFSET.test(zone);
+}
+
+/** Minutes east of UTC. An unknown zone counts as UTC. */
+export function utcOffsetMinutes(instantMs: number, zone: string): number {
+  const known = moment.tz.zone(zone);
+  return known ? 0 - known.utcOffset(instantMs) : fixedOffsetMinutes(zone);
+}
+
+const wallClockMs = (instantMs: number, zone: string) =>
+  instantMs + utcOffsetMinutes(instantMs, zone) * MINUTE_MS;
+
+/** The local calendar day, counted from 1970, so that the day before is one less. */
+export function localDayNumber(instantMs: number, zone: string): number {
+  return Math.floor(wallClockMs(instantMs, zone) / DAY_MS);
+}
+
+/** "YYYY-MM-DD" */
+export function localDate(instantMs: number, zone: string): string {
+  return new Date(wallClockMs(instantMs, zone)).toISOString().slice(0, 10);
+}
+
+/** "HH:mm" */
+export function localTime(instantMs: number, zone: string): string {
+  return new Date(wallClockMs(instantMs, zone)).toISOString().slice(11, 16);
+}
+
+/** When clocks read "YYYY-MM-DD" and "HH:mm". A skipped time moves forward; a repeated one is the first. */
+export function instantAt(date: string, time: string, zone: string): number {
+  const wallMs = Date.parse(`${date}T${time}:00Z`);
+  const known = moment.tz.zone(zone);
+  return wallMs + (known ? known.parse(wallMs) : -fixedOffsetMinutes(zone)) * MINUTE_MS;
+}
