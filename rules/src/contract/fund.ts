@@ -1,0 +1,234 @@
+import { z } from 'zod';
+import { change } from '../fund/changes';
+import { blocker, draft, terms } from '../fund/draft';
+import { byHouse, currency, decimal, figures, partner, sha256Hex, statedProof } from '../fund/statement';
+import { endpoint } from './endpoint';
+import { count, houseId, id, month, text } from './fields';
+import { proofQuery, publishedPage, takeDown } from './transparency';
+
+export const MAX_PROOFS_PER_PAYMENT = 10;
+export const MAX_PAYMENTS_PER_MONTH = 40;
+
+/** As a person typed it. Forms and the server both read it with `parseAmount` or `parsePercent`. */
+const typedNumber = z.string().max(40, 'This number is too long.');
+const website = z
+  .string()
+  .trim()
+  .max(200)
+  .transform((typed) => (typed === '' || typed.includes('://') ? typed : `https://${typed}`))
+  .pipe(
+    z.union([z.literal(''), z.httpUrl({ normalize: true })], 'Enter a web address, such as example.org.'),
+  );
+
+/** The version last read. A call with an older one is refused with 409 `stale_version`. */
+const versioned = z.object({ version: count });
+const params = z.object({ month });
+
+export const fundSettings = versioned.extend({
+  currency,
+  baseSharePct: decimal.nullable(),
+  solidaireExtraPct: decimal.nullable(),
+  directAmount: decimal.nullable(),
+  partners: byHouse(partner.nullable()),
+});
+export type FundSettings = z.infer<typeof fundSettings>;
+
+export const getFundSettings = endpoint({
+  method: 'GET',
+  path: '/admin/api/fund/settings',
+  access: 'operator',
+  summary: 'Rates, the direct amount and partner charities',
+  response: fundSettings,
+});
+
+export const saveFundSettings = endpoint({
+  method: 'PUT',
+  path: '/admin/api/fund/settings',
+  access: 'operator',
+  summary: 'Change the settings for months not closed yet; an empty field stays unset',
+  body: versioned.extend({
+    currency,
+    baseSharePct: typedNumber,
+    solidaireExtraPct: typedNumber,
+    directAmount: typedNumber,
+    partners: byHouse(z.object({ name: text(0, 100), website })),
+  }),
+  response: fundSettings,
+});
+
+/** "running" has not ended in UTC; "revising" is published, with a correction or a late payment in draft. */
+export const monthState = z.enum(['running', 'open', 'closed', 'published', 'revising']);
+export type MonthState = z.infer<typeof monthState>;
+
+export const listFundMonths = endpoint({
+  method: 'GET',
+  path: '/admin/api/fund/months',
+  access: 'operator',
+  summary: 'Every month since the service began, newest first',
+  response: z.object({
+    months: z.array(
+      z.object({
+        month,
+        state: monthState,
+        published: z.object({ revision: count, currency, paid: decimal, shortfall: decimal }).nullable(),
+      }),
+    ),
+  }),
+});
+
+export const fundMonth = versioned.extend({
+  month,
+  state: monthState,
+  currency,
+  draft,
+  /** Live until the month is closed, and null while a setting is missing. */
+  terms: terms.nullable(),
+  /** What the draft leads to; null without terms or revenue. */
+  figures: figures.nullable(),
+  /** What blocks the next step: closing while the month is open, publishing after that. */
+  blockers: z.array(blocker),
+  /** While revising, what differs from the published revision. */
+  changes: z.array(change),
+  published: publishedPage.nullable(),
+  /** The proofs of all its published revisions, earlier ones included. */
+  publishedProofs: z.array(statedProof.extend({ houseId, takenDown: takeDown.nullable() })),
+});
+export type FundMonth = z.infer<typeof fundMonth>;
+
+const MONTH_PATH = '/admin/api/fund/months/:month';
+const monthCall = { access: 'operator', params, response: fundMonth } as const;
+
+export const getFundMonth = endpoint({
+  ...monthCall,
+  method: 'GET',
+  path: MONTH_PATH,
+  summary: "A month's draft",
+});
+
+export const saveRevenue = endpoint({
+  ...monthCall,
+  method: 'PUT',
+  path: `${MONTH_PATH}/revenue`,
+  summary: 'Enter revenue, in an open month or a correction',
+  body: versioned.extend({ revenueAmount: typedNumber, solidaireRevenueAmount: typedNumber }),
+});
+
+export const closeMonth = endpoint({
+  ...monthCall,
+  method: 'POST',
+  path: `${MONTH_PATH}/close`,
+  summary: 'Freeze points, rates, partners and subscriber counts',
+  body: versioned,
+});
+
+export const reopenMonth = endpoint({
+  ...monthCall,
+  method: 'POST',
+  path: `${MONTH_PATH}/reopen`,
+  summary: 'Unfreeze a month that is not published; its payments are kept',
+  body: versioned,
+});
+
+export const savePayment = endpoint({
+  ...monthCall,
+  method: 'PUT',
+  path: `${MONTH_PATH}/payments/:id`,
+  summary: 'Record or edit a payment, under an id that the client makes up',
+  params: params.extend({ id }),
+  body: versioned.extend({
+    houseId,
+    partner: text(1, 100),
+    amount: typedNumber,
+    paidOn: z.iso.date('Enter the date of the payment.'),
+    reference: text(1, 100),
+    proofs: z
+      .array(z.object({ sha256: sha256Hex, fileName: text(0, 255) }))
+      .max(MAX_PROOFS_PER_PAYMENT, `Attach at most ${MAX_PROOFS_PER_PAYMENT} proofs.`),
+  }),
+});
+
+export const removePayment = endpoint({
+  ...monthCall,
+  method: 'POST',
+  path: `${MONTH_PATH}/payments/:id/remove`,
+  summary: 'Take a payment out of the draft',
+  params: params.extend({ id }),
+  body: versioned,
+});
+
+export const saveNotes = endpoint({
+  ...monthCall,
+  method: 'PATCH',
+  path: `${MONTH_PATH}/notes`,
+  summary: 'Set the public reasons, and whether revenue and rates are shown; fields left out are kept',
+  body: versioned.extend({
+    showRevenue: z.boolean().optional(),
+    differenceReasons: byHouse(text(0, 500)).partial().optional(),
+    reason: text(0, 500).optional(),
+  }),
+});
+
+export const previewMonth = endpoint({
+  ...monthCall,
+  method: 'GET',
+  path: `${MONTH_PATH}/preview`,
+  summary: 'The public page that publishing now would give',
+  response: publishedPage,
+});
+
+export const publishMonth = endpoint({
+  ...monthCall,
+  method: 'POST',
+  path: `${MONTH_PATH}/publish`,
+  summary: 'Add the draft to the chain of statements; the same call repeated publishes once',
+  body: versioned,
+});
+
+export const startRevision = endpoint({
+  ...monthCall,
+  method: 'POST',
+  path: `${MONTH_PATH}/revision`,
+  summary: 'Draft a correction or a late payment for a published month',
+  body: versioned.extend({
+    kind: z.enum(['correction', 'late_payment']),
+    /** For a month closed with a wrong rate or partner. Its points and subscriber counts stay frozen. */
+    useCurrentSettings: z.boolean().default(false),
+  }),
+});
+
+export const discardRevision = endpoint({
+  ...monthCall,
+  method: 'POST',
+  path: `${MONTH_PATH}/revision/discard`,
+  summary: 'Drop the draft of a correction or a late payment',
+  body: versioned,
+});
+
+export const uploadProof = endpoint({
+  method: 'POST',
+  path: '/admin/api/proofs',
+  access: 'operator',
+  summary:
+    'Upload one proof as the multipart field "file"; it stays private until a month that cites it is published',
+  response: statedProof,
+});
+
+export const getDraftProof = endpoint({
+  method: 'GET',
+  path: '/admin/api/proofs/:sha256',
+  access: 'operator',
+  summary: 'A proof file, published or not',
+  params: z.object({ sha256: sha256Hex }),
+  query: proofQuery,
+  response: z.unknown(),
+});
+
+export const takeDownProof = endpoint({
+  method: 'POST',
+  path: '/admin/api/proofs/:sha256/take-down',
+  access: 'operator',
+  summary: 'Erase a published proof for good, leaving its hash and a public note',
+  params: z.object({ sha256: sha256Hex }),
+  body: z.object({ note: text(1, 500) }),
+  response: takeDown,
+});

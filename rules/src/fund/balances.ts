@@ -1,0 +1,71 @@
+import { HOUSE_IDS, perHouse, type HouseId } from '../houses';
+import { sumAmounts, toAmount, toMinor, type Currency } from './money';
+
+export interface Ledger {
+  currency: Currency;
+  perHouse: Record<HouseId, string>;
+  solidaireDirect: Record<HouseId, string>;
+  payments: { houseId: HouseId; amount: string }[];
+}
+
+export interface Balance {
+  /** The share of the pool plus direct donations. */
+  owed: string;
+  paid: string;
+  shortfall: string;
+  surplus: string;
+}
+
+/** Owed beside paid. A surplus for one House never offsets another's shortfall, in the total either. */
+export function balancesOf(ledger: Ledger): { houses: Record<HouseId, Balance>; total: Balance } {
+  const { currency } = ledger;
+  const houses = perHouse((houseId) => {
+    const payments = ledger.payments.filter((payment) => payment.houseId === houseId);
+    const owed = sumAmounts([ledger.perHouse[houseId], ledger.solidaireDirect[houseId]], currency);
+    const paid = sumAmounts(
+      payments.map(({ amount }) => amount),
+      currency,
+    );
+    const gap = toMinor(owed, currency) - toMinor(paid, currency);
+    return {
+      owed,
+      paid,
+      shortfall: toAmount(gap > 0n ? gap : 0n, currency),
+      surplus: toAmount(gap < 0n ? -gap : 0n, currency),
+    };
+  });
+  const sum = (key: keyof Balance) =>
+    sumAmounts(
+      HOUSE_IDS.map((houseId) => houses[houseId][key]),
+      currency,
+    );
+  return {
+    houses,
+    total: { owed: sum('owed'), paid: sum('paid'), shortfall: sum('shortfall'), surplus: sum('surplus') },
+  };
+}
+
+/** All-time totals, one per currency in the order first met: currencies are never converted or mixed. */
+export function totalsByCurrency(ledgers: Ledger[]) {
+  return [...new Set(ledgers.map(({ currency }) => currency))].map((currency) => {
+    const months = ledgers.filter((ledger) => ledger.currency === currency).map(balancesOf);
+    return {
+      currency,
+      monthCount: months.length,
+      paid: sumAmounts(
+        months.map(({ total }) => total.paid),
+        currency,
+      ),
+      shortfall: sumAmounts(
+        months.map(({ total }) => total.shortfall),
+        currency,
+      ),
+      paidPerHouse: perHouse((houseId) =>
+        sumAmounts(
+          months.map(({ houses }) => houses[houseId].paid),
+          currency,
+        ),
+      ),
+    };
+  });
+}

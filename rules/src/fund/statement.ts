@@ -1,0 +1,88 @@
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
+import { z } from 'zod';
+import { count, houseId, month } from '../contract/fields';
+import { perHouse } from '../houses';
+import { CURRENCIES } from './money';
+
+export const currency = z.enum(CURRENCIES);
+export const decimal = z.string().regex(/^\d+(\.\d+)?$/);
+export const sha256Hex = z.string().regex(/^[0-9a-f]{64}$/);
+export const byHouse = <T extends z.ZodType>(value: T) => z.object(perHouse(() => value));
+
+export const proofMediaType = z.enum(['application/pdf', 'image/png', 'image/jpeg', 'image/webp']);
+export type ProofMediaType = z.infer<typeof proofMediaType>;
+
+/** A proof is known by its content. Its file name stays private, since names often carry personal details. */
+export const statedProof = z.object({ sha256: sha256Hex, mediaType: proofMediaType, sizeBytes: count });
+export type StatedProof = z.infer<typeof statedProof>;
+
+export const statedPayment = z.object({
+  id: z.string(),
+  houseId,
+  partner: z.string(),
+  amount: decimal,
+  paidOn: z.iso.date(),
+  reference: z.string(),
+  proofs: z.array(statedProof),
+});
+export type StatedPayment = z.infer<typeof statedPayment>;
+
+export const partner = z.object({ name: z.string(), website: z.string().nullable() });
+export type Partner = z.infer<typeof partner>;
+
+/** The operator's own figures. Unless shown they are absent, so that not even a hash can be guessed against. */
+export const revenue = z.object({
+  revenueAmount: decimal,
+  solidaireRevenueAmount: decimal,
+  baseSharePct: decimal,
+  solidaireExtraPct: decimal,
+  directAmount: decimal,
+  subscribers: byHouse(count),
+});
+export type Revenue = z.infer<typeof revenue>;
+
+export const figures = z.object({
+  currency,
+  revenue: revenue.nullable(),
+  poolAmount: decimal,
+  points: byHouse(count),
+  perHouse: byHouse(decimal),
+  solidaireDirect: byHouse(decimal),
+  partners: byHouse(partner),
+  payments: z.array(statedPayment),
+  /** Why paid is not what was owed; null where they are equal. */
+  differenceReasons: byHouse(z.string().nullable()),
+});
+export type Figures = z.infer<typeof figures>;
+
+export const revisionKind = z.enum(['original', 'correction', 'late_payment']);
+export type RevisionKind = z.infer<typeof revisionKind>;
+
+/** Published statements are hashed as they stand: a new field needs a new `format`, beside this one. */
+export const statement = figures.extend({
+  format: z.literal(1),
+  /** The place in the one chain that runs through all months, from 1. */
+  sequence: z.int().min(1),
+  previousHash: sha256Hex.nullable(),
+  month,
+  revision: z.int().min(1),
+  kind: revisionKind,
+  reason: z.string().nullable(),
+  publishedAt: z.iso.datetime(),
+});
+export type Statement = z.infer<typeof statement>;
+
+function withSortedKeys(_key: string, value: unknown): unknown {
+  if (value === null || typeof value !== 'object' || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
+}
+
+/** Canonical JSON as in RFC 8785: sorted keys, no spaces. Fields that are no part of a statement are left out. */
+export function statementText(source: Statement): string {
+  return JSON.stringify(statement.parse(source), withSortedKeys);
+}
+
+export function hashOf(content: string | Uint8Array): string {
+  return bytesToHex(sha256(content));
+}
