@@ -17,7 +17,7 @@ export const digitsOf = (currency: Currency): number => DIGITS[currency];
 
 /** "12.5" with two digits is 1250n. */
 export function fromDecimal(decimal: string, digits: number): bigint {
-  const [, whole, fraction = ''] = /^(-?\d+)(?:\.(\d+))?$/.exec(decimal) ?? [];
+  const [, whole, fraction = ''] = /^(\d+)(?:\.(\d+))?$/.exec(decimal) ?? [];
   if (whole === undefined || fraction.length > digits) {
     throw new RangeError(`"${decimal}" is not a number with at most ${digits} decimals.`);
   }
@@ -26,7 +26,6 @@ export function fromDecimal(decimal: string, digits: number): bigint {
 
 /** 1250n with two digits is "12.50". */
 export function toDecimal(units: bigint, digits: number): string {
-  if (units < 0n) return `-${toDecimal(-units, digits)}`;
   const padded = String(units).padStart(digits + 1, '0');
   return digits === 0 ? padded : `${padded.slice(0, -digits)}.${padded.slice(-digits)}`;
 }
@@ -49,7 +48,6 @@ function formatDecimal(decimal: string, language: Language): string {
 
 /** "€1,234.56" or "1 234,56 €". Every decimal given is kept, so an unrounded share reads as it is. */
 export function formatMoney(amount: string, currency: Currency, language: Language): string {
-  if (amount.startsWith('-')) return `−${formatMoney(amount.slice(1), currency, language)}`;
   const figure = formatDecimal(amount, language);
   const sign = CURRENCY_SIGNS[currency];
   if (language === 'fr') return `${figure}\u00a0${sign ?? currency}`;

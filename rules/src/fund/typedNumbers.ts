@@ -53,7 +53,7 @@ export function parseAmount(typed: string, currency: Currency): Parsed {
     return refuse(`Amounts here are in ${currency}, not "${unit}".`);
   }
   // The French "12€50" has its sign in place of the decimal mark.
-  const figure = (unit ? text.replace(/^([\d ]+)€ ?(\d\d)$/, '$1,$2').replace(unit, '') : text).trim();
+  const figure = (unit ? text.replace(/^([\d ]+)€ ?(\d\d)$/, '$1,$2').replace(unit, ' ') : text).trim();
 
   // Where a currency has three decimals, "1.234" is its plain form.
   const unclear = digits === 3 ? /^([1-9]\d{0,2})(,)(\d{3})$/ : /^([1-9]\d{0,2})([.,])(\d{3})$/;
