@@ -1,4 +1,4 @@
-import type { PlanId } from '@charity/rules/contract/fields';
+import type { PlanStatus } from '@charity/rules/contract/plans';
 import { and, asc, eq, gt } from 'drizzle-orm';
 import { planPeriods } from '../db/schema/planPeriods';
 import type { Db } from '../db/types';
@@ -8,18 +8,19 @@ export async function currentPlan(
   db: Db,
   userId: string,
   now: Date,
-): Promise<{ plan: PlanId; planExpiresAt: string | null }> {
+): Promise<Omit<PlanStatus, 'renewal'>> {
   const periods = await db
     .select()
     .from(planPeriods)
     .where(and(eq(planPeriods.userId, userId), gt(planPeriods.endsAt, now)))
     .orderBy(asc(planPeriods.startsAt));
   for (const plan of ['solidaire', 'essentiel'] as const) {
-    let until = now;
+    let last: (typeof periods)[number] | undefined;
     for (const period of periods) {
-      if (period.plan === plan && period.startsAt <= until && period.endsAt > until) until = period.endsAt;
+      const until = last?.endsAt ?? now;
+      if (period.plan === plan && period.startsAt <= until && period.endsAt > until) last = period;
     }
-    if (until > now) return { plan, planExpiresAt: until.toISOString() };
+    if (last) return { plan, planExpiresAt: last.endsAt.toISOString(), source: last.source };
   }
-  return { plan: 'free', planExpiresAt: null };
+  return { plan: 'free', planExpiresAt: null, source: null };
 }

@@ -11,12 +11,7 @@ export type SupportPlanId = z.infer<typeof supportPlanId>;
 /** A sandbox period unlocks what its plan offers, but only a paid one counts as money. */
 export const planSource = z.enum(['sandbox', 'paid']);
 
-export const entitlement = z.object({
-  /** Names the purchase, so that reporting it again changes nothing. */
-  id,
-  plan: supportPlanId,
-  expiresAt: instant,
-});
+export const entitlement = z.object({ plan: supportPlanId, expiresAt: instant });
 export type Entitlement = z.infer<typeof entitlement>;
 
 export const planStatus = z.object({
@@ -40,7 +35,7 @@ export const reportEntitlement = endpoint({
   method: 'POST',
   path: '/me/plan/sandbox',
   access: 'member',
-  summary: 'Report a sandbox purchase; it never lowers the plan (400 sandbox_too_long; 403 sandbox_off)',
+  summary: 'Report a sandbox purchase; a repeat changes nothing (400 sandbox_too_long; 403 sandbox_off)',
   body: entitlement,
   response: planStatus,
 });

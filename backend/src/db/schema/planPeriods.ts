@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../columns';
 import { userColumn } from './users';
 
@@ -13,6 +13,10 @@ export const planPeriods = pgTable(
     source: text({ enum: ['sandbox', 'paid'] }).notNull(),
     startsAt: instantColumn().notNull(),
     endsAt: instantColumn().notNull(),
+    /** True on a user's latest sandbox purchase, until it is cancelled. */
+    renews: boolean().notNull().default(false),
+    /** The operator's own record of a payment. */
+    reference: text().notNull().default(''),
   },
   (table) => [index('plan_periods_user').on(table.userId, table.endsAt)],
 );
