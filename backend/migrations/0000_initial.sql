@@ -23,6 +23,15 @@ CREATE TABLE "files" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "friendships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"from_user_id" uuid NOT NULL,
+	"to_user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "friendships_two_users" CHECK ("friendships"."from_user_id" <> "friendships"."to_user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "house_history" (
 	"user_id" uuid NOT NULL,
 	"since" timestamp (3) with time zone NOT NULL,
@@ -36,7 +45,28 @@ CREATE TABLE "plan_periods" (
 	"plan" text NOT NULL,
 	"source" text NOT NULL,
 	"starts_at" timestamp (3) with time zone NOT NULL,
-	"ends_at" timestamp (3) with time zone NOT NULL
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"renews" boolean DEFAULT false NOT NULL,
+	"reference" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "enrollments" (
+	"user_id" uuid NOT NULL,
+	"program_id" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"completed_session_ids" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "enrollments_user_id_program_id_pk" PRIMARY KEY("user_id","program_id")
+);
+--> statement-breakpoint
+CREATE TABLE "programs" (
+	"id" text PRIMARY KEY NOT NULL,
+	"position" integer NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"title" jsonb NOT NULL,
+	"description" jsonb NOT NULL,
+	"level" text NOT NULL,
+	"weeks" integer NOT NULL,
+	"sessions" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -69,12 +99,20 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "apple_accounts" ADD CONSTRAINT "apple_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "house_history" ADD CONSTRAINT "house_history_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_periods" ADD CONSTRAINT "plan_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_program_id_programs_id_fk" FOREIGN KEY ("program_id") REFERENCES "public"."programs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "apple_accounts_user" ON "apple_accounts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_owner" ON "files" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "friendships_pair" ON "friendships" USING btree (least("from_user_id", "to_user_id"),greatest("from_user_id", "to_user_id"));--> statement-breakpoint
+CREATE INDEX "friendships_from" ON "friendships" USING btree ("from_user_id","to_user_id");--> statement-breakpoint
+CREATE INDEX "friendships_to" ON "friendships" USING btree ("to_user_id","status");--> statement-breakpoint
 CREATE INDEX "plan_periods_user" ON "plan_periods" USING btree ("user_id","ends_at");--> statement-breakpoint
+CREATE INDEX "enrollments_program" ON "enrollments" USING btree ("program_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_sent" ON "sign_in_codes" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "users_username_prefix" ON "users" USING btree ("username" text_pattern_ops);

@@ -9,6 +9,7 @@ import { registerApi } from './http/api';
 import { sendError } from './http/errors';
 import { serveWebBuilds } from './http/webBuilds';
 import { routes } from './routes';
+import { installPrograms } from './services/programContent';
 
 export async function buildApp(ctx: Context): Promise<FastifyInstance> {
   const app = Fastify({ logger: { level: 'warn' } });
@@ -20,5 +21,6 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
   registerApi(app, ctx, routes);
   await app.register(compress);
   await serveWebBuilds(app, WEB_BUILD_DIRS);
+  await installPrograms(ctx.db);
   return app;
 }

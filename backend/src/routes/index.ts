@@ -1,6 +1,9 @@
 import { authRoutes } from './auth';
+import { friendRoutes } from './friends';
 import { meRoutes } from './me';
 import { operatorRoutes } from './operators';
+import { planRoutes } from './plans';
+import { programRoutes } from './programs';
 import type { Route } from './route';
 import { serverRoutes } from './server';
 
@@ -10,4 +13,7 @@ export const routes: Route[] = [
   ...authRoutes,
   ...meRoutes,
   ...operatorRoutes,
+  ...friendRoutes,
+  ...planRoutes,
+  ...programRoutes,
 ];

@@ -4,11 +4,7 @@ import { planPeriods } from '../db/schema/planPeriods';
 import type { Db } from '../db/types';
 
 /** The best plan that holds at `now`, and when its unbroken run of periods ends. */
-export async function currentPlan(
-  db: Db,
-  userId: string,
-  now: Date,
-): Promise<Omit<PlanStatus, 'renewal'>> {
+export async function currentPlan(db: Db, userId: string, now: Date): Promise<Omit<PlanStatus, 'renewal'>> {
   const periods = await db
     .select()
     .from(planPeriods)

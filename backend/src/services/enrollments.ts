@@ -43,13 +43,19 @@ export async function readProgram(ctx: Context, userId: string, programId: strin
   const [row] = await selectFollowed(ctx.db, userId).where(eq(programs.id, programId));
   if (!row) throw notFound('program');
   const { program, enrollment } = row;
-  return { program, enrollment: enrollment && { ...enrollment, startedAt: enrollment.startedAt.toISOString() } };
+  return {
+    program,
+    enrollment: enrollment && { ...enrollment, startedAt: enrollment.startedAt.toISOString() },
+  };
 }
 
 export async function enroll(ctx: Context, userId: string, programId: string): Promise<FollowedProgram> {
   const followed = await readProgram(ctx, userId, programId);
   if (followed.enrollment) return followed;
-  await ctx.db.insert(enrollments).values({ userId, programId, startedAt: ctx.clock.now() }).onConflictDoNothing();
+  await ctx.db
+    .insert(enrollments)
+    .values({ userId, programId, startedAt: ctx.clock.now() })
+    .onConflictDoNothing();
   return readProgram(ctx, userId, programId);
 }
 

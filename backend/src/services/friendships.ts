@@ -20,7 +20,10 @@ export const chosenBy = (userId: string) =>
     and(eq(friendships.toUserId, userId), eq(friendships.status, 'accepted')),
   );
 
-export function relationFor(userId: string, row?: Pick<Friendship, 'fromUserId' | 'status'> | null): Relation {
+export function relationFor(
+  userId: string,
+  row?: Pick<Friendship, 'fromUserId' | 'status'> | null,
+): Relation {
   if (!row) return 'none';
   if (row.status === 'accepted') return 'friend';
   if (row.fromUserId === userId) return 'sent';
@@ -33,7 +36,12 @@ interface Pair {
   relation: Relation;
 }
 
-function changePair(ctx: Context, userId: string, otherId: string, change: (pair: Pair) => Promise<Relation>) {
+function changePair(
+  ctx: Context,
+  userId: string,
+  otherId: string,
+  change: (pair: Pair) => Promise<Relation>,
+) {
   if (userId === otherId) throw invalid('id', 'You cannot be your own friend.');
   return ctx.db.transaction(async (tx) => {
     // Locked in one order, so that crossed requests queue up instead of deadlocking.

@@ -43,7 +43,8 @@ export function saveProgram(
     const knownIds = new Set(before.sessions.map(({ id }) => id));
     const sessions = edit.sessions
       .map(({ id, ...session }, index) => {
-        if (id && !knownIds.has(id)) throw invalid(`sessions.${index}.id`, 'This program has no such session.');
+        if (id && !knownIds.has(id))
+          throw invalid(`sessions.${index}.id`, 'This program has no such session.');
         return { ...session, id: id ?? randomUUID(), programId };
       })
       .sort((a, b) => a.week - b.week || a.day - b.day);
