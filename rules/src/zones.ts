@@ -4,7 +4,7 @@ import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-ran
 // It holds five years either side of the package's release. Beyond them a zone keeps its nearest known offset,
 // so summer time is an hour out until the package is updated.
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
 /** What Android reports when the clock was set by offset: "GMT+01:00". */
@@ -48,4 +48,9 @@ export function instantAt(date: string, time: string, zone: string): number {
   const wallMs = Date.parse(`${date}T${time}:00Z`);
   const known = moment.tz.zone(zone);
   return wallMs + (known ? known.parse(wallMs) : -fixedOffsetMinutes(zone)) * MINUTE_MS;
+}
+
+/** ISO codes of the countries that keep a zone's time. */
+export function countriesOfZone(zone: string): string[] {
+  return moment.tz.zone(zone)?.countries() ?? [];
 }

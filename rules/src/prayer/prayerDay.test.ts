@@ -1,0 +1,146 @@
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { MINUTE_MS } from '../zones';
+import { dayAt, dayOfDate, zoneNamed } from './clock';
+import { isRamadan } from './hijri';
+import { usualMethod } from './methods';
+import { prayerDay } from './prayerDay';
+import { DEFAULT_REMINDER_SETTINGS } from './settings';
+import { runnerIn } from './testing/places';
+
+const NO_OFFSETS = DEFAULT_REMINDER_SETTINGS.offsetsMin;
+const YEAR = Array.from({ length: 365 }, (_, index) => dayOfDate('2027-01-01') + index);
+
+function ishaGapMin(runner: ReturnType<typeof runnerIn>, date: string) {
+  const { isha, maghrib } = runner.day(date).times;
+  return (isha - maghrib) / MINUTE_MS;
+}
+
+afterEach(() => vi.unstubAllEnvs());
+
+describe('clocks and zones', () => {
+  test('prayer report 2: the day the clocks change already has the new offset', () => {
+    const paris = runnerIn('paris', { method: 'France' });
+    expect(['2027-03-27', '2027-03-28'].map((date) => paris.clocks(date).dhuhr)).toEqual(['12:56', '13:56']);
+    expect(['2027-10-30', '2027-10-31'].map((date) => paris.clocks(date).dhuhr)).toEqual(['13:34', '12:34']);
+  });
+
+  test('prayer report 3: that day has the same times whether asked at 00:30 or at noon', () => {
+    const askedAt = (instant: string) => {
+      const { timetable, zone } = runnerIn('paris');
+      return timetable(dayAt(Date.parse(instant), zone)).times;
+    };
+    expect(askedAt('2027-03-28T00:30+01:00')).toEqual(askedAt('2027-03-28T12:00+02:00'));
+    expect(askedAt('2027-10-31T00:30+02:00')).toEqual(askedAt('2027-10-31T12:00+01:00'));
+  });
+
+  test("prayer report 4: Cairo's summer time starts on 30 April", () => {
+    const cairo = runnerIn('cairo', { method: 'Egypt' });
+    expect(['2027-04-29', '2027-04-30'].map((date) => cairo.clocks(date).dhuhr)).toEqual(['11:53', '12:53']);
+  });
+
+  test('prayer report 5: a city has the same times under any phone zone', () => {
+    const answers = ['Europe/Istanbul', 'America/Los_Angeles', 'Pacific/Kiritimati'].map((phoneZone) => {
+      vi.stubEnv('TZ', phoneZone);
+      return {
+        phoneOffset: new Date().getTimezoneOffset(),
+        times: runnerIn('istanbul').day('2027-04-14').times,
+      };
+    });
+    expect(new Set(answers.map(({ phoneOffset }) => phoneOffset)).size).toBe(3);
+    for (const { times } of answers) expect(times).toEqual(answers[0].times);
+  });
+
+  test.each(['apia', 'chatham', 'suva'] as const)('prayer report 6: %s gets the day it asked for', (name) => {
+    const { timetable, zone } = runnerIn(name);
+    expect(YEAR.map((day) => dayAt(timetable(day).times.dhuhr, zone))).toEqual(YEAR);
+  });
+});
+
+describe('methods and latitude', () => {
+  test("prayer report 10: offsets bring the times to a mosque's table", () => {
+    const offsetsMin = { ...NO_OFFSETS, fajr: -35, maghrib: 3, isha: 20 };
+    expect(runnerIn('paris', { method: 'France', offsetsMin }).clocks('2027-04-13')).toMatchObject({
+      fajr: '05:16',
+      dhuhr: '13:51',
+      maghrib: '20:42',
+      isha: '22:13',
+    });
+  });
+
+  test('prayer report 11: France and MWL differ in Paris on 21 June', () => {
+    expect(runnerIn('paris', { method: 'France' }).clocks('2027-06-21')).toMatchObject({
+      fajr: '04:13',
+      isha: '23:32',
+    });
+    expect(runnerIn('paris').clocks('2027-06-21')).toMatchObject({ fajr: '03:26', isha: '00:11' });
+  });
+
+  test.each(['tromso', 'bodo', 'longyearbyen'] as const)(
+    'prayer report 13: %s has ordered times all year',
+    (name) => {
+      const { timetable, day } = runnerIn(name);
+      for (const times of YEAR.map((each) => Object.values(timetable(each).times))) {
+        expect(times.every((at) => at % MINUTE_MS === 0)).toBe(true);
+        expect(times).toEqual(times.toSorted((a, b) => a - b));
+      }
+      expect(['2027-06-21', '2027-03-21'].map((date) => day(date).estimated)).toEqual([true, false]);
+    },
+  );
+
+  test('prayer report 15: Hanafi moves Asr and nothing else', () => {
+    const standard = runnerIn('paris').clocks('2027-04-13');
+    expect(standard.asr).toBe('17:37');
+    expect(runnerIn('paris', { asr: 'hanafi' }).clocks('2027-04-13')).toEqual({ ...standard, asr: '18:35' });
+  });
+
+  test.each([
+    [53.919, '2027-07-28'],
+    [58.507, '2027-08-14'],
+  ])('Isha holds steady at %d° on the night the sun only grazes its angle', (lat, date) => {
+    const [before, graze, after] = [-1, 0, 1].map((shift) =>
+      prayerDay(dayOfDate(date) + shift, { lat, lon: 5 }, zoneNamed('UTC'), DEFAULT_REMINDER_SETTINGS),
+    );
+    expect(graze.estimated).toBe(true);
+    expect(Math.abs(graze.times.isha - (before.times.isha + after.times.isha) / 2)).toBeLessThan(
+      3 * MINUTE_MS,
+    );
+  });
+
+  test("suggests the country's method, from a city or from the phone's zone", () => {
+    const at = { lat: 0, lon: 0, timeZone: 'Europe/Paris' };
+    const ofCountry = (countryCode: string) => usualMethod({ ...at, source: 'city', name: '', countryCode });
+    expect(['FR', 'CA', 'SA', 'EG', 'GB'].map(ofCountry)).toEqual([
+      'France',
+      'ISNA',
+      'UmmAlQura',
+      'Egypt',
+      'MWL',
+    ]);
+    expect(usualMethod({ ...at, source: 'gps' })).toBe('France');
+    expect(usualMethod({ ...at, source: 'gps', timeZone: 'GMT+01:00' })).toBe('MWL');
+  });
+});
+
+describe('Ramadan', () => {
+  const EVE_FIRST_LAST_EID = ['2027-02-07', '2027-02-08', '2027-03-08', '2027-03-09'];
+
+  test("prayer report 16: Umm al-Qura's Isha is 120 minutes after Maghrib from the first day to the last", () => {
+    const makkah = runnerIn('makkah', { method: 'UmmAlQura' });
+    expect(EVE_FIRST_LAST_EID.map((date) => ishaGapMin(makkah, date))).toEqual([90, 120, 120, 90]);
+  });
+
+  test('prayer report 18: an Isha offset adds to the Ramadan half hour', () => {
+    const makkah = runnerIn('makkah', { method: 'UmmAlQura', offsetsMin: { ...NO_OFFSETS, isha: 5 } });
+    expect(ishaGapMin(makkah, '2027-02-20')).toBe(125);
+  });
+
+  test('prayer report 19: a one-day correction moves both ends of Ramadan', () => {
+    const fasting = (shift: number) => EVE_FIRST_LAST_EID.map((date) => isRamadan(dayOfDate(date), shift));
+    expect(fasting(0)).toEqual([false, true, true, false]);
+    expect(fasting(-1)).toEqual([false, false, true, true]);
+    expect(fasting(1)).toEqual([true, true, false, false]);
+    expect(ishaGapMin(runnerIn('makkah', { method: 'UmmAlQura', hijriShiftDays: -1 }), '2027-03-09')).toBe(
+      120,
+    );
+  });
+});

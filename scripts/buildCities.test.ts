@@ -1,0 +1,59 @@
+import { cityAt } from '@charity/rules/prayer/cities';
+import { createCitySearch } from '@charity/rules/prayer/citySearch';
+import { dayAt, dayOfDate, zoneNamed } from '@charity/rules/prayer/clock';
+import { prayerDay } from '@charity/rules/prayer/prayerDay';
+import { DEFAULT_REMINDER_SETTINGS } from '@charity/rules/prayer/settings';
+import { isKnownZone } from '@charity/rules/zones';
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+
+const table = JSON.parse(readFileSync(new URL('../mobile/src/data/cities.json', import.meta.url), 'utf8'));
+const search = createCitySearch(table);
+const found = (typed: string) => search(typed).map(({ name, countryCode }) => `${name} ${countryCode}`);
+
+test.each([
+  ['Makkah', 'Mecca SA'],
+  ['la mecque', 'Mecca SA'],
+  ['مكة', 'Mecca SA'],
+  ['Londres', 'London GB'],
+  ['alger', 'Algiers DZ'],
+  ['  TROMSO ', 'Tromsø NO'],
+  ['Tromsø', 'Tromsø NO'],
+  ['trappes', 'Trappes FR'],
+  ['clichy sous bois', 'Clichy-sous-Bois FR'],
+  ['clichysousbois', 'Clichy-sous-Bois FR'],
+  ['St. Etienne', 'Saint-Étienne FR'],
+  ['İstanbul', 'Istanbul TR'],
+  ['ndjamena', "N'Djamena TD"],
+  ['birm', 'Birmingham GB'],
+  ['Birmingham, Alabama', 'Birmingham US'],
+  ['st denis france', 'Saint-Denis FR'],
+  ['londres royaume-uni', 'London GB'],
+])('"%s" finds %s first', (typed, city) => {
+  expect(found(typed)[0]).toBe(city);
+});
+
+test('tells namesakes apart by region and country', () => {
+  expect(search('Saint-Denis').slice(0, 2)).toMatchObject([
+    { countryCode: 'RE', timeZone: 'Indian/Reunion' },
+    { region: 'Île-de-France', country: { en: 'France', fr: 'France' }, timeZone: 'Europe/Paris' },
+  ]);
+});
+
+test('lists no district and no city twice, and nothing for nonsense', () => {
+  expect(found('marseille')).toEqual(['Marseille FR']);
+  expect(new Set(search('s').map(({ id }) => id)).size).toBe(40);
+  for (const typed of ['', ' - ', '.*', 'zzzzqq', 'x '.repeat(5000)]) expect(found(typed)).toEqual([]);
+});
+
+test('prayer report 6: in every bundled city Dhuhr falls on the date asked for', () => {
+  const wrong = table.names
+    .map((_, id) => cityAt(table, id))
+    .filter((city) => {
+      const [day, zone] = [dayOfDate('2027-01-01') + (city.id % 365), zoneNamed(city.timeZone)];
+      const { dhuhr } = prayerDay(day, city, zone, DEFAULT_REMINDER_SETTINGS).times;
+      return !isKnownZone(city.timeZone) || dayAt(dhuhr, zone) !== day;
+    });
+  expect(table.names.length).toBeGreaterThan(25_000);
+  expect(wrong).toEqual([]);
+});
