@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { houseColumn, instantColumn } from '../columns';
 
 export const users = pgTable(
@@ -15,6 +15,8 @@ export const users = pgTable(
     houseId: houseColumn(),
     /** The first pick is not a change. */
     houseChangedAt: instantColumn(),
+    /** Rises with every write to the user's points, so that a save can tell that what it read still holds. */
+    scoreVersion: integer().notNull().default(0),
     createdAt: instantColumn().notNull(),
   },
   (table) => [index('users_username_prefix').on(table.username.op('text_pattern_ops'))],

@@ -1,0 +1,17 @@
+import { getMyPoints, getScoringBasis } from '@charity/rules/contract/points';
+import { getPointSettings, listUserActivities, restoreActivity, setPointConfig, voidActivity } from '@charity/rules/contract/pointsAdmin';
+import { readLinesForOperator } from '../services/activities';
+import { setVoided } from '../services/activityChanges';
+import { changePointConfig, readPointSettings } from '../services/pointConfig';
+import { readMyPoints, readScoringBasis } from '../services/points';
+import { route } from './route';
+
+export const pointRoutes = [
+  route(getMyPoints, (ctx, { user, query }) => readMyPoints(ctx, user.id, query)),
+  route(getScoringBasis, (ctx, { user }) => readScoringBasis(ctx, user.id)),
+  route(getPointSettings, (ctx) => readPointSettings(ctx.db)),
+  route(setPointConfig, (ctx, { user, body }) => changePointConfig(ctx, user, body)),
+  route(listUserActivities, (ctx, { params, query }) => readLinesForOperator(ctx, params.id, query.cursor)),
+  route(voidActivity, (ctx, { user, params, body }) => setVoided(ctx, user, params.id, { ...body, voided: true })),
+  route(restoreActivity, (ctx, { user, params, body }) => setVoided(ctx, user, params.id, { ...body, voided: false })),
+];

@@ -1,0 +1,85 @@
+import type { ActivityUpload, ActivityWithShare } from '@charity/rules/contract/activities';
+import type { ScoringFacts } from '@charity/rules/contract/points';
+import { decodeRoute, routeThumbnail } from '@charity/rules/route';
+import { factsOf } from '@charity/rules/scoring/flaws';
+import { scoreOf } from '@charity/rules/scoring/score';
+import type { Context } from '../core/context';
+import { refusal } from '../core/refusals';
+import { isUniqueViolation } from '../db/errors';
+import type { ActivityRow } from '../db/schema/activities';
+import type { Db } from '../db/types';
+import { lockAccount } from './accounts';
+import { activityDeleted, readActivity } from './activities';
+import { toActivityWithShare } from './activityViews';
+import { commitChanges } from './scoring/commit';
+import { readLedger, spanAround } from './scoring/ledger';
+import { deltaOf, reckon } from './scoring/rescore';
+import { toStored } from './scoring/storedScore';
+
+/** Within about a month either side of an upload. It bounds the cost of scoring one. */
+export const MAX_NEARBY_ACTIVITIES = 5000;
+
+const idTaken = () => refusal(409, 'id_taken', 'Another activity has this id.', { field: 'id' });
+
+interface Arrival {
+  userId: string;
+  upload: ActivityUpload;
+  facts: ScoringFacts;
+  thumbnail: string[];
+  receivedAt: Date;
+}
+
+/** One read and one write. Returns null if the user's points changed between the two. */
+async function attemptSave(db: Db, arrival: Arrival): Promise<ActivityWithShare | null> {
+  const { userId, upload, facts, thumbnail, receivedAt } = arrival;
+  const ledger = await readLedger(db, userId, spanAround(facts.startedAtMs), facts);
+  if (ledger.wasDeleted) throw activityDeleted();
+  if (ledger.ownerId === userId) return readActivity(db, userId, upload.id);
+  if (ledger.ownerId) throw idTaken();
+  const houseId = ledger.houseAtStart;
+  if (!houseId) throw refusal(409, 'house_needed', 'Pick a House before saving an activity.');
+  if (ledger.entries.length >= MAX_NEARBY_ACTIVITIES) {
+    const message = `An account holds at most ${MAX_NEARBY_ACTIVITIES} activities in two months.`;
+    throw refusal(409, 'too_many_activities', message);
+  }
+
+  const { fresh, changes } = reckon(ledger, [{ ...facts, houseId, receivedAtMs: receivedAt.getTime() }]);
+  const added: ActivityRow = {
+    ...upload,
+    ...toStored(scoreOf(fresh, upload.id)),
+    userId,
+    startedAt: new Date(facts.startedAtMs),
+    endedAt: new Date(facts.endedAtMs),
+    receivedAt,
+    houseIdAtTime: houseId,
+    flaw: facts.flaw,
+    voidNote: null,
+    sessionId: upload.sessionId ?? null,
+    thumbnail,
+  };
+  const deltas = [...changes.deltas, deltaOf(added, 1)];
+  const housePoints = await commitChanges(db, ledger, { added, scores: changes.scores, deltas });
+  return housePoints && toActivityWithShare(added, housePoints);
+}
+
+function saveUnderLock(db: Db, arrival: Arrival): Promise<ActivityWithShare> {
+  return db.transaction(async (tx) => {
+    await lockAccount(tx, arrival.userId);
+    const saved = await attemptSave(tx, arrival);
+    if (!saved) throw new Error("A user's points changed while the account was locked.");
+    return saved;
+  });
+}
+
+/** A runner seldom writes twice at once, so the lock and its three extra round trips are kept for when one does. */
+export async function saveUpload({ db, clock }: Context, userId: string, upload: ActivityUpload) {
+  const receivedAt = clock.now();
+  const route = decodeRoute(upload);
+  const facts = factsOf(upload, receivedAt.getTime(), route);
+  const arrival = { userId, upload, facts, thumbnail: routeThumbnail(route), receivedAt };
+  try {
+    return (await attemptSave(db, arrival)) ?? (await saveUnderLock(db, arrival));
+  } catch (error) {
+    throw isUniqueViolation(error) ? idTaken() : error;
+  }
+}
