@@ -1,3 +1,37 @@
+CREATE TABLE "activities" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"moving_seconds" integer NOT NULL,
+	"distance_m" integer NOT NULL,
+	"elevation_gain_m" integer NOT NULL,
+	"points" integer NOT NULL,
+	"distance_points" integer NOT NULL,
+	"pace_points" integer NOT NULL,
+	"plan_points" integer NOT NULL,
+	"streak_points" integer NOT NULL,
+	"zero_reason" text,
+	"flaw" text,
+	"void_note" text,
+	"type" text NOT NULL,
+	"house_id_at_time" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"title" text NOT NULL,
+	"session_id" text,
+	"thumbnail" text[] NOT NULL,
+	"split_seconds" integer[] NOT NULL,
+	"segment_breaks" integer[] NOT NULL,
+	"polyline" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_activities" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "deleted_activities_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "apple_accounts" (
 	"subject" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -50,6 +84,11 @@ CREATE TABLE "plan_periods" (
 	"reference" text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "point_configs" (
+	"effective_at" timestamp (3) with time zone PRIMARY KEY NOT NULL,
+	"config" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "enrollments" (
 	"user_id" uuid NOT NULL,
 	"program_id" text NOT NULL,
@@ -84,6 +123,33 @@ CREATE TABLE "sign_in_codes" (
 	"resend_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "house_totals" (
+	"month" text NOT NULL,
+	"house_id" text NOT NULL,
+	"slot" smallint NOT NULL,
+	"points" bigint NOT NULL,
+	CONSTRAINT "house_totals_month_house_id_slot_pk" PRIMARY KEY("month","house_id","slot")
+);
+--> statement-breakpoint
+CREATE TABLE "rank_bands" (
+	"month" text NOT NULL,
+	"board" text NOT NULL,
+	"band" integer NOT NULL,
+	"slot" smallint NOT NULL,
+	"runners" integer NOT NULL,
+	CONSTRAINT "rank_bands_month_board_band_slot_pk" PRIMARY KEY("month","board","band","slot")
+);
+--> statement-breakpoint
+CREATE TABLE "runner_totals" (
+	"user_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"board" text NOT NULL,
+	"points" integer NOT NULL,
+	"distance_m" bigint NOT NULL,
+	"activity_count" integer NOT NULL,
+	CONSTRAINT "runner_totals_user_id_month_board_pk" PRIMARY KEY("user_id","month","board")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text,
@@ -92,11 +158,14 @@ CREATE TABLE "users" (
 	"avatar_id" uuid,
 	"house_id" text,
 	"house_changed_at" timestamp (3) with time zone,
+	"score_version" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_username_unique" UNIQUE("username")
 );
 --> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_activities" ADD CONSTRAINT "deleted_activities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "apple_accounts" ADD CONSTRAINT "apple_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -106,6 +175,8 @@ ALTER TABLE "plan_periods" ADD CONSTRAINT "plan_periods_user_id_users_id_fk" FOR
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_program_id_programs_id_fk" FOREIGN KEY ("program_id") REFERENCES "public"."programs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "runner_totals" ADD CONSTRAINT "runner_totals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "activities_user_start" ON "activities" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "apple_accounts_user" ON "apple_accounts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_owner" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_pair" ON "friendships" USING btree (least("from_user_id", "to_user_id"),greatest("from_user_id", "to_user_id"));--> statement-breakpoint
@@ -115,4 +186,5 @@ CREATE INDEX "plan_periods_user" ON "plan_periods" USING btree ("user_id","ends_
 CREATE INDEX "enrollments_program" ON "enrollments" USING btree ("program_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_sent" ON "sign_in_codes" USING btree ("sent_at");--> statement-breakpoint
+CREATE INDEX "runner_totals_ranking" ON "runner_totals" USING btree ("month","board","points","user_id");--> statement-breakpoint
 CREATE INDEX "users_username_prefix" ON "users" USING btree ("username" text_pattern_ops);

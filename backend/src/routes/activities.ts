@@ -1,4 +1,10 @@
-import { deleteActivity, editActivity, getActivity, listActivities, saveActivity } from '@charity/rules/contract/activities';
+import {
+  deleteActivity,
+  editActivity,
+  getActivity,
+  listActivities,
+  saveActivity,
+} from '@charity/rules/contract/activities';
 import { readActivity, readHistory } from '../services/activities';
 import { changeActivity, removeActivity } from '../services/activityChanges';
 import { saveUpload } from '../services/activityUploads';
@@ -8,7 +14,9 @@ import { DONE, route } from './route';
 const UPLOAD_LIMIT_BYTES = 1_100_000;
 
 export const activityRoutes = [
-  route(saveActivity, (ctx, { user, body }) => saveUpload(ctx, user.id, body), { bodyLimit: UPLOAD_LIMIT_BYTES }),
+  route(saveActivity, (ctx, { user, body }) => saveUpload(ctx, user.id, body), {
+    bodyLimit: UPLOAD_LIMIT_BYTES,
+  }),
   route(listActivities, (ctx, { user, query }) => readHistory(ctx, user.id, query.cursor)),
   route(getActivity, (ctx, { user, params }) => readActivity(ctx.db, user.id, params.id)),
   route(editActivity, (ctx, { user, params, body }) => changeActivity(ctx, user.id, params.id, body)),

@@ -1,9 +1,12 @@
+import { activityRoutes } from './activities';
 import { authRoutes } from './auth';
 import { friendRoutes } from './friends';
+import { leaderboardRoutes } from './leaderboards';
 import { meRoutes } from './me';
 import { operatorRoutes } from './operators';
 import { planRoutes } from './plans';
 import { programRoutes } from './programs';
+import { pointRoutes } from './points';
 import type { Route } from './route';
 import { serverRoutes } from './server';
 
@@ -12,6 +15,9 @@ export const routes: Route[] = [
   ...serverRoutes,
   ...authRoutes,
   ...meRoutes,
+  ...activityRoutes,
+  ...pointRoutes,
+  ...leaderboardRoutes,
   ...operatorRoutes,
   ...friendRoutes,
   ...planRoutes,

@@ -26,13 +26,18 @@ test('an empty month has four Houses at 0, and the caller pinned first with 0', 
 });
 
 test('ties share a rank, and a runner with no points is pinned below everyone', async () => {
-  for (const distanceM of [5000, 3000, 5000]) await run(await server.signUp(), '2026-03-02T08:00:00Z', distanceM);
+  for (const distanceM of [5000, 3000, 5000])
+    await run(await server.signUp(), '2026-03-02T08:00:00Z', distanceM);
   const idle = await server.signUp();
   const { activity } = await run(idle, '2026-03-02T08:00:00Z', 9000);
   await idle.call(deleteActivity, { params: { id: activity.id } });
 
   const { rows, own } = await board(idle, 'community', '2026-03');
-  expect(standings(rows)).toEqual([[1, 50], [1, 50], [3, 30]]);
+  expect(standings(rows)).toEqual([
+    [1, 50],
+    [1, 50],
+    [3, 30],
+  ]);
   expect(own).toMatchObject({ rank: 4, points: 0 });
   expect(Object.keys(rows[0]?.user ?? {})).toEqual(['id', 'username', 'displayName', 'avatarUrl', 'houseId']);
 });
@@ -52,11 +57,15 @@ test('pages list everyone once with exact ranks, through a tie that spans two pa
 
   const reader = await server.signUp();
   const pages = [await board(reader, 'community', '2026-05')];
-  for (let cursor; (cursor = pages.at(-1)?.nextCursor); ) {
+  for (let cursor; (cursor = pages.at(-1)?.nextCursor);) {
     pages.push(await board(reader, 'community', '2026-05', cursor));
   }
   const rows = pages.flatMap((page) => page.rows);
-  expect(pages.map((page) => [page.rows.length, page.own?.rank])).toEqual([[50, 113], [50, undefined], [12, undefined]]);
+  expect(pages.map((page) => [page.rows.length, page.own?.rank])).toEqual([
+    [50, 113],
+    [50, undefined],
+    [12, undefined],
+  ]);
   expect(standings(rows)).toEqual(points.map((each) => [rankOf(each), each]));
   expect(new Set(rows.map((row) => row.user.id)).size).toBe(points.length);
 });

@@ -1,5 +1,11 @@
 import { getMyPoints, getScoringBasis } from '@charity/rules/contract/points';
-import { getPointSettings, listUserActivities, restoreActivity, setPointConfig, voidActivity } from '@charity/rules/contract/pointsAdmin';
+import {
+  getPointSettings,
+  listUserActivities,
+  restoreActivity,
+  setPointConfig,
+  voidActivity,
+} from '@charity/rules/contract/pointsAdmin';
 import { readLinesForOperator } from '../services/activities';
 import { setVoided } from '../services/activityChanges';
 import { changePointConfig, readPointSettings } from '../services/pointConfig';
@@ -12,6 +18,10 @@ export const pointRoutes = [
   route(getPointSettings, (ctx) => readPointSettings(ctx.db)),
   route(setPointConfig, (ctx, { user, body }) => changePointConfig(ctx, user, body)),
   route(listUserActivities, (ctx, { params, query }) => readLinesForOperator(ctx, params.id, query.cursor)),
-  route(voidActivity, (ctx, { user, params, body }) => setVoided(ctx, user, params.id, { ...body, voided: true })),
-  route(restoreActivity, (ctx, { user, params, body }) => setVoided(ctx, user, params.id, { ...body, voided: false })),
+  route(voidActivity, (ctx, { user, params, body }) =>
+    setVoided(ctx, user, params.id, { ...body, voided: true }),
+  ),
+  route(restoreActivity, (ctx, { user, params, body }) =>
+    setVoided(ctx, user, params.id, { ...body, voided: false }),
+  ),
 ];

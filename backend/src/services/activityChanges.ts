@@ -14,7 +14,11 @@ export function changeActivity({ db }: Context, userId: string, id: string, { ti
   return db.transaction(async (tx) => {
     await lockAccount(tx, userId);
     if (title !== undefined || type) {
-      const [row] = await tx.update(activities).set({ title, type }).where(ownActivity(userId, id)).returning();
+      const [row] = await tx
+        .update(activities)
+        .set({ title, type })
+        .where(ownActivity(userId, id))
+        .returning();
       if (row && type) await rescoreAround(tx, row);
     }
     return readActivity(tx, userId, id);

@@ -69,7 +69,13 @@ export async function readLeaderboard(
 ): Promise<ReplyOf<typeof getLeaderboard>> {
   const month = askedMonth || monthOf(clock.now());
   if (scope === 'houses') {
-    return { month, houses: houseShares(await readHousePoints(db, month)), rows: [], own: null, nextCursor: null };
+    return {
+      month,
+      houses: houseShares(await readHousePoints(db, month)),
+      rows: [],
+      own: null,
+      nextCursor: null,
+    };
   }
   const after = readCursor(cursor);
   const [board] = await selectBoard(db, { userId, scope, month, afterPoints: after.key, afterId: after.id });

@@ -25,7 +25,9 @@ export function changePointConfig({ db, clock }: Context, operator: Operator, co
     const at = clock.now();
     // Later than the last change even if that was made by a server whose clock is ahead.
     const earliestMs = before.history[0] ? Date.parse(before.history[0].effectiveAt) + 1 : 0;
-    await tx.insert(pointConfigs).values({ effectiveAt: new Date(Math.max(at.getTime(), earliestMs)), config });
+    await tx
+      .insert(pointConfigs)
+      .values({ effectiveAt: new Date(Math.max(at.getTime(), earliestMs)), config });
     await recordAudit(tx, {
       operator,
       at,

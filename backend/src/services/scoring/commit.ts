@@ -29,7 +29,12 @@ const activityColumns = getTableColumns(activities);
 const { month, points, distanceM, activityCount } = runnerTotals;
 const deltaColumns = { month, houseId: houseTotals.houseId, points, distanceM, activityCount };
 const namesOf = (columns: object) => sql.raw(Object.keys(columns).map(toSnakeCase).join(', '));
-const givenValuesOf = (columns: object) => sql.raw(Object.keys(columns).map((key) => `given."${key}"`).join(', '));
+const givenValuesOf = (columns: object) =>
+  sql.raw(
+    Object.keys(columns)
+      .map((key) => `given."${key}"`)
+      .join(', '),
+  );
 
 // Every part hangs on `claim`, so nothing is written unless the version still stands. Rows that runners share
 // are written in one order, by this statement alone, so two commits cannot deadlock.
