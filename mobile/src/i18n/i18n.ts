@@ -1,0 +1,43 @@
+import 'intl-pluralrules';
+import { LANGUAGES, type Language } from '@charity/rules/format';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en } from './en';
+import { fr } from './fr';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+function deviceLanguage(): Language {
+  const preferred = getLocales().flatMap(({ languageCode }) =>
+    LANGUAGES.filter((known) => known === languageCode),
+  );
+  return preferred[0] ?? 'en';
+}
+
+/** Each area words its own refusals; they are looked up together, by code. */
+function bundle(areas: Record<string, { errors?: object }>) {
+  const errors = Object.values(areas).reduce((all, area) => ({ ...all, ...area.errors }), {});
+  return { translation: { ...areas, errors } };
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { en: bundle(en), fr: bundle(fr) },
+  lng: deviceLanguage(),
+  fallbackLng: 'en',
+  initAsync: false,
+  // React Native draws strings as text.
+  interpolation: { escapeValue: false },
+});
+
+export const currentLanguage = () => i18n.language as Language;
+
+export async function setLanguage(choice: Language | 'system'): Promise<void> {
+  await i18n.changeLanguage(choice === 'system' ? deviceLanguage() : choice);
+}
