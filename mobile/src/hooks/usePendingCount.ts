@@ -1,0 +1,4 @@
+/** How many of this account's activities have changes that the server has not taken yet. */
+export function usePendingCount(): number {
+  return 0;
+}

@@ -1,0 +1,33 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import type { StackParams } from '../types/navigation';
+
+/** The web build's addresses under /app, and the phone's under charityrun://. */
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['charityrun://'],
+  config: {
+    path: Platform.OS === 'web' ? 'app' : undefined,
+    screens: {
+      Welcome: 'welcome',
+      FirstHouse: 'welcome/house',
+      Tabs: { screens: { Home: '', Leaderboards: 'leaderboards', Feed: 'feed', Profile: 'profile' } },
+      Record: { path: 'record', parse: { targetDistanceM: Number, targetSeconds: Number } },
+      Finish: 'finish',
+      History: 'history',
+      Activity: 'activities/:id',
+      Story: 'activities/:id/story',
+      MyPoints: 'points',
+      ChangeHouse: 'profile/house',
+      EditProfile: 'profile/edit',
+      Friends: 'friends',
+      Reminders: 'reminders',
+      CityPicker: 'reminders/city',
+      Plans: 'plans',
+      Programs: 'programs',
+      Program: 'programs/:id',
+      Transparency: 'transparency',
+      DonationMonth: 'transparency/:month',
+      Proof: 'proof',
+    },
+  },
+};

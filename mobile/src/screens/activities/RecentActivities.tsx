@@ -1,0 +1,3 @@
+export function RecentActivities() {
+  return null;
+}

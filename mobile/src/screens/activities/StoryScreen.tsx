@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common/Screen';
+
+export function StoryScreen() {
+  return <Screen title="Story">{null}</Screen>;
+}

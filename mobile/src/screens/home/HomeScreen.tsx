@@ -1,0 +1,9 @@
+import { Screen } from '../../components/common/Screen';
+
+export function HomeScreen() {
+  return (
+    <Screen title="Home" tab>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common/Screen';
+
+export function ProgramScreen() {
+  return <Screen title="Program">{null}</Screen>;
+}

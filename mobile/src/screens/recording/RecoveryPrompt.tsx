@@ -1,0 +1,3 @@
+export function RecoveryPrompt() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NextReminderCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PrayerSoonNotice() {
+  return null;
+}

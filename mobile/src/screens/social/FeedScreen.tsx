@@ -1,0 +1,9 @@
+import { Screen } from '../../components/common/Screen';
+
+export function FeedScreen() {
+  return (
+    <Screen title="Feed" tab>
+      {null}
+    </Screen>
+  );
+}

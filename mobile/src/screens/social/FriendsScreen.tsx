@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common/Screen';
+
+export function FriendsScreen() {
+  return <Screen title="Friends">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common/Screen';
+
+export function ProofScreen() {
+  return <Screen title="Proof">{null}</Screen>;
+}

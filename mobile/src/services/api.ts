@@ -1,0 +1,64 @@
+import { requestFor, type Endpoint, type InputArgs, type ReplyOf } from '@charity/rules/contract/endpoint';
+import { ApiError, readReply, unreachable } from '@charity/rules/contract/errors';
+import { SERVER_URL } from '../config/server';
+import { markOffline } from './connection';
+import { currentAccountId, endSession, sessionToken } from './session';
+
+const READ_TIMEOUT_MS = 15_000;
+const WRITE_TIMEOUT_MS = 60_000;
+
+/** The full address of a path that the server gave, such as an avatar's. */
+export const serverUrl = (path: string) => SERVER_URL + path;
+
+async function send({ method, url, json }: ReturnType<typeof requestFor>, token: string | null) {
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS);
+  try {
+    const response = await fetch(serverUrl(url), {
+      method,
+      body: json,
+      signal: abort.signal,
+      headers: {
+        ...(json && { 'content-type': 'application/json' }),
+        ...(token && { authorization: `Bearer ${token}` }),
+      },
+    });
+    return { status: response.status, text: await response.text() };
+  } catch (cause) {
+    markOffline();
+    throw unreachable(cause);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+async function tokenOf(accountId: string | null): Promise<string | null> {
+  const token = await sessionToken().catch((cause: unknown) => {
+    throw unreachable(cause);
+  });
+  if (accountId !== currentAccountId()) {
+    throw new ApiError(401, { code: 'signed_out', message: 'This account is no longer signed in.' });
+  }
+  return token;
+}
+
+/** Calls the server for one account, and never with another's token. Every failure is an ApiError. */
+export async function apiAs<E extends Endpoint>(
+  accountId: string | null,
+  target: E,
+  ...input: InputArgs<E>
+): Promise<ReplyOf<E>> {
+  const token = target.access === 'public' ? null : await tokenOf(accountId);
+  const { status, text } = await send(requestFor(target, ...input), token);
+  try {
+    return readReply(status, text) as ReplyOf<E>;
+  } catch (error) {
+    const sessionRefused = error instanceof ApiError && error.status === 401 && target.access !== 'public';
+    if (sessionRefused && accountId !== null && accountId === currentAccountId()) await endSession();
+    throw error;
+  }
+}
+
+export function api<E extends Endpoint>(target: E, ...input: InputArgs<E>): Promise<ReplyOf<E>> {
+  return apiAs(currentAccountId(), target, ...input);
+}

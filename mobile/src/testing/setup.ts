@@ -1,0 +1,35 @@
+import { configure } from '@testing-library/react-native';
+import { rows } from './mocks/androidStorage';
+import { keychain } from './mocks/secureStore';
+
+jest.mock('../config/server', () => ({ SERVER_URL: process.env.TEST_SERVER_URL }));
+jest.mock('@react-native-async-storage/async-storage', () => require('./mocks/androidStorage'));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-secure-store', () => require('./mocks/secureStore'));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = require('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    randomUUID,
+    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+  };
+});
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => {
+  rows.clear();
+  keychain.clear();
+});

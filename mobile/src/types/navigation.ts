@@ -1,0 +1,52 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Home: undefined;
+  Leaderboards: undefined;
+  Feed: undefined;
+  Profile: undefined;
+};
+
+/** Flat, so that it survives in the web build's address. */
+export interface TrainingTarget {
+  sessionId: string;
+  sessionLabel: string;
+  targetDistanceM?: number;
+  targetSeconds?: number;
+  sessionNotes?: string;
+}
+
+export type StackParams = {
+  Welcome: undefined;
+  FirstHouse: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Record: TrainingTarget | undefined;
+  Finish: undefined;
+  History: undefined;
+  Activity: { id: string };
+  /** The id of a saved activity, or of the finished recording. */
+  Story: { id: string };
+  MyPoints: undefined;
+  ChangeHouse: undefined;
+  EditProfile: undefined;
+  Friends: undefined;
+  Reminders: undefined;
+  CityPicker: undefined;
+  Plans: undefined;
+  Programs: undefined;
+  Program: { id: string };
+  Transparency: undefined;
+  DonationMonth: { month: string };
+  Proof: { url: string; name: string };
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types from here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Merged with the library's own.
+    interface RootParamList extends StackParams {}
+  }
+}
