@@ -45,7 +45,7 @@ export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.data/', 'test-results/', 'playwright-report/']),
   expo,
   {
-    settings: { react: { version: '19.2' } },
+    settings: { react: { version: '19.2' }, 'import/ignore': ['node_modules'] },
     rules: {
       'no-empty': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
