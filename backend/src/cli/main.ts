@@ -1,20 +1,56 @@
 import { Command } from 'commander';
+import manifest from '../../package.json';
 import { readSettings } from '../core/settings';
 import { StartupError } from '../core/startupError';
+import { openDatabase } from '../db/open';
+import { backUp, restore } from './backups';
 import { serve } from './serve';
 
-const program = new Command('charity-running-tracker').description(
-  'The Charity Running Tracker server, with the web app and the back office.',
-);
+const SETTINGS_HELP = `
+Settings are environment variables. With none, the server runs in local mode.
+  PORT, HOST      where to listen (3000, 127.0.0.1)
+  DATA_DIR        the folder of the embedded database (.data)
+  DATABASE_URL    use PostgreSQL instead
+  SMTP_URL        mail sign-in codes instead of printing them
+  ADMIN_EMAILS    the operators (admin@example.com)
+  NODE_ENV        "production" requires the three above
+The others are in docs/operating.md.`;
+
+const settings = () => readSettings(process.env);
+
+const program = new Command('charity-running-tracker')
+  .description('Start the Charity Running Tracker server, with the web app and the back office.')
+  .version(manifest.version)
+  .addHelpText('after', SETTINGS_HELP)
+  .showHelpAfterError('Add --help to see the commands.');
 
 program
   .command('start', { isDefault: true })
   .description('start the server (the default)')
-  .action(() => serve(readSettings(process.env)));
+  .action(async () => serve(settings(), await openDatabase(settings())));
+
+program
+  .command('demo')
+  .description('start it on a separate database that holds a sample community')
+  .action(async () => (await import('./demo')).serveDemo(settings()));
+
+program
+  .command('backup')
+  .description('write the whole database, with its files, to one new file')
+  .argument('<file>', 'such as backup.jsonl.gz')
+  .action((file: string) => backUp(settings(), file));
+
+program
+  .command('restore')
+  .description('fill a new database, embedded or PostgreSQL, from a backup')
+  .argument('<file>', 'a file written by "backup"')
+  .action((file: string) => restore(settings(), file));
 
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof StartupError)) throw error;
-  program.error(error.message);
+  // The system's own errors, such as a folder that cannot be written, name their path and need no stack.
+  if (!(error instanceof StartupError || (error instanceof Error && 'syscall' in error))) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
 }

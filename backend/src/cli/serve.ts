@@ -1,19 +1,60 @@
+import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
 import { systemClock } from '../core/clock';
-import { consoleMailer } from '../core/mailer';
+import { createMailer } from '../core/mailer';
 import type { Settings } from '../core/settings';
-import { openDatabase } from '../db/open';
+import { StartupError } from '../core/startupError';
+import type { OpenDatabase } from '../db/types';
 
-export async function serve(settings: Settings): Promise<void> {
-  const database = await openDatabase(settings);
-  const app = await buildApp({ db: database.db, clock: systemClock, mailer: consoleMailer, settings });
+const SHUTDOWN_GRACE_MS = 8000;
+
+/** Requests under way get their answer before the database closes. */
+function closeOnSignal(app: FastifyInstance): void {
+  let isClosing = false;
+  function close() {
+    // Ctrl-C arrives twice when npm passes it on.
+    if (isClosing) return;
+    isClosing = true;
+    // A connection that was busy would otherwise be kept alive long after its last answer.
+    setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    void app.close();
+  }
+  process.on('SIGINT', close).on('SIGTERM', close);
+}
+
+function greeting(settings: Settings, address: string): string[] {
+  const lines = [
+    'Charity Running Tracker is ready.',
+    `  App:         ${address}/app`,
+    `  Back office: ${address}/admin`,
+  ];
+  if (!settings.localMode) return lines;
+  return [
+    ...lines,
+    `  Data:        ${settings.databaseUrl ? 'PostgreSQL' : settings.dataDir}`,
+    `Sign in with any email address; its code is ${settings.smtpUrl ? 'mailed' : 'printed here'}.`,
+    `For the back office, sign in as ${settings.operatorEmails.join(' or ')}.`,
+  ];
+}
+
+export async function serve(settings: Settings, database: OpenDatabase): Promise<void> {
+  const { port, host } = settings;
+  const app = await buildApp({
+    db: database.db,
+    clock: systemClock,
+    mailer: createMailer(settings),
+    settings,
+  });
   app.addHook('onClose', () => database.close());
-  const address = await app.listen({ port: settings.port, host: settings.host });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
-  console.log(
-    `Charity Running Tracker is ready.\n  App:         ${address}/app\n  Back office: ${address}/admin`,
-  );
-  console.log(
-    `Sign in with any email; its code is printed here. The operator is ${settings.operatorEmails[0]}.`,
-  );
+  await app.ready();
+  const address = await app.listen({ port, host }).catch(async (cause: NodeJS.ErrnoException) => {
+    await app.close();
+    const problem = cause.code === 'EADDRINUSE' ? 'it is in use' : cause.message;
+    throw new StartupError(`Cannot listen on ${host} port ${port}: ${problem}. Set another PORT or HOST.`, {
+      cause,
+    });
+  });
+  closeOnSignal(app);
+  console.log(greeting(settings, address).join('\n'));
 }

@@ -21,3 +21,6 @@ export interface Caller {
 export interface Operator extends Caller {
   email: string;
 }
+
+/** Logs a failure that the request survives. */
+export type Warn = (error: unknown) => undefined;

@@ -1,7 +1,23 @@
-/** The SQL state or system code behind an error. Drizzle wraps the driver's error as its `cause`. */
-export function errorCode(error: unknown): string | undefined {
-  if (!(error instanceof Error)) return undefined;
-  return 'code' in error && typeof error.code === 'string' ? error.code : errorCode(error.cause);
+import { DrizzleQueryError } from 'drizzle-orm';
+
+function driverError(error: unknown): { code?: unknown; message?: string } {
+  const inner = error instanceof DrizzleQueryError ? error.cause : error;
+  return inner instanceof Error ? inner : {};
 }
 
-export const isUniqueViolation = (error: unknown) => errorCode(error) === '23505';
+export const isUniqueViolation = (error: unknown) => driverError(error).code === '23505';
+
+/** A row that the statement refers to was deleted a moment earlier. */
+export const isMissingReference = (error: unknown) => driverError(error).code === '23503';
+
+// SQL states for a lost connection, a deadlock, a full disk or pool, a shutdown and a read-only standby;
+// then the system's codes for a host that does not answer.
+const TEMPORARY_CODE =
+  /^(08...|40001|40P01|53...|57...|25006|ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)$/;
+// `pg` gives these no code.
+const TEMPORARY_MESSAGE = /^Connection terminated|is not queryable$|^timeout exceeded when trying to connect/;
+
+export function isUnavailable(error: unknown): boolean {
+  const { code, message = '' } = driverError(error);
+  return TEMPORARY_CODE.test(String(code)) || TEMPORARY_MESSAGE.test(message);
+}

@@ -1,11 +1,32 @@
 import { join } from 'node:path';
 import type { Settings } from '../core/settings';
-import type { OpenDatabase } from './types';
+import { migrate } from './migrations';
+import type { Db, OpenDatabase } from './types';
 
-/** Opens the database and migrates it. Only the driver in use is loaded. */
-export async function openDatabase(
-  settings: Pick<Settings, 'databaseUrl' | 'dataDir'>,
+type Location = Pick<Settings, 'databaseUrl' | 'dataDir'>;
+
+export const embeddedDirectory = ({ dataDir }: Location) => join(dataDir, 'database');
+
+/** Leaves the schema as it is. Only the driver in use is loaded. `fill` is for a new embedded database. */
+export async function connectDatabase(
+  location: Location,
+  fill?: (db: Db) => Promise<void>,
 ): Promise<OpenDatabase> {
-  if (settings.databaseUrl) return (await import('./postgres')).openPostgres(settings.databaseUrl);
-  return (await import('./embedded')).openEmbedded(join(settings.dataDir, 'database'));
+  if (location.databaseUrl) return (await import('./postgres')).connectPostgres(location.databaseUrl);
+  return (await import('./embedded')).connectEmbedded(embeddedDirectory(location), fill);
+}
+
+/** Connects and brings the schema up to date. */
+export async function openDatabase(
+  location: Location,
+  fill?: (db: Db) => Promise<void>,
+): Promise<OpenDatabase> {
+  const database = await connectDatabase(location, fill);
+  try {
+    await migrate(database.db);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return database;
 }

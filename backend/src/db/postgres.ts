@@ -1,12 +1,40 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { MIGRATIONS_DIR } from '../core/paths';
-import type { OpenDatabase } from './types';
+import { describeError } from '../core/describeError';
+import { StartupError } from '../core/startupError';
+import type { Db, OpenDatabase } from './types';
 
-export async function openPostgres(url: string): Promise<OpenDatabase> {
-  const pool = new pg.Pool({ connectionString: url, max: 16 });
-  const db = drizzle(pool, { casing: 'snake_case' });
-  await migrate(db, { migrationsFolder: MIGRATIONS_DIR });
+const OPTIONS = { casing: 'snake_case' } as const;
+
+export async function connectPostgres(url: string): Promise<OpenDatabase> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 16,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+  });
+  // A dropped connection is an "error" event, which ends the process unless it is heard. Queries that were
+  // using it are rejected as well, and the pool replaces it.
+  pool.on('connect', (client) =>
+    client.on('error', (error) => console.error(`Lost a database connection: ${describeError(error)}`)),
+  );
+  pool.on('error', () => undefined);
+
+  const db: Db = drizzle(pool, OPTIONS);
+  const byConnection = new WeakMap<pg.PoolClient, Db>();
+  // Drizzle's own version never gives a connection back if BEGIN fails, so restarts would drain the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const connection = byConnection.get(client) ?? drizzle(client, OPTIONS);
+    byConnection.set(client, connection);
+    return connection.transaction(work, config).finally(() => client.release());
+  };
+
+  try {
+    await pool.query('select 1');
+  } catch (cause) {
+    await pool.end();
+    throw new StartupError(`Cannot connect to the PostgreSQL in DATABASE_URL: ${String(cause)}`, { cause });
+  }
   return { db, close: () => pool.end() };
 }

@@ -1,9 +1,10 @@
 import { errorReply } from '@charity/rules/contract/errors';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller, Context } from '../core/context';
 import { refusal, signedOut } from '../core/refusals';
 import { bearerToken, type Route } from '../routes/route';
 import { findCaller } from '../services/sessions';
+import { createRateLimits } from './rateLimits';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -24,16 +25,29 @@ function schemaOf({ endpoint }: Route) {
   };
 }
 
-export function registerApi(app: FastifyInstance, ctx: Context, routes: Route[]): void {
+/** Many clients name the JSON type on every request, with or without a body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, undefined) : parse(request, text, done),
+  );
+}
+
+export async function registerApi(app: FastifyInstance, ctx: Context, routes: Route[]): Promise<void> {
+  const checkRate = await createRateLimits(app, ctx);
   app.decorateRequest('caller');
+  acceptEmptyJson(app);
+
   for (const route of routes) {
     const { method, path, access } = route.endpoint;
 
     // This runs before the body is read, so a stranger cannot make the server take in an upload.
-    async function checkAccess(request: FastifyRequest) {
+    async function admit(request: FastifyRequest, reply: FastifyReply) {
+      const token = access !== 'public' && bearerToken(request);
+      if (token) request.caller = await findCaller(ctx, token);
+      await checkRate(request, reply, route.isCostly ?? false);
+      void reply.header('cache-control', 'no-store');
       if (access === 'public') return;
-      const token = bearerToken(request);
-      request.caller = token ? await findCaller(ctx, token) : undefined;
       if (!request.caller) throw signedOut();
       if (access === 'operator' && !request.caller.isOperator) {
         throw refusal(403, 'operators_only', 'Only an operator can do this.');
@@ -45,7 +59,7 @@ export function registerApi(app: FastifyInstance, ctx: Context, routes: Route[])
       url: path,
       schema: schemaOf(route),
       bodyLimit: route.bodyLimit,
-      onRequest: checkAccess,
+      onRequest: admit,
       handler: async (request, reply) => {
         const { params, query, body, caller } = request;
         return await route.handle(ctx, { params, query, body, user: caller, request, reply });

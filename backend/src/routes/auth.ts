@@ -1,14 +1,17 @@
-import { requestCode, signOut, verifyCode } from '@charity/rules/contract/auth';
+import { requestCode, signInWithApple, signOut, verifyCode } from '@charity/rules/contract/auth';
+import { signInApple } from '../services/appleSignIn';
 import { endSession } from '../services/sessions';
 import { sendSignInCode, signInWithCode } from '../services/signInCodes';
-import { bearerToken, DONE, route } from './route';
+import { bearerToken, DONE, route, warnFor } from './route';
 
 export const authRoutes = [
-  route(requestCode, async (ctx, { body }) => {
-    const resendAt = await sendSignInCode(ctx, body.email);
-    return { ...DONE, resendAt: resendAt.toISOString() };
-  }),
+  route(
+    requestCode,
+    async (ctx, { body }) => ({ ...DONE, resendAt: (await sendSignInCode(ctx, body.email)).toISOString() }),
+    { isCostly: true },
+  ),
   route(verifyCode, (ctx, { body }) => signInWithCode(ctx, body.email, body.code)),
+  route(signInWithApple, (ctx, { body, request }) => signInApple(ctx, body, warnFor(request))),
   route(signOut, async (ctx, { request }) => {
     await endSession(ctx, bearerToken(request));
     return DONE;

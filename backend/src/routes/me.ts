@@ -1,9 +1,36 @@
-import { getMe, updateMe } from '@charity/rules/contract/me';
+import { idParams } from '@charity/rules/contract/fields';
+import { deleteMe, getMe, MAX_AVATAR_BYTES, setAvatar, updateMe } from '@charity/rules/contract/me';
+import { deleteAccount } from '../services/accountDeletion';
 import { readMe } from '../services/accounts';
+import { readAvatar, replaceAvatar } from '../services/avatars';
 import { updateProfile } from '../services/profile';
-import { route } from './route';
+import { DONE, rawRoute, route, warnFor } from './route';
 
 export const meRoutes = [
   route(getMe, (ctx, { user }) => readMe(ctx, user.id)),
   route(updateMe, (ctx, { user, body }) => updateProfile(ctx, user.id, body)),
+  route(deleteMe, async (ctx, { user, request }) => ({
+    ...DONE,
+    ...(await deleteAccount(ctx, user.id, warnFor(request))),
+  })),
+  route(setAvatar, (ctx, { user, body }) => replaceAvatar(ctx, user.id, body.imageBase64), {
+    // Base64 is a third longer than its bytes.
+    bodyLimit: MAX_AVATAR_BYTES * 1.4,
+    isCostly: true,
+  }),
+  // An image tag sends no token. The id is random, and only signed-in runners are told it.
+  rawRoute(
+    {
+      method: 'GET',
+      path: '/avatars/:id',
+      access: 'public',
+      summary: 'An avatar, as a JPEG',
+      params: idParams,
+    },
+    async (ctx, { params, reply }) => {
+      const { bytes, contentType } = await readAvatar(ctx, params.id);
+      void reply.type(contentType).header('cache-control', 'private, max-age=31536000, immutable');
+      return bytes;
+    },
+  ),
 ];

@@ -1,6 +1,6 @@
 import type { CheckedInputOf, Endpoint, ReplyOf } from '@charity/rules/contract/endpoint';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Caller, Context, Operator } from '../core/context';
+import type { Caller, Context, Operator, Warn } from '../core/context';
 
 /** A call whose answer is not JSON, or whose body the handler reads itself (multipart). */
 export type RawEndpoint = Omit<Endpoint, 'response'>;
@@ -20,6 +20,8 @@ type Call<E extends RawEndpoint> = CheckedInputOf<E & Pick<Endpoint, 'response'>
 interface RouteOptions {
   /** In bytes, where the default is too small. */
   bodyLimit?: number;
+  /** It sends mail or decodes a picture, so an hour allows what a minute otherwise would. */
+  isCostly?: boolean;
 }
 
 export interface Route extends RouteOptions {
@@ -49,4 +51,8 @@ export const DONE = { ok: true } as const;
 
 export function bearerToken(request: FastifyRequest): string {
   return /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+export function warnFor(request: FastifyRequest): Warn {
+  return (err) => void request.log.warn({ req: request, err }, 'carried on after a failure');
 }

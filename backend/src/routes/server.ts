@@ -1,6 +1,6 @@
 import { getFeatures, getHealth } from '@charity/rules/contract/server';
 import { checkDatabase } from '../services/health';
-import { DONE, route } from './route';
+import { DONE, rawRoute, route } from './route';
 
 export const serverRoutes = [
   route(getHealth, async (ctx) => {
@@ -12,6 +12,10 @@ export const serverRoutes = [
     codesInConsole: !settings.smtpUrl,
     sampleData: settings.sampleData,
     sandboxPurchases: settings.sandboxPurchases,
-    appleSignIn: false,
+    appleSignIn: settings.apple !== undefined,
   })),
+  rawRoute(
+    { method: 'GET', path: '/openapi.json', access: 'public', summary: 'This document' },
+    (_ctx, { request }) => request.server.swagger(),
+  ),
 ];

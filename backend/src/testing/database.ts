@@ -6,8 +6,9 @@ import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 import manifest from '../../package.json';
-import { adoptPglite } from '../db/embedded';
-import { openPostgres } from '../db/postgres';
+import { drizzleOver } from '../db/embedded';
+import { migrate } from '../db/migrations';
+import { connectPostgres } from '../db/postgres';
 import type { OpenDatabase } from '../db/types';
 
 const EMPTY_CLUSTER = fileURLToPath(
@@ -44,14 +45,19 @@ export async function createScratchDatabase(serverUrl: string) {
   return { url, drop: () => runStatement(serverUrl, `drop database ${name}`) };
 }
 
-export async function openMemoryDatabase(): Promise<OpenDatabase> {
-  return adoptPglite(await PGlite.create({ loadDataDir: await emptyCluster() }));
+/** Without tables. In memory, or in the PostgreSQL that TEST_DATABASE_URL names: only there can a race show. */
+export async function connectTestDatabase(): Promise<OpenDatabase> {
+  if (!process.env.TEST_DATABASE_URL) {
+    const client = await PGlite.create({ loadDataDir: await emptyCluster() });
+    return { db: drizzleOver(client), close: () => client.close() };
+  }
+  const scratch = await createScratchDatabase(process.env.TEST_DATABASE_URL);
+  const database = await connectPostgres(scratch.url);
+  return { db: database.db, close: () => database.close().then(scratch.drop) };
 }
 
-/** In memory, or in the PostgreSQL that TEST_DATABASE_URL names. Only there can a race show. */
 export async function openTestDatabase(): Promise<OpenDatabase> {
-  if (!process.env.TEST_DATABASE_URL) return openMemoryDatabase();
-  const scratch = await createScratchDatabase(process.env.TEST_DATABASE_URL);
-  const database = await openPostgres(scratch.url);
-  return { db: database.db, close: () => database.close().then(scratch.drop) };
+  const database = await connectTestDatabase();
+  await migrate(database.db);
+  return database;
 }

@@ -4,10 +4,11 @@ import { readReply } from '@charity/rules/contract/errors';
 import { updateMe } from '@charity/rules/contract/me';
 import type { HouseId } from '@charity/rules/houses';
 import type { FastifyInstance, InjectOptions } from 'fastify';
-import { buildApp } from '../app';
+import { buildApp, type AppOptions } from '../app';
 import { SettableClock } from '../core/clock';
 import type { Context } from '../core/context';
 import { readSettings } from '../core/settings';
+import type { OpenDatabase } from '../db/types';
 import { openTestDatabase } from './database';
 
 export const TEST_NOW = '2027-01-15T12:00:00.000Z';
@@ -39,21 +40,24 @@ interface SignUpOptions {
   displayName?: string;
 }
 
-interface TestServerOptions {
+interface TestServerOptions extends AppOptions {
+  openDatabase?: () => Promise<OpenDatabase>;
   now?: Date | string;
   /** Settings, as environment variables. */
   env?: Record<string, string>;
 }
 
 /** The real app on a new database, with a clock that stands still. Its own `call` and `inject` are a stranger's. */
-export async function startTestServer({ now = TEST_NOW, env = {} }: TestServerOptions = {}) {
-  const database = await openTestDatabase();
+export async function startTestServer(options: TestServerOptions = {}) {
+  const { now = TEST_NOW, env, openDatabase = openTestDatabase, ...appOptions } = options;
+  const settings = readSettings({ RATE_LIMIT_PER_MINUTE: '1000000', ...env });
+  const database = await openDatabase();
   const clock = new SettableClock(now);
   /** The last code sent to each address. */
   const codes = new Map<string, string>();
   const mailer = { sendCode: async (email: string, code: string) => void codes.set(email, code) };
-  const ctx: Context = { db: database.db, clock, mailer, settings: readSettings(env) };
-  const app = await buildApp(ctx);
+  const ctx: Context = { db: database.db, clock, mailer, settings };
+  const app = await buildApp(ctx, appOptions);
   const stranger = clientFor(app);
   let memberCount = 0;
 
