@@ -1,0 +1,51 @@
+import type { FundSettings } from '@charity/rules/contract/fund';
+import type { Draft, Terms } from '@charity/rules/fund/draft';
+import type { ProofMediaType } from '@charity/rules/fund/statement';
+import { boolean, integer, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { bytesColumn, instantColumn } from '../columns';
+
+/** One row for each save; the highest version holds. */
+export const fundSettings = pgTable('fund_settings', {
+  version: integer().primaryKey(),
+  values: jsonb().$type<Omit<FundSettings, 'version'>>().notNull(),
+});
+
+/** The treasurer's side of a month. Nothing public is ever read from here. */
+export const fundMonths = pgTable('fund_months', {
+  month: text().primaryKey(),
+  version: integer().notNull(),
+  stage: text({ enum: ['open', 'closed', 'published', 'revising'] }).notNull(),
+  draft: jsonb().$type<Draft>().notNull(),
+  /** Null while the month is open. */
+  terms: jsonb().$type<Terms>(),
+  /** What the latest statement was made from: a discarded revision goes back to it. */
+  lastPublished: jsonb().$type<{ version: number; draft: Draft; terms: Terms }>(),
+});
+
+export type FundMonthRow = typeof fundMonths.$inferSelect;
+
+/** Rows are only ever added. */
+export const statements = pgTable(
+  'statements',
+  {
+    sequence: integer().primaryKey(),
+    month: text().notNull(),
+    revision: integer().notNull(),
+    /** Text rather than jsonb, which would not keep the bytes that `hash` covers. */
+    text: text().notNull(),
+    hash: text().notNull(),
+  },
+  (table) => [unique('statements_revision').on(table.month, table.revision)],
+);
+
+/** Keyed by content, so that taking a proof down reaches every payment that cites it. */
+export const proofs = pgTable('proofs', {
+  sha256: text().primaryKey(),
+  mediaType: text().$type<ProofMediaType>().notNull(),
+  sizeBytes: integer().notNull(),
+  /** Null once taken down. */
+  bytes: bytesColumn(),
+  uploadedAt: instantColumn().notNull(),
+  isPublished: boolean().notNull().default(false),
+  takenDown: jsonb().$type<{ note: string; takenDownAt: string }>(),
+});

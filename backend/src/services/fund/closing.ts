@@ -1,0 +1,79 @@
+import type { CheckedInputOf } from '@charity/rules/contract/endpoint';
+import type { saveNotes, saveRevenue } from '@charity/rules/contract/fund';
+import { toMinor } from '@charity/rules/fund/money';
+import { parseAmount } from '@charity/rules/fund/typedNumbers';
+import { perHouse } from '@charity/rules/houses';
+import type { Context } from '../../core/context';
+import { invalid, refusal } from '../../core/refusals';
+import { accepted } from './settings';
+import { refuseInLatePayment, requireUnblocked, takeStep, type MonthCall } from './step';
+
+export function enterRevenue(ctx: Context, call: MonthCall, typed: CheckedInputOf<typeof saveRevenue>['body']) {
+  return takeStep(ctx, call, {
+    action: 'revenue_entered',
+    from: ['open', 'revising'],
+    apply(desk) {
+      refuseInLatePayment(desk);
+      const { currency, draft } = desk;
+      const before = draft.revenue;
+      if (before && before.currency !== currency && draft.payments.length > 0) {
+        throw refusal(
+          409,
+          'currency_changed',
+          `This month has payments in ${before.currency}. Set the currency back, or remove them first.`,
+        );
+      }
+      const read = (field: 'revenueAmount' | 'solidaireRevenueAmount') =>
+        accepted(field, parseAmount(typed[field], currency));
+      const after = {
+        currency,
+        revenueAmount: read('revenueAmount'),
+        solidaireRevenueAmount: read('solidaireRevenueAmount'),
+      };
+      if (toMinor(after.solidaireRevenueAmount, currency) > toMinor(after.revenueAmount, currency)) {
+        throw invalid('solidaireRevenueAmount', 'The Solidaire part cannot be more than the whole revenue.');
+      }
+      return { set: { draft: { ...draft, revenue: after } }, details: { before, after } };
+    },
+  });
+}
+
+export function close(ctx: Context, call: MonthCall) {
+  return takeStep(ctx, call, {
+    action: 'month_closed',
+    from: ['open'],
+    apply(desk) {
+      requireUnblocked(desk);
+      const details = { poolAmount: desk.figures?.poolAmount, ...desk.terms };
+      return { set: { stage: 'closed', terms: desk.terms }, details };
+    },
+  });
+}
+
+export function reopen(ctx: Context, call: MonthCall) {
+  return takeStep(ctx, call, {
+    action: 'month_reopened',
+    from: ['closed'],
+    apply: () => ({ set: { stage: 'open', terms: null } }),
+  });
+}
+
+export function enterNotes(ctx: Context, call: MonthCall, notes: CheckedInputOf<typeof saveNotes>['body']) {
+  return takeStep(ctx, call, {
+    action: 'notes_changed',
+    from: ['open', 'closed', 'revising'],
+    apply(desk) {
+      const { draft, published } = desk;
+      const { showRevenue = draft.showRevenue, reason = draft.reason } = notes;
+      if (showRevenue !== draft.showRevenue) refuseInLatePayment(desk);
+      if (!showRevenue && published?.latest.revenue) {
+        throw invalid('showRevenue', "This month's revenue is already public, and a statement is never withdrawn.");
+      }
+      const differenceReasons = perHouse(
+        (houseId) => notes.differenceReasons?.[houseId] ?? draft.differenceReasons[houseId],
+      );
+      const { version, ...details } = notes;
+      return { set: { draft: { ...draft, showRevenue, reason, differenceReasons } }, details };
+    },
+  });
+}

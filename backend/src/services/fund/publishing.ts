@@ -1,0 +1,113 @@
+import { requestFor, type CheckedInputOf } from '@charity/rules/contract/endpoint';
+import { getDraftProof, type FundMonth, type startRevision } from '@charity/rules/contract/fund';
+import type { PublishedPage } from '@charity/rules/contract/transparency';
+import { balancesOf } from '@charity/rules/fund/balances';
+import { terms as termsSchema, type Terms } from '@charity/rules/fund/draft';
+import { isZero } from '@charity/rules/fund/money';
+import { hashOf, statementText, type Statement } from '@charity/rules/fund/statement';
+import { perHouse } from '@charity/rules/houses';
+import { desc, inArray } from 'drizzle-orm';
+import type { Context } from '../../core/context';
+import { refusal } from '../../core/refusals';
+import { proofs, statements } from '../../db/schema/fund';
+import type { Db } from '../../db/types';
+import { pageOf, readStatements, readTakeDowns, type Sealed } from './chain';
+import { readDesk } from './desk';
+import { readFundSettings } from './settings';
+import { requireState, requireUnblocked, takeStep, type MonthCall } from './step';
+import { missingSettings } from './terms';
+
+/** Closing guarantees it, so a gap is a fault of ours and not the caller's. */
+function present<T>(value: T | null): T {
+  if (value === null) throw new Error('A closed month has lost its terms or its revenue.');
+  return value;
+}
+
+/** The statement that publishing now would add to the chain. The preview shows this very thing. */
+async function nextStatement(db: Db, { month, draft, figures, published }: FundMonth, now: Date): Promise<Sealed> {
+  const [head] = await db.select().from(statements).orderBy(desc(statements.sequence)).limit(1);
+  const stated: Statement = {
+    ...present(figures),
+    format: 1,
+    sequence: (head?.sequence ?? 0) + 1,
+    previousHash: head?.hash ?? null,
+    month,
+    revision: (published?.latest.revision ?? 0) + 1,
+    kind: draft.kind,
+    reason: (published && draft.reason) || null,
+    publishedAt: now.toISOString(),
+  };
+  return { ...stated, hash: hashOf(statementText(stated)) };
+}
+
+export async function preview(ctx: Context, month: string): Promise<PublishedPage> {
+  const { db } = ctx;
+  const desk = await readDesk(ctx, month);
+  if (desk.state === 'published') return present(desk.published);
+  requireState(desk, ['closed', 'revising']);
+  const next = await nextStatement(db, desk, ctx.clock.now());
+  const draftUrl = (sha256: string) => requestFor(getDraftProof, { params: { sha256 }, query: {} }).url;
+  return pageOf(await readStatements(db, month), next, await readTakeDowns(db), draftUrl);
+}
+
+export function publish(ctx: Context, call: MonthCall) {
+  return takeStep(ctx, call, {
+    action: 'month_published',
+    from: ['closed', 'revising'],
+    isRepeat: ({ lastPublished }) => lastPublished?.version === call.version,
+    async apply(desk, tx) {
+      requireUnblocked(desk);
+      const sealed = await nextStatement(tx, desk, ctx.clock.now());
+      const { sequence, month, revision, kind, reason, hash } = sealed;
+      await tx.insert(statements).values({ sequence, month, revision, hash, text: statementText(sealed) });
+      const cited = sealed.payments.flatMap((payment) => payment.proofs.map(({ sha256 }) => sha256));
+      await tx.update(proofs).set({ isPublished: true }).where(inArray(proofs.sha256, cited));
+      // A reason that no longer applies must not come back to excuse some later difference.
+      const differenceReasons = perHouse((houseId) => sealed.differenceReasons[houseId] ?? '');
+      const draft = { ...desk.draft, differenceReasons };
+      const lastPublished = { version: call.version, draft, terms: present(desk.terms) };
+      return { set: { stage: 'published', draft, lastPublished }, details: { revision, kind, reason, hash } };
+    },
+  });
+}
+
+async function withCurrentSettings(db: Db, frozen: Terms): Promise<Terms> {
+  const settings = await readFundSettings(db);
+  if (missingSettings(settings).length > 0 || settings.currency !== frozen.currency) {
+    throw refusal(409, 'settings_missing', `First complete the settings, with ${frozen.currency} as the currency.`);
+  }
+  return termsSchema.parse({ ...frozen, ...settings });
+}
+
+export function beginRevision(
+  ctx: Context,
+  call: MonthCall,
+  { kind, useCurrentSettings }: CheckedInputOf<typeof startRevision>['body'],
+) {
+  return takeStep(ctx, call, {
+    action: 'revision_started',
+    from: ['published'],
+    async apply(desk, tx) {
+      if (kind === 'late_payment' && isZero(balancesOf(present(desk.figures)).total.shortfall)) {
+        throw refusal(409, 'no_shortfall', 'Every House has been paid in full for this month.');
+      }
+      const refreshesTerms = kind === 'correction' && useCurrentSettings;
+      const terms = refreshesTerms ? await withCurrentSettings(tx, present(desk.terms)) : desk.terms;
+      return {
+        set: { stage: 'revising', terms, draft: { ...desk.draft, kind, reason: '' } },
+        details: { kind, useCurrentSettings: refreshesTerms },
+      };
+    },
+  });
+}
+
+export function abandonRevision(ctx: Context, call: MonthCall) {
+  return takeStep(ctx, call, {
+    action: 'revision_discarded',
+    from: ['revising'],
+    apply(_desk, _tx, row) {
+      const { draft, terms } = present(row.lastPublished);
+      return { set: { stage: 'published', draft, terms } };
+    },
+  });
+}

@@ -1,0 +1,68 @@
+import type { CheckedInputOf } from '@charity/rules/contract/endpoint';
+import type { FundSettings, saveFundSettings } from '@charity/rules/contract/fund';
+import { ratesExceedRevenue } from '@charity/rules/fund/pool';
+import { parseAmount, parsePercent, type Parsed } from '@charity/rules/fund/typedNumbers';
+import { perHouse } from '@charity/rules/houses';
+import { desc } from 'drizzle-orm';
+import type { Context, Operator } from '../../core/context';
+import { invalid } from '../../core/refusals';
+import { fundSettings } from '../../db/schema/fund';
+import type { Db } from '../../db/types';
+import { recordAudit } from '../audit';
+import { inFundTransaction, requireVersion } from './lock';
+
+const UNSET: FundSettings = {
+  version: 0,
+  currency: 'EUR',
+  baseSharePct: null,
+  solidaireExtraPct: null,
+  directAmount: null,
+  partners: perHouse(() => null),
+};
+
+export function accepted(field: string, parsed: Parsed): string {
+  if (!parsed.ok) throw invalid(field, parsed.message);
+  return parsed.value;
+}
+
+export async function readFundSettings(db: Db): Promise<FundSettings> {
+  const [row] = await db.select().from(fundSettings).orderBy(desc(fundSettings.version)).limit(1);
+  return row ? { ...row.values, version: row.version } : UNSET;
+}
+
+type TypedSettings = CheckedInputOf<typeof saveFundSettings>['body'];
+
+function parseSettings(typed: TypedSettings): Omit<FundSettings, 'version'> {
+  const { currency } = typed;
+  const read = (field: 'baseSharePct' | 'solidaireExtraPct' | 'directAmount', parse: (text: string) => Parsed) =>
+    typed[field].trim() ? accepted(field, parse(typed[field])) : null;
+  const baseSharePct = read('baseSharePct', parsePercent);
+  const solidaireExtraPct = read('solidaireExtraPct', parsePercent);
+  if (baseSharePct && solidaireExtraPct && ratesExceedRevenue(baseSharePct, solidaireExtraPct)) {
+    throw invalid('solidaireExtraPct', 'The two rates together cannot exceed 100%.');
+  }
+  const partners = perHouse((houseId) => {
+    const { name, website } = typed.partners[houseId];
+    if (website && !name) throw invalid(`partners.${houseId}.name`, "Enter this partner's name.");
+    return name ? { name, website: website || null } : null;
+  });
+  const directAmount = read('directAmount', (text) => parseAmount(text, currency));
+  return { currency, baseSharePct, solidaireExtraPct, directAmount, partners };
+}
+
+export function updateFundSettings(ctx: Context, operator: Operator, typed: TypedSettings): Promise<FundSettings> {
+  return inFundTransaction(ctx.db, async (tx) => {
+    const { version, ...before } = await readFundSettings(tx);
+    requireVersion(version, typed.version);
+    const after = parseSettings(typed);
+    await tx.insert(fundSettings).values({ version: version + 1, values: after });
+    await recordAudit(tx, {
+      operator,
+      at: ctx.clock.now(),
+      action: 'fund_settings_changed',
+      subject: 'fund',
+      details: { before, after },
+    });
+    return { ...after, version: version + 1 };
+  });
+}

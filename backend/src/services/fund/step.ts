@@ -1,0 +1,68 @@
+import type { FundMonth, MonthState } from '@charity/rules/contract/fund';
+import type { Context, Operator } from '../../core/context';
+import { refusal } from '../../core/refusals';
+import { fundMonths, type FundMonthRow } from '../../db/schema/fund';
+import type { Tx } from '../../db/types';
+import { recordAudit } from '../audit';
+import { deskOf, readMonthRow } from './desk';
+import { inFundTransaction, requireVersion } from './lock';
+
+/** Who is changing which month, from which version of it. */
+export interface MonthCall {
+  operator: Operator;
+  month: string;
+  version: number;
+}
+
+interface Outcome {
+  set: Partial<Omit<FundMonthRow, 'month' | 'version'>>;
+  /** For the audit log. */
+  details?: Record<string, unknown>;
+}
+
+interface Step {
+  action: string;
+  from: MonthState[];
+  /** Whether this very call has already gone through. */
+  isRepeat?(row: FundMonthRow): boolean;
+  apply(desk: FundMonth, tx: Tx, row: FundMonthRow): Outcome | Promise<Outcome>;
+}
+
+const NOT_NOW: Record<MonthState, string> = {
+  running: 'This month has not ended yet in UTC.',
+  open: 'This month is open. Close it first.',
+  closed: 'This month is closed and not published. Reopen it to change its revenue.',
+  published: 'This month is published. Start a correction to change it.',
+  revising: 'This month has a revision in draft. Publish or discard that first.',
+};
+
+export function requireState(desk: FundMonth, allowed: MonthState[]): void {
+  if (!allowed.includes(desk.state)) throw refusal(409, `month_${desk.state}`, NOT_NOW[desk.state]);
+}
+
+export function requireUnblocked({ blockers }: FundMonth): void {
+  const [first] = blockers;
+  if (first) throw refusal(409, first.code, blockers.map(({ message }) => message).join(' '));
+}
+
+export function refuseInLatePayment({ state, draft }: FundMonth): void {
+  if (state !== 'revising' || draft.kind !== 'late_payment') return;
+  throw refusal(409, 'late_payment_only', 'A late payment only settles a shortfall. Use a correction for this.');
+}
+
+/** Every change to a month goes through here: checked against its version and state, stored and logged as one. */
+export function takeStep(ctx: Context, { operator, month, version }: MonthCall, step: Step): Promise<FundMonth> {
+  return inFundTransaction(ctx.db, async (tx) => {
+    const at = ctx.clock.now();
+    const row = await readMonthRow(tx, month);
+    const desk = await deskOf(tx, row, at);
+    if (step.isRepeat?.(row)) return desk;
+    requireVersion(row.version, version);
+    requireState(desk, step.from);
+    const { set, details } = await step.apply(desk, tx, row);
+    const next = { ...row, ...set, version: version + 1 };
+    await tx.insert(fundMonths).values(next).onConflictDoUpdate({ target: fundMonths.month, set: next });
+    await recordAudit(tx, { operator, at, action: step.action, subject: month, details });
+    return deskOf(tx, next, at);
+  });
+}
