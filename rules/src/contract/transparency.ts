@@ -35,8 +35,8 @@ export const getTransparency = endpoint({
   response: z.object({
     months: z.array(publishedMonth),
     unpublishedMonths: z.array(month),
-    /** Shares only: there is no money to speak of until a month has ended. */
-    current: z.object({ month, houses: z.array(houseTotal) }),
+    /** Its page gives shares only: there is no money to speak of until a month has ended. */
+    currentMonth: month,
   }),
 });
 

@@ -2,6 +2,7 @@ import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 import { z } from 'zod';
 import { count, houseId, month } from '../contract/fields';
+import { PROOF_MEDIA_TYPES } from '../contract/proofFiles';
 import { perHouse } from '../houses';
 import { CURRENCIES } from './money';
 
@@ -10,11 +11,8 @@ export const decimal = z.string().regex(/^\d+(\.\d+)?$/);
 export const sha256Hex = z.string().regex(/^[0-9a-f]{64}$/);
 export const byHouse = <T extends z.ZodType>(value: T) => z.object(perHouse(() => value));
 
-export const proofMediaType = z.enum(['application/pdf', 'image/png', 'image/jpeg', 'image/webp']);
-export type ProofMediaType = z.infer<typeof proofMediaType>;
-
 /** A proof is known by its content. Its file name stays private, since names often carry personal details. */
-export const statedProof = z.object({ sha256: sha256Hex, mediaType: proofMediaType, sizeBytes: count });
+export const statedProof = z.object({ sha256: sha256Hex, mediaType: z.enum(PROOF_MEDIA_TYPES), sizeBytes: count });
 export type StatedProof = z.infer<typeof statedProof>;
 
 export const statedPayment = z.object({

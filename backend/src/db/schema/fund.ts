@@ -1,6 +1,6 @@
 import type { FundSettings } from '@charity/rules/contract/fund';
 import type { Draft, Terms } from '@charity/rules/fund/draft';
-import type { ProofMediaType } from '@charity/rules/fund/statement';
+import type { ProofMediaType } from '@charity/rules/contract/proofFiles';
 import { boolean, integer, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { bytesColumn, instantColumn } from '../columns';
 

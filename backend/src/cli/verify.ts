@@ -1,0 +1,41 @@
+import { balancesOf } from '@charity/rules/fund/balances';
+import { isZero } from '@charity/rules/fund/money';
+import { sha256Hex } from '@charity/rules/fund/statement';
+import { CannotVerify, originOf, publicServer } from '../verify/publicServer';
+import { verifyDonations, type Verdict } from '../verify/verifyDonations';
+
+function report({ problems, statements, takenDown, proofsChecked }: Verdict): string[] {
+  const latest = new Map(statements.map((sealed) => [sealed.month, sealed]));
+  const sound = [...latest.values()].filter(({ month }) => !problems.some((problem) => problem.month === month));
+  const head = statements.at(-1);
+  const checked = `${statements.length} statement(s) and ${proofsChecked} proof(s)`;
+  const success = head
+    ? `Everything adds up: ${checked}. To be sure later that none was rewritten, add:\n  --seen ${head.hash}`
+    : 'Nothing has been published yet.';
+  return [
+    ...sound.map((sealed) => {
+      const { owed, paid, shortfall } = balancesOf(sealed).total;
+      const unpaid = isZero(shortfall) ? '' : `, ${shortfall} still to pay`;
+      return `ok    ${sealed.month}  revision ${sealed.revision}: ${sealed.currency} ${owed} owed, ${paid} paid${unpaid}`;
+    }),
+    // Quoted, so that a server's text cannot pass for a line of this report.
+    ...takenDown.map(({ sha256, note }) => `note  proof ${sha256} was taken down: ${JSON.stringify(note)}`),
+    ...problems.map(({ month, message }) => `FAIL  ${month ? `${month}  ` : ''}${message}`),
+    problems.length > 0 ? `${problems.length} mismatch(es) in ${checked}.` : success,
+  ];
+}
+
+/** The exit code is 0 if all is well, 1 on a mismatch and 2 where no verdict can be given. */
+export async function verifyCommand(address: string, seen?: string): Promise<{ exitCode: number; output: string }> {
+  try {
+    const seenHash = seen?.trim().toLowerCase();
+    if (!sha256Hex.optional().safeParse(seenHash).success) {
+      throw new CannotVerify("--seen takes a statement's SHA-256: 64 hexadecimal digits.");
+    }
+    const verdict = await verifyDonations(publicServer(originOf(address)), seenHash);
+    return { exitCode: verdict.problems.length > 0 ? 1 : 0, output: report(verdict).join('\n') };
+  } catch (error) {
+    if (error instanceof CannotVerify) return { exitCode: 2, output: error.message };
+    throw error;
+  }
+}
