@@ -5,6 +5,7 @@ import { StartupError } from '../core/startupError';
 import { openDatabase } from '../db/open';
 import { backUp, restore } from './backups';
 import { serve } from './serve';
+import { verifyCommand } from './verify';
 
 const SETTINGS_HELP = `
 Settings are environment variables. With none, the server runs in local mode.
@@ -45,6 +46,17 @@ program
   .description('fill a new database, embedded or PostgreSQL, from a backup')
   .argument('<file>', 'a file written by "backup"')
   .action((file: string) => restore(settings(), file));
+
+program
+  .command('verify-donations')
+  .description("redo a server's published sums, and check its proofs and its chain of statements")
+  .argument('<url>', 'any address of the site')
+  .option('--seen <hash>', 'the hash of a statement noted earlier, which must still be in the chain')
+  .action(async (url: string, { seen }: { seen?: string }) => {
+    const { exitCode, output } = await verifyCommand(url, seen);
+    console.log(output);
+    process.exitCode = exitCode;
+  });
 
 try {
   await program.parseAsync();

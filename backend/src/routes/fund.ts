@@ -10,6 +10,7 @@ import { readFundSettings, updateFundSettings } from '../services/fund/settings'
 import type { MonthCall } from '../services/fund/step';
 import { rawRoute, route } from './route';
 import { sendProof } from './transparency';
+import { readUpload } from './upload';
 
 function on(call: { user: Operator; params: { month: string }; body: { version: number } }): MonthCall {
   return { operator: call.user, month: call.params.month, version: call.body.version };

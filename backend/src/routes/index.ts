@@ -2,6 +2,7 @@ import { activityRoutes } from './activities';
 import { authRoutes } from './auth';
 import { friendRoutes } from './friends';
 import { leaderboardRoutes } from './leaderboards';
+import { fundRoutes } from './fund';
 import { meRoutes } from './me';
 import { operatorRoutes } from './operators';
 import { planRoutes } from './plans';
@@ -9,6 +10,7 @@ import { programRoutes } from './programs';
 import { pointRoutes } from './points';
 import type { Route } from './route';
 import { serverRoutes } from './server';
+import { transparencyRoutes } from './transparency';
 
 export const routes: Route[] = [
   // One line for each resource.
@@ -22,4 +24,6 @@ export const routes: Route[] = [
   ...friendRoutes,
   ...planRoutes,
   ...programRoutes,
+  ...transparencyRoutes,
+  ...fundRoutes,
 ];

@@ -1,4 +1,3 @@
-import type { CheckedInputOf } from '@charity/rules/contract/endpoint';
 import type { saveNotes, saveRevenue } from '@charity/rules/contract/fund';
 import { toMinor } from '@charity/rules/fund/money';
 import { parseAmount } from '@charity/rules/fund/typedNumbers';
@@ -6,9 +5,9 @@ import { perHouse } from '@charity/rules/houses';
 import type { Context } from '../../core/context';
 import { invalid, refusal } from '../../core/refusals';
 import { accepted } from './settings';
-import { refuseInLatePayment, requireUnblocked, takeStep, type MonthCall } from './step';
+import { refuseInLatePayment, requireUnblocked, takeStep, type Entered, type MonthCall } from './step';
 
-export function enterRevenue(ctx: Context, call: MonthCall, typed: CheckedInputOf<typeof saveRevenue>['body']) {
+export function enterRevenue(ctx: Context, call: MonthCall, typed: Entered<typeof saveRevenue>) {
   return takeStep(ctx, call, {
     action: 'revenue_entered',
     from: ['open', 'revising'],
@@ -58,7 +57,7 @@ export function reopen(ctx: Context, call: MonthCall) {
   });
 }
 
-export function enterNotes(ctx: Context, call: MonthCall, notes: CheckedInputOf<typeof saveNotes>['body']) {
+export function enterNotes(ctx: Context, call: MonthCall, notes: Entered<typeof saveNotes>) {
   return takeStep(ctx, call, {
     action: 'notes_changed',
     from: ['open', 'closed', 'revising'],
@@ -72,8 +71,8 @@ export function enterNotes(ctx: Context, call: MonthCall, notes: CheckedInputOf<
       const differenceReasons = perHouse(
         (houseId) => notes.differenceReasons?.[houseId] ?? draft.differenceReasons[houseId],
       );
-      const { version, ...details } = notes;
-      return { set: { draft: { ...draft, showRevenue, reason, differenceReasons } }, details };
+      const details = { showRevenue, reason, differenceReasons };
+      return { set: { draft: { ...draft, ...details } }, details };
     },
   });
 }

@@ -1,4 +1,3 @@
-import type { CheckedInputOf } from '@charity/rules/contract/endpoint';
 import { MAX_PAYMENTS_PER_MONTH, type FundMonth, type savePayment } from '@charity/rules/contract/fund';
 import { balancesOf } from '@charity/rules/fund/balances';
 import type { DraftPayment } from '@charity/rules/fund/draft';
@@ -11,9 +10,9 @@ import { proofs } from '../../db/schema/fund';
 import type { Tx } from '../../db/types';
 import { takenDownRefusal } from './proofs';
 import { accepted } from './settings';
-import { refuseInLatePayment, takeStep, type MonthCall } from './step';
+import { refuseInLatePayment, takeStep, type Entered, type MonthCall } from './step';
 
-type TypedPayment = CheckedInputOf<typeof savePayment>['body'];
+type TypedPayment = Entered<typeof savePayment>;
 
 /** Somewhere it is already this much later than in UTC. */
 const LATEST_ZONE_MS = 14 * 3_600_000;

@@ -1,4 +1,4 @@
-import { requestFor, type CheckedInputOf } from '@charity/rules/contract/endpoint';
+import { requestFor } from '@charity/rules/contract/endpoint';
 import { getDraftProof, type FundMonth, type startRevision } from '@charity/rules/contract/fund';
 import type { PublishedPage } from '@charity/rules/contract/transparency';
 import { balancesOf } from '@charity/rules/fund/balances';
@@ -14,7 +14,7 @@ import type { Db } from '../../db/types';
 import { pageOf, readStatements, readTakeDowns, type Sealed } from './chain';
 import { readDesk } from './desk';
 import { readFundSettings } from './settings';
-import { requireState, requireUnblocked, takeStep, type MonthCall } from './step';
+import { requireState, requireUnblocked, takeStep, type Entered, type MonthCall } from './step';
 import { missingSettings } from './terms';
 
 /** Closing guarantees it, so a gap is a fault of ours and not the caller's. */
@@ -82,7 +82,7 @@ async function withCurrentSettings(db: Db, frozen: Terms): Promise<Terms> {
 export function beginRevision(
   ctx: Context,
   call: MonthCall,
-  { kind, useCurrentSettings }: CheckedInputOf<typeof startRevision>['body'],
+  { kind, useCurrentSettings }: Entered<typeof startRevision>,
 ) {
   return takeStep(ctx, call, {
     action: 'revision_started',

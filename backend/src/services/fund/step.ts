@@ -1,4 +1,6 @@
+import type { Endpoint } from '@charity/rules/contract/endpoint';
 import type { FundMonth, MonthState } from '@charity/rules/contract/fund';
+import type { z } from 'zod';
 import type { Context, Operator } from '../../core/context';
 import { refusal } from '../../core/refusals';
 import { fundMonths, type FundMonthRow } from '../../db/schema/fund';
@@ -13,6 +15,9 @@ export interface MonthCall {
   month: string;
   version: number;
 }
+
+/** A call's body without its version, which `MonthCall` carries. */
+export type Entered<E extends Endpoint & { body: z.ZodType }> = Omit<z.output<E['body']>, 'version'>;
 
 interface Outcome {
   set: Partial<Omit<FundMonthRow, 'month' | 'version'>>;
