@@ -66,6 +66,39 @@ CREATE TABLE "friendships" (
 	CONSTRAINT "friendships_two_users" CHECK ("friendships"."from_user_id" <> "friendships"."to_user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "fund_months" (
+	"month" text PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"stage" text NOT NULL,
+	"draft" jsonb NOT NULL,
+	"terms" jsonb,
+	"last_published" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "fund_settings" (
+	"version" integer PRIMARY KEY NOT NULL,
+	"values" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "proofs" (
+	"sha256" text PRIMARY KEY NOT NULL,
+	"media_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"bytes" "bytea",
+	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	"is_published" boolean DEFAULT false NOT NULL,
+	"taken_down" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "statements" (
+	"sequence" integer PRIMARY KEY NOT NULL,
+	"month" text NOT NULL,
+	"revision" integer NOT NULL,
+	"text" text NOT NULL,
+	"hash" text NOT NULL,
+	CONSTRAINT "statements_revision" UNIQUE("month","revision")
+);
+--> statement-breakpoint
 CREATE TABLE "house_history" (
 	"user_id" uuid NOT NULL,
 	"since" timestamp (3) with time zone NOT NULL,

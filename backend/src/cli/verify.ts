@@ -6,7 +6,9 @@ import { verifyDonations, type Verdict } from '../verify/verifyDonations';
 
 function report({ problems, statements, takenDown, proofsChecked }: Verdict): string[] {
   const latest = new Map(statements.map((sealed) => [sealed.month, sealed]));
-  const sound = [...latest.values()].filter(({ month }) => !problems.some((problem) => problem.month === month));
+  const sound = [...latest.values()].filter(
+    ({ month }) => !problems.some((problem) => problem.month === month),
+  );
   const head = statements.at(-1);
   const checked = `${statements.length} statement(s) and ${proofsChecked} proof(s)`;
   const success = head
@@ -26,7 +28,10 @@ function report({ problems, statements, takenDown, proofsChecked }: Verdict): st
 }
 
 /** The exit code is 0 if all is well, 1 on a mismatch and 2 where no verdict can be given. */
-export async function verifyCommand(address: string, seen?: string): Promise<{ exitCode: number; output: string }> {
+export async function verifyCommand(
+  address: string,
+  seen?: string,
+): Promise<{ exitCode: number; output: string }> {
   try {
     const seenHash = seen?.trim().toLowerCase();
     if (!sha256Hex.optional().safeParse(seenHash).success) {

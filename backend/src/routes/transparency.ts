@@ -48,7 +48,9 @@ export const transparencyRoutes = [
     const text = await readStatementText(ctx.db, params.sequence);
     return reply.type(JSON_TYPE).send(text);
   }),
-  rawRoute(getProof, async (ctx, call) => sendProof(call.reply, await readProof(ctx, call.params.sha256, 'public'), call)),
+  rawRoute(getProof, async (ctx, call) =>
+    sendProof(call.reply, await readProof(ctx, call.params.sha256, 'public'), call),
+  ),
   rawRoute(downloadCsv, async (ctx, { query, reply }) => {
     const csv = await writeCsv(ctx, query.month);
     return attach(reply, `donations-${query.month ?? 'all'}.csv`, 'text/csv; charset=utf-8').send(csv);

@@ -6,8 +6,8 @@ import { isZero } from '@charity/rules/fund/money';
 import type { StatedProof } from '@charity/rules/fund/statement';
 import { HOUSE_IDS, perHouse, type HouseId } from '@charity/rules/houses';
 import { addMonths } from '@charity/rules/months';
-import { randomUUID } from 'node:crypto';
-import { receiptPdf } from '../demo/receipts';
+import { randomBytes, randomUUID } from 'node:crypto';
+import sharp from 'sharp';
 import type { TestMember } from './server';
 
 export const TEST_SETTINGS = {
@@ -21,6 +21,12 @@ export const TEST_SETTINGS = {
 export const TEST_REVENUE = { revenueAmount: '8 765,43', solidaireRevenueAmount: '2,345.67' };
 
 type Operator = Pick<TestMember, 'call' | 'inject'>;
+
+/** Proofs are known by their content, so each must differ. Images are much quicker to check than PDFs. */
+const uniqueImage = () =>
+  sharp(randomBytes(48), { raw: { width: 4, height: 4, channels: 3 } })
+    .png()
+    .toBuffer();
 
 export async function uploadFile(operator: Operator, bytes: Buffer, name = 'receipt.pdf') {
   const form = new FormData();
@@ -44,9 +50,14 @@ export function treasurerOf(operator: Operator, month: string) {
   }
 
   async function pay(houseId: HouseId, amount: string, changes: object = {}, id: string = randomUUID()) {
-    const payment = { partner: `Sample ${houseId} charity`, amount, paidOn: `${addMonths(month, 1)}-01`, reference: id };
-    const { sha256 } = await uploadFile(operator, await receiptPdf({ ...payment, purpose: month }));
-    const proofs = [{ sha256, fileName: 'private-name.pdf' }];
+    const payment = {
+      partner: `Sample ${houseId} charity`,
+      amount,
+      paidOn: `${addMonths(month, 1)}-01`,
+      reference: id,
+    };
+    const { sha256 } = await uploadFile(operator, await uniqueImage(), 'receipt.png');
+    const proofs = [{ sha256, fileName: 'private-name.png' }];
     return step(calls.savePayment, { ...payment, houseId, proofs, ...changes }, id);
   }
 

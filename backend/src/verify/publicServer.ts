@@ -28,7 +28,8 @@ async function download(url: string, retriesLeft = 3): Promise<Buffer> {
   const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS) }).catch(unreachable);
   const bytes = Buffer.from(await response.arrayBuffer().catch(unreachable));
   if (response.ok) return bytes;
-  if (![429, 502, 503, 504].includes(response.status)) throw new BadAnswer(`${url} answers ${response.status}`);
+  if (![429, 502, 503, 504].includes(response.status))
+    throw new BadAnswer(`${url} answers ${response.status}`);
   if (retriesLeft === 0) throw new CannotVerify(`${url} is too busy to answer. Try again later.`);
   await setTimeout(Math.min(Number(response.headers.get('retry-after')) || 1, MAX_WAIT_SECONDS) * 1000);
   return download(url, retriesLeft - 1);

@@ -40,9 +40,18 @@ function checkStatement(sealed: Sealed, bytes: Buffer, link: Link, links: Link[]
     ...failed(
       [hash === link.hash, 'it does not match its hash'],
       [bytes.toString() === statementText(sealed), 'it is not in canonical form'],
-      [isDeepStrictEqual({ sequence, month, revision }, { sequence: link.sequence, month: link.month, revision: link.revision }), 'it is listed as another statement'],
+      [
+        isDeepStrictEqual(
+          { sequence, month, revision },
+          { sequence: link.sequence, month: link.month, revision: link.revision },
+        ),
+        'it is listed as another statement',
+      ],
       [sequence === place + 1 && revision === earlierCount + 1, 'a statement before it is missing'],
-      [sealed.previousHash === (links[place - 1]?.hash ?? null), 'it does not follow the statement before it'],
+      [
+        sealed.previousHash === (links[place - 1]?.hash ?? null),
+        'it does not follow the statement before it',
+      ],
       [(sealed.kind === 'original') === (revision === 1), 'only a first revision is an original'],
       [sealed.kind !== 'correction' || sealed.reason !== null, 'it is a correction with no reason'],
       [!before || isDeepStrictEqual(before.points, sealed.points), 'it changes the frozen points'],
@@ -52,20 +61,32 @@ function checkStatement(sealed: Sealed, bytes: Buffer, link: Link, links: Link[]
 }
 
 /** What people are shown and can download must be what the statements say. */
-async function checkPages(server: PublicServer, revisions: Sealed[], takeDowns: TakeDowns, listed: unknown[]) {
+async function checkPages(
+  server: PublicServer,
+  revisions: Sealed[],
+  takeDowns: TakeDowns,
+  listed: unknown[],
+) {
   const latest = revisions.at(-1);
   if (!latest) return ['it is listed, but has no statement'];
   const { month } = latest;
   const page = await server.json(calls.getMonthPage, { params: { month } });
   const csv = await server.file(calls.downloadCsv, { query: { month } });
-  const json = parsed(jsonDownload, await server.file(calls.downloadJson, { query: { month } }), 'the JSON download');
+  const json = parsed(
+    jsonDownload,
+    await server.file(calls.downloadJson, { query: { month } }),
+    'the JSON download',
+  );
   const expected = pageOf(revisions.slice(0, -1), latest, takeDowns);
   return failed(
     [isDeepStrictEqual(listed, [expected.latest]), 'the list of months differs from its statement'],
     [isDeepStrictEqual(page, expected), 'its page differs from its statements'],
     [csv.toString().replace(/^.*\r\n/, '') === csvLines(latest), 'its CSV differs from its statement'],
     [
-      isDeepStrictEqual(json.statements.map((entry) => statementText(entry.statement)), revisions.map(statementText)),
+      isDeepStrictEqual(
+        json.statements.map((entry) => statementText(entry.statement)),
+        revisions.map(statementText),
+      ),
       'its JSON download differs from its statements',
     ],
   );

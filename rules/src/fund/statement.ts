@@ -12,7 +12,11 @@ export const sha256Hex = z.string().regex(/^[0-9a-f]{64}$/);
 export const byHouse = <T extends z.ZodType>(value: T) => z.object(perHouse(() => value));
 
 /** A proof is known by its content. Its file name stays private, since names often carry personal details. */
-export const statedProof = z.object({ sha256: sha256Hex, mediaType: z.enum(PROOF_MEDIA_TYPES), sizeBytes: count });
+export const statedProof = z.object({
+  sha256: sha256Hex,
+  mediaType: z.enum(PROOF_MEDIA_TYPES),
+  sizeBytes: count,
+});
 export type StatedProof = z.infer<typeof statedProof>;
 
 export const statedPayment = z.object({

@@ -82,7 +82,12 @@ export function publishedMonthOf(sealed: Sealed, takeDowns: TakeDowns, urlOf = p
 }
 
 /** The page that `latest` gives, after the `earlier` revisions of its month. */
-export function pageOf(earlier: Sealed[], latest: Sealed, takeDowns: TakeDowns, urlOf = publicUrl): PublishedPage {
+export function pageOf(
+  earlier: Sealed[],
+  latest: Sealed,
+  takeDowns: TakeDowns,
+  urlOf = publicUrl,
+): PublishedPage {
   const revisions = [...earlier, latest].map((sealed, index) => {
     const { sequence, month, revision, hash, kind, reason, publishedAt } = sealed;
     const before = earlier[index - 1];

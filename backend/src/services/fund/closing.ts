@@ -66,7 +66,10 @@ export function enterNotes(ctx: Context, call: MonthCall, notes: Entered<typeof 
       const { showRevenue = draft.showRevenue, reason = draft.reason } = notes;
       if (showRevenue !== draft.showRevenue) refuseInLatePayment(desk);
       if (!showRevenue && published?.latest.revenue) {
-        throw invalid('showRevenue', "This month's revenue is already public, and a statement is never withdrawn.");
+        throw invalid(
+          'showRevenue',
+          "This month's revenue is already public, and a statement is never withdrawn.",
+        );
       }
       const differenceReasons = perHouse(
         (houseId) => notes.differenceReasons?.[houseId] ?? draft.differenceReasons[houseId],

@@ -9,7 +9,14 @@ import type { Context } from '../../core/context';
 import { fundMonths, type FundMonthRow } from '../../db/schema/fund';
 import type { Db } from '../../db/types';
 import { endedMonths } from './calendar';
-import { pageOf, readLatestStatements, readStatements, readTakeDowns, type Sealed, type TakeDowns } from './chain';
+import {
+  pageOf,
+  readLatestStatements,
+  readStatements,
+  readTakeDowns,
+  type Sealed,
+  type TakeDowns,
+} from './chain';
 import { readFundSettings } from './settings';
 import { liveTerms, missingSettings } from './terms';
 
@@ -80,7 +87,9 @@ export async function listMonths({ db, clock }: Context): Promise<ReplyOf<typeof
   const now = clock.now();
   const rows = await db.select({ month: fundMonths.month, stage: fundMonths.stage }).from(fundMonths);
   const stages = new Map(rows.map(({ month, stage }) => [month, stage]));
-  const published = new Map((await readLatestStatements(db)).map((sealed) => [sealed.month, summaryOf(sealed)]));
+  const published = new Map(
+    (await readLatestStatements(db)).map((sealed) => [sealed.month, summaryOf(sealed)]),
+  );
   const months = [monthOf(now), ...(await endedMonths(db, monthOf(now), [...stages.keys()]))];
   return {
     months: months.map((month) => ({

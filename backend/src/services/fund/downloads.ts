@@ -64,6 +64,9 @@ export async function writeCsv({ db }: Context, month?: string): Promise<string>
 
 export async function writeJson({ db }: Context, month?: string): Promise<string> {
   const found = orNotFound(await readStatements(db, month), month);
-  const entries = found.map((sealed) => ({ hash: sealed.hash, statement: JSON.parse(statementText(sealed)) as unknown }));
+  const entries = found.map((sealed) => ({
+    hash: sealed.hash,
+    statement: JSON.parse(statementText(sealed)) as unknown,
+  }));
   return JSON.stringify({ statements: entries }, null, 2);
 }

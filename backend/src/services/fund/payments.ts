@@ -18,7 +18,8 @@ type TypedPayment = Entered<typeof savePayment>;
 const LATEST_ZONE_MS = 14 * 3_600_000;
 
 function checkDate(paidOn: string, month: string, now: Date): void {
-  if (paidOn < `${month}-01`) throw invalid('paidOn', 'This date is before the month that the payment is for.');
+  if (paidOn < `${month}-01`)
+    throw invalid('paidOn', 'This date is before the month that the payment is for.');
   if (Date.parse(paidOn) > now.getTime() + LATEST_ZONE_MS) {
     throw invalid('paidOn', 'This date is in the future. Record a payment once it has been made.');
   }
@@ -57,7 +58,15 @@ export function recordPayment(ctx: Context, call: MonthCall, id: string, typed: 
       checkDate(paidOn, desk.month, ctx.clock.now());
 
       const before = draft.payments.find((payment) => payment.id === id);
-      const after = { id, houseId, partner, amount, paidOn, reference, proofs: await citedProofs(tx, typed.proofs, before) };
+      const after = {
+        id,
+        houseId,
+        partner,
+        amount,
+        paidOn,
+        reference,
+        proofs: await citedProofs(tx, typed.proofs, before),
+      };
       const payments = before
         ? draft.payments.map((payment) => (payment === before ? after : payment))
         : [...draft.payments, after];

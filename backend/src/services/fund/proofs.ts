@@ -54,11 +54,17 @@ export async function readProof({ db }: Context, sha256: string, reader: 'public
     .from(proofs)
     .where(and(eq(proofs.sha256, sha256), reader === 'public' ? eq(proofs.isPublished, true) : undefined));
   if (!proof) throw notFound('proof');
-  if (!proof.bytes) throw refusal(410, 'proof_taken_down', `This proof was taken down: ${proof.takenDown?.note}`);
+  if (!proof.bytes)
+    throw refusal(410, 'proof_taken_down', `This proof was taken down: ${proof.takenDown?.note}`);
   return { bytes: proof.bytes, mediaType: proof.mediaType };
 }
 
-export function takeDown({ db, clock }: Context, operator: Operator, sha256: string, note: string): Promise<TakeDown> {
+export function takeDown(
+  { db, clock }: Context,
+  operator: Operator,
+  sha256: string,
+  note: string,
+): Promise<TakeDown> {
   return inFundTransaction(db, async (tx) => {
     const isThisProof = and(eq(proofs.sha256, sha256), eq(proofs.isPublished, true));
     const [proof] = await tx.select({ takenDown: proofs.takenDown }).from(proofs).where(isThisProof);

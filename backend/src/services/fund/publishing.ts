@@ -24,7 +24,11 @@ function present<T>(value: T | null): T {
 }
 
 /** The statement that publishing now would add to the chain. The preview shows this very thing. */
-async function nextStatement(db: Db, { month, draft, figures, published }: FundMonth, now: Date): Promise<Sealed> {
+async function nextStatement(
+  db: Db,
+  { month, draft, figures, published }: FundMonth,
+  now: Date,
+): Promise<Sealed> {
   const [head] = await db.select().from(statements).orderBy(desc(statements.sequence)).limit(1);
   const stated: Statement = {
     ...present(figures),
@@ -74,7 +78,11 @@ export function publish(ctx: Context, call: MonthCall) {
 async function withCurrentSettings(db: Db, frozen: Terms): Promise<Terms> {
   const settings = await readFundSettings(db);
   if (missingSettings(settings).length > 0 || settings.currency !== frozen.currency) {
-    throw refusal(409, 'settings_missing', `First complete the settings, with ${frozen.currency} as the currency.`);
+    throw refusal(
+      409,
+      'settings_missing',
+      `First complete the settings, with ${frozen.currency} as the currency.`,
+    );
   }
   return termsSchema.parse({ ...frozen, ...settings });
 }

@@ -34,8 +34,10 @@ type TypedSettings = CheckedInputOf<typeof saveFundSettings>['body'];
 
 function parseSettings(typed: TypedSettings): Omit<FundSettings, 'version'> {
   const { currency } = typed;
-  const read = (field: 'baseSharePct' | 'solidaireExtraPct' | 'directAmount', parse: (text: string) => Parsed) =>
-    typed[field].trim() ? accepted(field, parse(typed[field])) : null;
+  const read = (
+    field: 'baseSharePct' | 'solidaireExtraPct' | 'directAmount',
+    parse: (text: string) => Parsed,
+  ) => (typed[field].trim() ? accepted(field, parse(typed[field])) : null);
   const baseSharePct = read('baseSharePct', parsePercent);
   const solidaireExtraPct = read('solidaireExtraPct', parsePercent);
   if (baseSharePct && solidaireExtraPct && ratesExceedRevenue(baseSharePct, solidaireExtraPct)) {
@@ -50,7 +52,11 @@ function parseSettings(typed: TypedSettings): Omit<FundSettings, 'version'> {
   return { currency, baseSharePct, solidaireExtraPct, directAmount, partners };
 }
 
-export function updateFundSettings(ctx: Context, operator: Operator, typed: TypedSettings): Promise<FundSettings> {
+export function updateFundSettings(
+  ctx: Context,
+  operator: Operator,
+  typed: TypedSettings,
+): Promise<FundSettings> {
   return inFundTransaction(ctx.db, async (tx) => {
     const { version, ...before } = await readFundSettings(tx);
     requireVersion(version, typed.version);

@@ -52,11 +52,19 @@ export function requireUnblocked({ blockers }: FundMonth): void {
 
 export function refuseInLatePayment({ state, draft }: FundMonth): void {
   if (state !== 'revising' || draft.kind !== 'late_payment') return;
-  throw refusal(409, 'late_payment_only', 'A late payment only settles a shortfall. Use a correction for this.');
+  throw refusal(
+    409,
+    'late_payment_only',
+    'A late payment only settles a shortfall. Use a correction for this.',
+  );
 }
 
 /** Every change to a month goes through here: checked against its version and state, stored and logged as one. */
-export function takeStep(ctx: Context, { operator, month, version }: MonthCall, step: Step): Promise<FundMonth> {
+export function takeStep(
+  ctx: Context,
+  { operator, month, version }: MonthCall,
+  step: Step,
+): Promise<FundMonth> {
   return inFundTransaction(ctx.db, async (tx) => {
     const at = ctx.clock.now();
     const row = await readMonthRow(tx, month);

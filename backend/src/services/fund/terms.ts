@@ -6,7 +6,7 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { houseHistory } from '../../db/schema/houseHistory';
 import { planPeriods } from '../../db/schema/planPeriods';
 import type { Db } from '../../db/types';
-import { readHouseTotals } from '../totals';
+import { readHousePoints } from '../houseTotals';
 
 /** Those who had paid for Solidaire at any time in the month, once each, by their House at its end. */
 async function countSubscribers(db: Db, month: string): Promise<Record<HouseId, number>> {
@@ -43,7 +43,10 @@ export function missingSettings(settings: FundSettings): string[] {
     ['the base rate', settings.baseSharePct],
     ['the Solidaire extra rate', settings.solidaireExtraPct],
     ['the direct amount', settings.directAmount],
-    ...HOUSE_IDS.map((houseId): [string, unknown] => [`the ${HOUSE_NAMES[houseId]}'s partner`, settings.partners[houseId]]),
+    ...HOUSE_IDS.map((houseId): [string, unknown] => [
+      `the ${HOUSE_NAMES[houseId]}'s partner`,
+      settings.partners[houseId],
+    ]),
   ];
   return needed.filter(([, value]) => value === null).map(([name]) => name);
 }
@@ -51,7 +54,6 @@ export function missingSettings(settings: FundSettings): string[] {
 /** The terms that closing the month now would freeze; null while a setting is missing. */
 export async function liveTerms(db: Db, month: string, settings: FundSettings): Promise<Terms | null> {
   if (missingSettings(settings).length > 0) return null;
-  const totals = await readHouseTotals(db, month);
-  const points = perHouse((houseId) => totals.find((total) => total.houseId === houseId)?.points ?? 0);
+  const points = await readHousePoints(db, month);
   return terms.parse({ ...settings, points, subscribers: await countSubscribers(db, month) });
 }

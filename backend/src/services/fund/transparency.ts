@@ -1,6 +1,7 @@
 import type { ReplyOf } from '@charity/rules/contract/endpoint';
 import type { getTransparency, MonthPage } from '@charity/rules/contract/transparency';
 import { monthOf } from '@charity/rules/months';
+import { houseShares } from '@charity/rules/scoring/share';
 import { sql } from 'drizzle-orm';
 import { gzipSync } from 'node:zlib';
 import type { Context } from '../../core/context';
@@ -9,7 +10,7 @@ import { notFound } from '../../core/refusals';
 import { oncePerDatabase } from '../../db/prepared';
 import { proofs, statements } from '../../db/schema/fund';
 import type { Db } from '../../db/types';
-import { readHouseTotals } from '../totals';
+import { readHousePoints } from '../houseTotals';
 import { endedMonths } from './calendar';
 import { pageOf, publishedMonthOf, readLatestStatements, readStatements, readTakeDowns } from './chain';
 
@@ -55,7 +56,8 @@ export async function readOverview({ db, clock }: Context) {
 export async function readMonthPage({ db, clock }: Context, month: string): Promise<MonthPage> {
   const currentMonth = monthOf(clock.now());
   if (month > currentMonth) throw notFound('month');
-  if (month === currentMonth) return { state: 'current', month, houses: await readHouseTotals(db, month) };
+  if (month === currentMonth)
+    return { state: 'current', month, houses: houseShares(await readHousePoints(db, month)) };
   const earlier = await readStatements(db, month);
   const latest = earlier.pop();
   return latest ? pageOf(earlier, latest, await readTakeDowns(db)) : { state: 'unpublished', month };
