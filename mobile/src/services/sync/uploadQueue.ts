@@ -1,0 +1,50 @@
+import type { ActivityEdit, ActivityUpload } from '@charity/rules/contract/activities';
+import type { QueuedChange } from './queuedChange';
+import { loadQueue, updateChange } from './queueStorage';
+
+const listeners = new Set<() => void>();
+
+/** Hears when this device has something new to send. */
+export function onQueued(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** A change from the runner may be what the server was missing, so it lifts a refusal. */
+async function queue(accountId: string, id: string, update: (stored: QueuedChange) => QueuedChange) {
+  await updateChange(accountId, id, ({ refusal, ...stored }) => (stored.deleted ? stored : update(stored)));
+  for (const listener of listeners) listener();
+}
+
+/** Resolves once the activity is in the device's storage. Queuing the same id again adds nothing. */
+export function queueUpload(accountId: string, upload: ActivityUpload): Promise<void> {
+  return queue(accountId, upload.id, (stored) => {
+    if (!stored.upload) return { ...stored, upload };
+    // The first copy may already be on the server, so what differs in this one travels as an edit.
+    const { title, type } = upload;
+    const isSame = title === stored.upload.title && type === stored.upload.type;
+    return isSame ? stored : { ...stored, edit: { title, type } };
+  });
+}
+
+export function queueEdit(accountId: string, id: string, edit: ActivityEdit): Promise<void> {
+  return queue(accountId, id, (stored) => ({ ...stored, edit: { ...stored.edit, ...edit } }));
+}
+
+/** The server hears of it even if the upload seems unsent: it may have arrived and its reply been lost. */
+export function queueDelete(accountId: string, id: string): Promise<void> {
+  return queue(accountId, id, () => ({ id, deleted: true }));
+}
+
+export function retryRefused(accountId: string, id: string): Promise<void> {
+  return queue(accountId, id, (stored) => stored);
+}
+
+/** The activities that wait to be uploaded, with their edits applied. */
+export function uploadsIn(changes: Iterable<QueuedChange>): ActivityUpload[] {
+  return [...changes].flatMap(({ upload, edit }) => (upload ? { ...upload, ...edit } : []));
+}
+
+export async function queuedUploads(accountId: string): Promise<ActivityUpload[]> {
+  return uploadsIn((await loadQueue(accountId)).changes.values());
+}
