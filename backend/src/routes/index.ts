@@ -1,5 +1,6 @@
 import { activityRoutes } from './activities';
 import { authRoutes } from './auth';
+import { feedRoutes } from './feed';
 import { friendRoutes } from './friends';
 import { leaderboardRoutes } from './leaderboards';
 import { fundRoutes } from './fund';
@@ -22,6 +23,7 @@ export const routes: Route[] = [
   ...leaderboardRoutes,
   ...operatorRoutes,
   ...friendRoutes,
+  ...feedRoutes,
   ...planRoutes,
   ...programRoutes,
   ...transparencyRoutes,

@@ -1,5 +1,7 @@
 import type { ReplyOf } from '@charity/rules/contract/endpoint';
-import type { getProgram, ProgramSummary, TrainingSession } from '@charity/rules/contract/programs';
+import type { getProgram, ProgramSummary } from '@charity/rules/contract/programs';
+import { unlocksPrograms } from '@charity/rules/plans';
+import { progressOf } from '@charity/rules/programs';
 import { and, arrayContains, eq, inArray, not, sql } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { notFound, refusal } from '../core/refusals';
@@ -10,18 +12,13 @@ import { currentPlan } from './currentPlan';
 type FollowedProgram = ReplyOf<typeof getProgram>;
 
 const hasSolidaire = async ({ db, clock }: Context, userId: string) =>
-  (await currentPlan(db, userId, clock.now())).plan === 'solidaire';
+  unlocksPrograms(await currentPlan(db, userId, clock.now()), clock.now().getTime());
 
 const selectFollowed = (db: Db, userId: string) =>
   db
     .select({ program: programs, enrollment: enrollments })
     .from(programs)
     .leftJoin(enrollments, and(eq(enrollments.programId, programs.id), eq(enrollments.userId, userId)));
-
-function progressOf(sessions: TrainingSession[], completedIds: string[]) {
-  const runs = sessions.filter(({ kind }) => kind !== 'rest');
-  return { completed: runs.filter(({ id }) => completedIds.includes(id)).length, total: runs.length };
-}
 
 export async function readProgramList(ctx: Context, userId: string): Promise<ProgramSummary[]> {
   const locked = !(await hasSolidaire(ctx, userId));

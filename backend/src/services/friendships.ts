@@ -1,5 +1,5 @@
 import { MAX_FRIENDS, type Relation } from '@charity/rules/contract/friends';
-import { and, eq, inArray, or, type Column } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type Column } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { invalid, notFound, refusal } from '../core/refusals';
 import { friendships, type Friendship } from '../db/schema/friendships';
@@ -19,6 +19,9 @@ export const chosenBy = (userId: string) =>
     eq(friendships.fromUserId, userId),
     and(eq(friendships.toUserId, userId), eq(friendships.status, 'accepted')),
   );
+
+export const otherUserOf = (userId: string) =>
+  sql<string>`case when ${friendships.fromUserId} = ${userId} then ${friendships.toUserId} else ${friendships.fromUserId} end`;
 
 export function relationFor(
   userId: string,

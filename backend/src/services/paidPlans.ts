@@ -8,6 +8,7 @@ import { users } from '../db/schema/users';
 import type { Db, Tx } from '../db/types';
 import { lockAccount } from './accounts';
 import { recordAudit } from './audit';
+import { rescoreUser } from './scoring/rescore';
 
 type PeriodRow = Omit<typeof planPeriods.$inferSelect, 'renews'>;
 
@@ -25,6 +26,7 @@ async function afterChange(tx: Tx, entry: { operator: Operator; at: Date; action
   // The reference is left out of the log: it may name the payer, and the log outlives their account.
   const { id, plan, source, startsAt, endsAt } = toReply(row);
   await recordAudit(tx, { ...entry, subject: row.userId, details: { id, plan, source, startsAt, endsAt } });
+  await rescoreUser(tx, row.userId, row.startsAt, row.endsAt);
 }
 
 export async function readPeriods({ db }: Context, userId: string): Promise<PlanPeriod[]> {

@@ -3,7 +3,7 @@ import { and, desc, eq, like, ne, sql } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { friendships } from '../db/schema/friendships';
 import { publicUserColumns, users } from '../db/schema/users';
-import { chosenBy, ofPair, relationFor } from './friendships';
+import { chosenBy, ofPair, otherUserOf, relationFor } from './friendships';
 
 const MAX_MATCHES = 20;
 const MAX_RECEIVED_SHOWN = 200;
@@ -12,9 +12,6 @@ const runnerColumns = {
   user: publicUserColumns,
   friendship: { fromUserId: friendships.fromUserId, status: friendships.status },
 };
-
-export const otherUserOf = (userId: string) =>
-  sql<string>`case when ${friendships.fromUserId} = ${userId} then ${friendships.toUserId} else ${friendships.fromUserId} end`;
 
 export async function findRunners({ db }: Context, userId: string, typed: string): Promise<Runner[]> {
   // No username holds any other character, which leaves the underscore as the only LIKE wildcard to escape.

@@ -6,6 +6,7 @@ import { planPeriods } from '../db/schema/planPeriods';
 import type { Db } from '../db/types';
 import { lockAccount } from './accounts';
 import { currentPlan } from './currentPlan';
+import { rescoreUser } from './scoring/rescore';
 
 const renewingOf = (userId: string) => and(eq(planPeriods.userId, userId), eq(planPeriods.renews, true));
 
@@ -53,6 +54,7 @@ export async function recordEntitlement(ctx: Context, userId: string, { plan, ex
       .insert(planPeriods)
       .values({ ...period, id: running?.id, startsAt: now, endsAt, renews: true })
       .onConflictDoUpdate({ target: planPeriods.id, set: { endsAt, renews: true } });
+    await rescoreUser(tx, userId, now, endsAt);
   });
   return readPlanStatus(ctx, userId);
 }

@@ -1,0 +1,13 @@
+import type { PlanStatus, SupportPlanId } from './contract/plans';
+
+/** The expiry is checked too, because a plan read earlier may have lapsed since. */
+export function unlocksPrograms(
+  { plan, planExpiresAt }: Pick<PlanStatus, 'plan' | 'planExpiresAt'>,
+  nowMs: number,
+): boolean {
+  return plan === 'solidaire' && planExpiresAt !== null && Date.parse(planExpiresAt) > nowMs;
+}
+
+export function dueRenewal({ renewal }: PlanStatus, nowMs: number): SupportPlanId | null {
+  return renewal && Date.parse(renewal.at) <= nowMs ? renewal.plan : null;
+}
