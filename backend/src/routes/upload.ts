@@ -1,7 +1,6 @@
 import type { ApiError } from '@charity/rules/contract/errors';
 import type { FastifyRequest } from 'fastify';
 import { invalid } from '../core/refusals';
-import { errorCode } from '../db/errors';
 
 /** The one file of a multipart request, whole. */
 export async function readUpload(request: FastifyRequest, maxBytes: number, tooLarge: () => ApiError) {
@@ -9,7 +8,7 @@ export async function readUpload(request: FastifyRequest, maxBytes: number, tooL
     const part = await request.file({ limits: { fileSize: maxBytes, files: 1, parts: 10 } });
     if (part) return { bytes: await part.toBuffer(), name: part.filename, claimedType: part.mimetype };
   } catch (error) {
-    if (errorCode(error) === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
     throw invalid('file', 'The upload did not arrive whole. Send it again, as the multipart field "file".');
   }
   throw invalid('file', 'Choose a file to upload.');
