@@ -11,6 +11,7 @@ import type { Db } from '../db/types';
 import { lockAccount } from './accounts';
 import { activityDeleted, readActivity } from './activities';
 import { toActivityWithShare } from './activityViews';
+import { completeSession } from './enrollments';
 import { commitChanges } from './scoring/commit';
 import { readLedger, spanAround } from './scoring/ledger';
 import { deltaOf, reckon } from './scoring/rescore';
@@ -57,6 +58,7 @@ async function attemptSave(db: Db, arrival: Arrival): Promise<ActivityWithShare 
     sessionId: upload.sessionId ?? null,
     thumbnail,
   };
+  if (upload.sessionId) await completeSession(db, userId, upload.sessionId);
   const deltas = [...changes.deltas, deltaOf(added, 1)];
   const housePoints = await commitChanges(db, ledger, { added, scores: changes.scores, deltas });
   return housePoints && toActivityWithShare(added, housePoints);
@@ -78,7 +80,9 @@ export async function saveUpload({ db, clock }: Context, userId: string, upload:
   const facts = factsOf(upload, receivedAt.getTime(), route);
   const arrival = { userId, upload, facts, thumbnail: routeThumbnail(route), receivedAt };
   try {
-    return (await attemptSave(db, arrival)) ?? (await saveUnderLock(db, arrival));
+    // Completing a training session is a second write, which needs the transaction.
+    const saved = upload.sessionId ? null : await attemptSave(db, arrival);
+    return saved ?? (await saveUnderLock(db, arrival));
   } catch (error) {
     throw isUniqueViolation(error) ? idTaken() : error;
   }
