@@ -38,18 +38,6 @@ export function localDate(instantMs: number, zone: string): string {
   return new Date(wallClockMs(instantMs, zone)).toISOString().slice(0, 10);
 }
 
-/** "HH:mm" */
-export function localTime(instantMs: number, zone: string): string {
-  return new Date(wallClockMs(instantMs, zone)).toISOString().slice(11, 16);
-}
-
-/** When clocks read "YYYY-MM-DD" and "HH:mm". A skipped time moves forward; a repeated one is the first. */
-export function instantAt(date: string, time: string, zone: string): number {
-  const wallMs = Date.parse(`${date}T${time}:00Z`);
-  const known = moment.tz.zone(zone);
-  return wallMs + (known ? known.parse(wallMs) : -fixedOffsetMinutes(zone)) * MINUTE_MS;
-}
-
 /** ISO codes of the countries that keep a zone's time. */
 export function countriesOfZone(zone: string): string[] {
   return moment.tz.zone(zone)?.countries() ?? [];
