@@ -4,7 +4,11 @@ import { planPeriods } from '../db/schema/planPeriods';
 import type { Db } from '../db/types';
 
 /** The best plan that holds at `now`, and when its unbroken run of periods ends. */
-export async function currentPlan(db: Db, userId: string, now: Date): Promise<Omit<PlanStatus, 'renewal'>> {
+export async function currentPlan(
+  db: Db,
+  userId: string,
+  now: Date,
+): Promise<Pick<PlanStatus, 'plan' | 'planExpiresAt' | 'source'>> {
   const periods = await db
     .select()
     .from(planPeriods)

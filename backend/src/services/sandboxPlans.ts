@@ -6,6 +6,7 @@ import { planPeriods } from '../db/schema/planPeriods';
 import type { Db } from '../db/types';
 import { lockAccount } from './accounts';
 import { currentPlan } from './currentPlan';
+import { readPointSettings } from './pointConfig';
 import { rescoreUser } from './scoring/rescore';
 
 const renewingOf = (userId: string) => and(eq(planPeriods.userId, userId), eq(planPeriods.renews, true));
@@ -20,6 +21,7 @@ export async function readPlanStatus({ db, clock, settings }: Context, userId: s
   return {
     ...(await currentPlan(db, userId, clock.now())),
     renewal: renewing ? { plan: renewing.plan, at: renewing.endsAt.toISOString() } : null,
+    planBonusPct: (await readPointSettings(db)).config.planBonusPct,
   };
 }
 

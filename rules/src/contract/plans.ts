@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pointConfig } from '../scoring/config';
 import { endpoint } from './endpoint';
 import { done, id, idParams, instant, planId, text } from './fields';
 
@@ -20,6 +21,8 @@ export const planStatus = z.object({
   source: planSource.nullable(),
   /** The sandbox plan that is due again, and when; null if there is none or it was cancelled. */
   renewal: z.object({ plan: supportPlanId, at: instant }).nullable(),
+  /** What each plan adds to distance points today, for the paywall. */
+  planBonusPct: pointConfig.shape.planBonusPct,
 });
 export type PlanStatus = z.infer<typeof planStatus>;
 

@@ -1,0 +1,72 @@
+import type { FeedItem } from '@charity/rules/contract/feed';
+import { formatDuration, formatPace, paceSecPerKm } from '@charity/rules/format';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/useFormat';
+import { tint } from '../../theme/palettes';
+import { themedStyles } from '../../theme/ThemeProvider';
+import { RADIUS, SPACE } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Badge } from '../common/Badge';
+import { Icon } from '../common/Icon';
+import { Column, Row } from '../common/Stack';
+import { StatRow } from '../common/StatRow';
+import { Touchable } from '../common/Touchable';
+
+export function FeedCard({ item, onCheer }: { item: FeedItem; onCheer: () => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const { user, cheered, distanceM, movingSeconds } = item;
+  return (
+    <Column gap="md" style={styles.card} testID="feed-item">
+      <Row gap="md">
+        <Avatar user={user} size={44} />
+        <Column fill>
+          <AppText variant="strong" numberOfLines={1}>
+            {user.displayName}
+          </AppText>
+          <AppText variant="small" tone="faint">
+            {format.ago(item.startedAt)}
+          </AppText>
+        </Column>
+        <Badge label={t(`common.types.${item.type}`)} />
+      </Row>
+      <StatRow
+        stats={[
+          { label: t('common.km'), value: format.km(distanceM) },
+          { label: t('common.time'), value: formatDuration(movingSeconds) },
+          { label: t('common.pace'), value: formatPace(paceSecPerKm(distanceM, movingSeconds)) },
+        ]}
+      />
+      <Row gap="md">
+        <Touchable
+          aria-label={t(cheered ? 'social.cheeredName' : 'social.cheerName', { name: user.displayName })}
+          onPress={onCheer}
+          style={[styles.cheer, cheered && styles.cheered]}
+        >
+          <Icon name={cheered ? 'flame' : 'flame-outline'} size={18} tone={cheered ? 'accent' : 'text'} />
+          <AppText variant="label" tone={cheered ? 'accent' : 'text'}>
+            {t(cheered ? 'social.cheered' : 'social.cheer')}
+          </AppText>
+        </Touchable>
+        <AppText variant="label" tone="muted">
+          {t('social.cheers', { count: item.cheerCount })}
+        </AppText>
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { padding: SPACE.lg, borderRadius: RADIUS.lg, backgroundColor: palette.inset },
+  cheer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.insetStrong,
+  },
+  cheered: { backgroundColor: tint(palette.brand, 0.12) },
+}));

@@ -1,0 +1,75 @@
+import type { Runner } from '@charity/rules/contract/friends';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
+import { Avatar } from '../../components/common/Avatar';
+import { Button, IconButton } from '../../components/common/Button';
+import { ConfirmDialog } from '../../components/common/Dialog';
+import { Column, Row } from '../../components/common/Stack';
+import { useFriendChange } from '../../queries/friends';
+import { SPACE } from '../../theme/tokens';
+
+export function FriendRow({ user, relation }: Runner) {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useFriendChange(user.id);
+  const [confirming, setConfirming] = useState(false);
+  const name = { name: user.displayName };
+
+  const action = (word: 'add' | 'accept' | 'withdraw' | 'remove', onPress: () => void) => (
+    <Button
+      size="small"
+      look={word === 'add' || word === 'accept' ? 'primary' : 'secondary'}
+      label={t(`social.${word}`)}
+      aria-label={t(`social.${word}Name`, name)}
+      disabled={isPending}
+      onPress={onPress}
+    />
+  );
+
+  return (
+    <Row gap="sm" style={{ paddingVertical: SPACE.sm }}>
+      <Avatar user={user} size={40} />
+      <Column fill>
+        <AppText variant="strong" numberOfLines={1}>
+          {user.displayName}
+        </AppText>
+        <AppText variant="small" tone="faint" numberOfLines={1}>
+          @{user.username}
+        </AppText>
+        {relation === 'sent' && (
+          <AppText variant="caption" tone="accent">
+            {t('social.requestSent')}
+          </AppText>
+        )}
+      </Column>
+      {relation === 'none' && action('add', () => mutate('request'))}
+      {relation === 'sent' && action('withdraw', () => mutate('remove'))}
+      {relation === 'friend' && action('remove', () => setConfirming(true))}
+      {relation === 'received' && (
+        <Row>
+          {action('accept', () => mutate('accept'))}
+          <IconButton
+            icon="close"
+            tone="muted"
+            label={t('social.declineName', name)}
+            disabled={isPending}
+            onPress={() => mutate('decline')}
+          />
+        </Row>
+      )}
+      {confirming && (
+        <ConfirmDialog
+          danger
+          title={t('social.removeTitle', name)}
+          message={t('social.removeMessage')}
+          confirmLabel={t('social.removeConfirm')}
+          onClose={() => setConfirming(false)}
+          onConfirm={() => {
+            setConfirming(false);
+            mutate('remove');
+          }}
+        />
+      )}
+    </Row>
+  );
+}
