@@ -29,7 +29,7 @@ const codeMail = (code: string) => ({
     '',
     `Votre code de connexion est ${code}. Il est valable une seule fois, pendant dix minutes.`,
     'Si vous ne l’avez pas demandé, ignorez cet e-mail.',
-  ].join('\n'),
+  ].join('\r\n'),
 });
 
 export function createMailer({ smtpUrl, mailFrom }: Settings): Mailer {
