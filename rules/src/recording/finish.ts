@@ -1,0 +1,40 @@
+import type { ActivityType, ActivityUpload } from '../contract/activities';
+import { paceSecPerKm } from '../format';
+import { encodeRoute } from '../route';
+import type { Totals } from './recorder';
+
+const WALK_PACE_SEC_PER_KM = 9 * 60;
+const HIKE_GAIN_M = 150;
+
+/** What is known of an activity when it starts. */
+export type Outing = Pick<ActivityUpload, 'id' | 'type' | 'timeZone' | 'sessionId'>;
+
+export interface FinishedRecording {
+  upload: ActivityUpload;
+  /** The upload's own type where there is nothing to suggest. It is offered, never applied. */
+  suggestedType: ActivityType;
+}
+
+function suggestType(chosen: ActivityType, totals: Totals): ActivityType {
+  if (totals.elevationGainM > HIKE_GAIN_M) return 'hike';
+  return paceSecPerKm(totals.distanceM, totals.movingSeconds) > WALK_PACE_SEC_PER_KM ? 'walk' : chosen;
+}
+
+export function finishedRecording(outing: Outing, totals: Totals): FinishedRecording {
+  const { id, type, timeZone, sessionId } = outing;
+  const { startedAt, endedAt, route, ...figures } = totals;
+  return {
+    upload: {
+      id,
+      type,
+      title: '',
+      startedAt: new Date(startedAt).toISOString(),
+      endedAt: new Date(endedAt).toISOString(),
+      timeZone,
+      ...figures,
+      ...encodeRoute(route),
+      sessionId,
+    },
+    suggestedType: suggestType(type, totals),
+  };
+}

@@ -1,0 +1,84 @@
+import type { ActivityType } from '../contract/activities';
+import { metresBetween } from '../route';
+import { type Fix, MAX_ACCURACY_M, secondsBetween } from './fix';
+
+/** Metres a second: `jump` between two fixes, `bridge` as an average across a stretch without any. */
+const SPEED_LIMITS: Record<ActivityType, { jump: number; bridge: number }> = {
+  run: { jump: 12, bridge: 6.5 },
+  walk: { jump: 4, bridge: 4 },
+  hike: { jump: 4, bridge: 4 },
+};
+const AGREEING_FIXES = 4;
+const SIGNAL_GAP_SECONDS = 15;
+/** How far apart two usable fixes of one spot can lie: their errors add in quadrature. */
+const POSITION_SLACK_M = Math.SQRT2 * MAX_ACCURACY_M;
+
+export interface TrustedFix {
+  fix: Fix;
+  /** False where a new segment starts: the way here is unknown, or was not covered on foot. */
+  joined: boolean;
+}
+
+/**
+ * Drops jumps. A fix that does not follow from the last trusted one (the first, one after a jump, one after a
+ * gap) waits until a few more agree with it, so one bad fix never anchors the track, and the far side of a
+ * real jump starts a new segment instead of being joined once enough time has passed.
+ */
+export class JumpFilter {
+  private readonly limits;
+  private trusted: Fix | undefined;
+  private waiting: Fix[] = [];
+
+  constructor(type: ActivityType) {
+    this.limits = SPEED_LIMITS[type];
+  }
+
+  /** The fixes that can be trusted now that this one has come, oldest first. */
+  add(fix: Fix): TrustedFix[] {
+    const { trusted } = this;
+    if (trusted && fix.t <= trusted.t) return [];
+    const latest = this.waiting.at(-1);
+    if (latest?.t === fix.t) return [];
+    if (latest && this.follows(latest, fix)) {
+      this.waiting.push(fix);
+      return this.waiting.length < AGREEING_FIXES ? [] : this.release();
+    }
+    if (trusted && secondsBetween(trusted, fix) <= SIGNAL_GAP_SECONDS && this.follows(trusted, fix)) {
+      this.waiting = [];
+      this.trusted = fix;
+      return [{ fix, joined: true }];
+    }
+    // A stale fix among those waiting is a repeat, not a reason to start over.
+    if (!latest || fix.t > latest.t || this.waiting.length === 1) this.waiting = [fix];
+    return [];
+  }
+
+  /** Ends the segment. No more witnesses will come, so two fixes that agree are enough. */
+  close(): TrustedFix[] {
+    const released = this.waiting.length > 1 ? this.release() : [];
+    this.waiting = [];
+    this.trusted = undefined;
+    return released;
+  }
+
+  private follows(from: Fix, to: Fix): boolean {
+    return to.t > from.t && metresBetween(from, to) <= this.limits.jump * secondsBetween(from, to);
+  }
+
+  private release(): TrustedFix[] {
+    const { trusted } = this;
+    const [first] = this.waiting;
+    const joined = trusted !== undefined && first !== undefined && this.inReach(trusted, first);
+    // After a small jump, the track goes on from the first fix that keeps to the speed limit.
+    const fixes = joined ? this.waiting.filter((fix) => this.follows(trusted, fix)) : this.waiting;
+    if (fixes.length === 0) return [];
+    this.trusted = fixes.at(-1);
+    this.waiting = [];
+    return fixes.map((fix, index) => ({ fix, joined: joined || index > 0 }));
+  }
+
+  /** Whether the way could have been covered on foot, allowing for the error of a usable fix. */
+  private inReach(from: Fix, to: Fix): boolean {
+    return metresBetween(from, to) <= this.limits.bridge * secondsBetween(from, to) + POSITION_SLACK_M;
+  }
+}
