@@ -17,6 +17,7 @@ const SLOWEST_CLIMB = 0.2;
 
 interface Stop {
   since: number;
+  first: Fix;
   /** The mean of the fixes so far, which noise disturbs far less than any one of them. */
   centre: Fix;
   count: number;
@@ -57,7 +58,7 @@ export class AutoPause {
     const slowReachM = SLOW_SPEED * secondsBetween(this.slowSince, fix) + NOISE_PER_JITTER * jitterM;
     if (metresBetween(this.slowSince, fix) >= slowReachM) this.slowSince = fix;
     const pauseAt = this.slowSince.t + SLOW_MS;
-    if (fix.t >= pauseAt) this.stop = { since: pauseAt, centre: fix, count: 1, held: [] };
+    if (fix.t >= pauseAt) this.stop = { since: pauseAt, first: fix, centre: fix, count: 1, held: [] };
     return { path: [fix], ms: Math.min(fix.t, pauseAt) - this.previous.t };
   }
 
@@ -80,7 +81,7 @@ export class AutoPause {
     // The way out of the stop is about to count, so the time that it took must count too.
     const from = held.findLast((each) => secondsBetween(each, fix) >= LEAVING_SECONDS) ?? this.previous;
     const speed = Math.max(SLOWEST_CLIMB, metresBetween(from, fix) / secondsBetween(from, fix));
-    const ms = Math.min(fix.t - stop.since, (1000 * awayM) / speed);
+    const ms = Math.min(fix.t - stop.since, (1000 * metresBetween(stop.first, fix)) / speed);
     const path = fix.t - stop.since <= HELD_MS ? held : held.filter((each) => fix.t - each.t <= ms);
     return { path, ms };
   }
