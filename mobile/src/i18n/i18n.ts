@@ -5,6 +5,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
 import { fr } from './fr';
+import { declareLanguage } from './pageLanguage';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,12 +21,13 @@ function deviceLanguage(): Language {
 }
 
 /** Each area words its own refusals; they are looked up together, by code. */
-function bundle(areas: Record<string, { errors?: object }>) {
+function bundle(areas: Record<string, { errors?: object; [key: string]: unknown }>) {
   const errors = Object.values(areas).reduce((all, area) => ({ ...all, ...area.errors }), {});
   return { translation: { ...areas, errors } };
 }
 
 export const i18n = createInstance();
+i18n.on('languageChanged', declareLanguage);
 
 void i18n.use(initReactI18next).init({
   resources: { en: bundle(en), fr: bundle(fr) },

@@ -31,7 +31,7 @@ function formatters(language: Language) {
   };
 }
 
-const FORMATS = { en: formatters('en'), fr: formatters('fr') };
+export const FORMATS = { en: formatters('en'), fr: formatters('fr') };
 
 export function useFormat() {
   return FORMATS[useTranslation().i18n.language as Language];

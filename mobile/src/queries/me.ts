@@ -1,7 +1,8 @@
 import type { InputOf } from '@charity/rules/contract/endpoint';
-import { getMe, updateMe, type Me } from '@charity/rules/contract/me';
+import { getMe, setAvatar, updateMe, type Me } from '@charity/rules/contract/me';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { api } from '../services/api';
+import { pickPhoto } from '../services/photoPicker';
 
 export const meQuery = queryOptions({
   queryKey: ['me'],
@@ -32,3 +33,11 @@ export function useMeMutation<Input>(change: (input: Input) => Promise<Me>) {
 
 export const useUpdateMe = () =>
   useMeMutation((body: InputOf<typeof updateMe>['body']) => api(updateMe, { body }));
+
+export function useChangeAvatar() {
+  const me = useMe();
+  return useMeMutation<void>(async () => {
+    const imageBase64 = await pickPhoto();
+    return imageBase64 === null ? me : api(setAvatar, { body: { imageBase64 } });
+  });
+}

@@ -1,9 +1,10 @@
+import type { BoardScope } from '@charity/rules/contract/leaderboards';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
   Home: undefined;
-  Leaderboards: undefined;
+  Leaderboards: { scope?: BoardScope } | undefined;
   Feed: undefined;
   Profile: undefined;
 };

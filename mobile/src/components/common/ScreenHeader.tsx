@@ -1,5 +1,5 @@
 import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, SPACE, TARGET } from '../../theme/tokens';
@@ -18,11 +18,11 @@ export interface HeaderProps {
 /** Goes back, or to the first screen when a link opened this one. */
 export function useGoBack(): () => void {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
-  return () => {
+  return useCallback(() => {
     const [first] = navigation.getState().routeNames;
     if (navigation.canGoBack() || !first) navigation.goBack();
     else navigation.reset({ routes: [{ name: first }] });
-  };
+  }, [navigation]);
 }
 
 function BackButton() {

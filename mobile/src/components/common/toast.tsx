@@ -7,10 +7,12 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 
-export const showSuccess = (message: string) =>
-  Toast.show({ type: 'success', text1: message, visibilityTime: 3000 });
-export const showError = (error: unknown) =>
-  Toast.show({ type: 'error', text1: errorMessage(error), visibilityTime: 5000 });
+// A long message stays for as long as it takes to read.
+const show = (type: string, text1: string) =>
+  Toast.show({ type, text1, visibilityTime: Math.max(3000, text1.length * 70) });
+
+export const showSuccess = (message: string) => show('success', message);
+export const showError = (error: unknown) => show('error', errorMessage(error));
 
 function Message({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   const palette = usePalette();

@@ -1,9 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/common/Button';
+import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
+import { SettingsGroup, SettingsRow } from '../../components/common/Settings';
+import { useNow } from '../../hooks/useNow';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { useFormat } from '../../i18n/useFormat';
+import { useFeatures } from '../../queries/features';
+import { RecentActivities } from '../activities/RecentActivities';
+import { StartButton } from '../recording/StartButton';
+import { NextReminderCard } from '../reminders/NextReminderCard';
+import { MonthPoints, OwnHouseShare } from './MonthFigures';
 
 export function HomeScreen() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const client = useQueryClient();
+  useRefreshOnFocus('points', 'leaderboards', 'activities');
   return (
-    <Screen title="Home" tab>
-      {null}
+    <Screen
+      tab
+      title={t('common.appName')}
+      subtitle={useFormat().longDay(useNow(60_000))}
+      right={
+        <IconButton
+          icon="time-outline"
+          label={t('account.profile.history')}
+          onPress={() => navigate('History')}
+        />
+      }
+      onRefresh={() => client.refetchQueries({ type: 'active' })}
+    >
+      {useFeatures()?.sampleData && <Notice icon="flask" message={t('home.sample')} />}
+      <MonthPoints />
+      <StartButton />
+      <OwnHouseShare />
+      <NextReminderCard />
+      <RecentActivities />
+      <SettingsGroup>
+        <SettingsRow
+          icon="receipt-outline"
+          label={t('account.profile.transparency')}
+          hint={t('home.transparencyHint')}
+          onPress={() => navigate('Transparency')}
+        />
+        <SettingsRow
+          icon="barbell-outline"
+          label={t('account.profile.programs')}
+          hint={t('home.programsHint')}
+          onPress={() => navigate('Programs')}
+        />
+      </SettingsGroup>
     </Screen>
   );
 }

@@ -1,0 +1,91 @@
+import { signInWithApple, signOut } from '@charity/rules/contract/auth';
+import { getMe } from '@charity/rules/contract/me';
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as Apple from 'expo-apple-authentication';
+import * as SecureStore from 'expo-secure-store';
+import { createHash } from 'node:crypto';
+import { Platform } from 'react-native';
+import { api, apiAs } from '../../services/api';
+import { askApple } from '../../services/appleSignIn';
+import { currentAccountId, restoreSession } from '../../services/session';
+import { launchApp, tap } from '../../testing/app';
+import { codeSentTo, cutNetwork, newEmail, signIn } from '../../testing/backend';
+import { rows } from '../../testing/mocks/androidStorage';
+import { keychain } from '../../testing/mocks/secureStore';
+
+jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual('expo-apple-authentication'),
+  isAvailableAsync: async () => require('react-native').Platform.OS === 'ios',
+  signInAsync: jest.fn(),
+  AppleAuthenticationButton: require('react-native').Pressable,
+}));
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a new runner signs in, picks a House and sees 0 points; the token is in the keychain alone', async () => {
+  const email = newEmail();
+  launchApp();
+  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  expect(screen.queryByTestId('apple-sign-in')).toBeNull();
+  await tap('Send me a code');
+  fireEvent.changeText(await screen.findByLabelText('Code'), await codeSentTo(email));
+  await tap('Sign in');
+  await tap(/Care House/, 'radio');
+  await tap('Join the Care House');
+
+  expect(await screen.findByTestId('month-points')).toHaveTextContent('0');
+  const [token] = keychain.values();
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session-token', token, {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+  expect([...rows.values()].join()).not.toContain(token);
+});
+
+test('a locked keychain or a lost network signs no one out', async () => {
+  const { id } = await signIn();
+  await restoreSession();
+  SecureStore.getItemAsync.mockRejectedValueOnce(new Error('User interaction is not allowed.'));
+  await expect(api(getMe)).rejects.toMatchObject({ status: 0 });
+  const restore = cutNetwork();
+  await expect(api(getMe)).rejects.toMatchObject({ status: 0 });
+  restore();
+  expect(await api(getMe)).toMatchObject({ id });
+});
+
+test("a refused token ends the session, and one account's call never takes another's token", async () => {
+  const first = await signIn();
+  const second = await signIn();
+  await expect(apiAs(first.id, getMe)).rejects.toMatchObject({ status: 401 });
+  expect(currentAccountId()).toBe(second.id);
+
+  await second.call(signOut);
+  await expect(api(getMe)).rejects.toMatchObject({ status: 401 });
+  expect(currentAccountId()).toBeNull();
+});
+
+test("Apple gets the nonce's hash and the server the nonce; backing out is no error", async () => {
+  Apple.signInAsync.mockResolvedValueOnce({
+    identityToken: 'token',
+    authorizationCode: 'code',
+    fullName: { givenName: 'Sample', familyName: null },
+  });
+  const body = signInWithApple.body.parse(await askApple());
+  expect(body).toMatchObject({ identityToken: 'token', authorizationCode: 'code', name: 'Sample' });
+  expect(Apple.signInAsync.mock.lastCall[0].nonce).toBe(
+    createHash('sha256').update(body.nonce).digest('hex'),
+  );
+
+  Apple.signInAsync.mockRejectedValueOnce(
+    Object.assign(new Error('Cancelled'), { code: 'ERR_REQUEST_CANCELED' }),
+  );
+  expect(await askApple()).toBeNull();
+});
+
+test("Apple's button shows on iOS alone, where the server takes Apple's tokens", async () => {
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(async () => Response.json({ appleSignIn: true, sampleData: true }));
+  launchApp();
+  await screen.findByText(/sample community/);
+  expect(screen.queryAllByTestId('apple-sign-in')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+});
