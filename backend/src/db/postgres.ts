@@ -34,7 +34,9 @@ export async function connectPostgres(url: string): Promise<OpenDatabase> {
     await pool.query('select 1');
   } catch (cause) {
     await pool.end();
-    throw new StartupError(`Cannot connect to the PostgreSQL in DATABASE_URL: ${String(cause)}`, { cause });
+    // A host with several addresses fails with a code and no message.
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new StartupError(`Cannot connect to the PostgreSQL in DATABASE_URL: ${message || code}`, { cause });
   }
   return { db, close: () => pool.end() };
 }

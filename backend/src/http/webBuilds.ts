@@ -19,6 +19,8 @@ export async function serveWebBuilds(app: FastifyInstance, dirs: WebBuildDirs): 
       suppressWarning: true,
       cacheControl: false,
       setHeaders(reply, path) {
+        // Sending and compressing a file add eleven listeners between them, which Node reports as a leak.
+        reply.raw.setMaxListeners(20);
         const isHashed = HASHED_FILE.test(path.slice(root.length));
         void reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
       },

@@ -1,4 +1,5 @@
 import { PGlite } from '@electric-sql/pglite';
+import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
@@ -9,7 +10,7 @@ import manifest from '../../package.json';
 import { drizzleOver } from '../db/embedded';
 import { migrate } from '../db/migrations';
 import { connectPostgres } from '../db/postgres';
-import type { OpenDatabase } from '../db/types';
+import type { Db, OpenDatabase } from '../db/types';
 
 const EMPTY_CLUSTER = fileURLToPath(
   new URL(
@@ -60,4 +61,18 @@ export async function openTestDatabase(): Promise<OpenDatabase> {
   const database = await connectTestDatabase();
   await migrate(database.db);
   return database;
+}
+
+/** Every row of every table in PostgreSQL's own text form, read without any of the backup's code. */
+export async function readAllTables(db: Db): Promise<Record<string, string[]>> {
+  return db.transaction(async (tx) => {
+    await tx.execute(sql`set local time zone 'UTC'`);
+    const tables = await tx.execute(sql`select tablename from pg_tables where schemaname = 'public'`);
+    const contents: Record<string, string[]> = {};
+    for (const { tablename } of tables.rows) {
+      const { rows } = await tx.execute(sql`select t::text as row from ${sql.identifier(tablename)} t`);
+      contents[tablename] = rows.map(({ row }) => row).sort();
+    }
+    return contents;
+  });
 }
