@@ -1,7 +1,7 @@
 import type { Language } from '../format';
 import { ApiError } from './errors';
 
-const MAX_PROOF_MEGABYTES = 20;
+export const MAX_PROOF_MEGABYTES = 20;
 export const MAX_PROOF_BYTES = MAX_PROOF_MEGABYTES * 1024 * 1024;
 
 export const PROOF_MEDIA_TYPES = ['application/pdf', 'image/png', 'image/jpeg', 'image/webp'] as const;

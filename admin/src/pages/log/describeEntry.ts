@@ -1,0 +1,71 @@
+import { month } from '@charity/rules/contract/fields';
+import type { AuditEntry } from '@charity/rules/contract/operators';
+import { HOUSE_NAMES } from '@charity/rules/houses';
+import { formatMonth } from '../../utils/dates';
+import { isRecord } from '../../utils/rebase';
+import { capitalized } from '../../utils/words';
+
+const NAMES: Record<string, string> = {
+  ...HOUSE_NAMES,
+  houseId: 'House',
+  revenueAmount: 'revenue',
+  solidaireRevenueAmount: 'Solidaire part',
+  poolAmount: 'pool',
+  baseSharePct: 'base rate (%)',
+  solidaireExtraPct: 'Solidaire extra rate (%)',
+  ptsPerKmRun: 'points per kilometre',
+  paceBonusPts: 'pace bonus',
+  streakBonusPts: 'streak bonus',
+  planBonusPct: 'plan bonus (%)',
+  late_payment: 'late payment',
+};
+const BOOKKEEPING = ['id', 'version'];
+
+const inWords = (key: string) => NAMES[key] ?? key.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+
+/** Every value with the words that lead to it, such as ["Partners, Water House, name", "Wells for All"]. */
+function flatten(value: unknown, path: string[] = []): [string, string][] {
+  const key = path.at(-1) ?? '';
+  const line = (text: string): [string, string][] =>
+    text ? [[capitalized(path.map(inWords).join(', ')), text]] : [];
+  if (BOOKKEEPING.includes(key)) return [];
+  if (isRecord(value))
+    return Object.entries(value).flatMap(([inner, each]) => flatten(each, [...path, inner]));
+  if (Array.isArray(value)) {
+    const proofs = value.filter(isRecord);
+    return line(
+      proofs.map(({ fileName, sha256 }) => `${String(fileName)} (${String(sha256).slice(0, 8)})`).join(', '),
+    );
+  }
+  if (typeof value === 'boolean') return line(value ? 'yes' : 'no');
+  if (typeof value === 'number') return line(String(value));
+  if (typeof value !== 'string') return [];
+  return line(key === 'houseId' || key === 'kind' ? inWords(value) : value);
+}
+
+function subjectOf({ action, subject }: AuditEntry): { label: string; to?: string } {
+  if (month.safeParse(subject).success) return { label: formatMonth(subject), to: `/months/${subject}` };
+  if (action.startsWith('plan_period')) return { label: 'Runner', to: `/runners/${subject}` };
+  if (action.startsWith('program')) return { label: subject, to: `/programs/${subject}` };
+  if (subject === 'fund' || subject === 'points') return { label: 'Settings', to: '/settings' };
+  return { label: subject.slice(0, 8) };
+}
+
+/** An entry as people read it: what was done, to what, the values that changed, and the other facts. */
+export function describeEntry(entry: AuditEntry) {
+  const { before, after, ...rest } = entry.details;
+  const [old, now] = [new Map(flatten(before)), new Map(flatten(after))];
+  const changedLabels = before
+    ? [...new Set([...old.keys(), ...now.keys()])].filter((label) => old.get(label) !== now.get(label))
+    : [];
+  return {
+    title: capitalized(entry.action.replaceAll('_', ' ')),
+    subject: subjectOf(entry),
+    changes: changedLabels.map((label) => ({
+      label,
+      before: old.get(label) ?? null,
+      after: now.get(label) ?? null,
+    })),
+    facts: [...now].filter(([label]) => !before || label === 'House').concat(flatten(rest)),
+  };
+}

@@ -1,0 +1,33 @@
+import { saveNotes, type FundMonth } from '@charity/rules/contract/fund';
+import { HOUSE_NAMES, type HouseId } from '@charity/rules/houses';
+import { z } from 'zod';
+import { TextField } from '../../components/form/fields';
+import { Form } from '../../components/form/Form';
+import { useKeptForm } from '../../hooks/useKeptForm';
+import { changeMonth } from '../../queries/fundMonth';
+import { formKey } from './unsaved';
+
+const reasons = saveNotes.body.shape.differenceReasons.unwrap().shape;
+
+export const differenceKey = (desk: FundMonth, houseId: HouseId) => formKey(desk, `difference/${houseId}`);
+
+export function DifferenceForm({ desk, houseId }: { desk: FundMonth; houseId: HouseId }) {
+  const { control, status } = useKeptForm({
+    key: differenceKey(desk, houseId),
+    label: `The reason for the ${HOUSE_NAMES[houseId]}`,
+    saved: { reason: desk.draft.differenceReasons[houseId] },
+    schema: z.object({ reason: reasons[houseId].unwrap() }),
+    save: ({ reason }) => changeMonth(desk, saveNotes, { differenceReasons: { [houseId]: reason } }),
+  });
+  return (
+    <Form status={status} submitLabel="Save the reason" look="plain">
+      <TextField
+        control={control}
+        name="reason"
+        label="Public reason for the difference"
+        hint="Runners read this beside the amounts. A shortfall stays visible until it is paid."
+        rows={2}
+      />
+    </Form>
+  );
+}

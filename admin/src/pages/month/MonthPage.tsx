@@ -1,0 +1,36 @@
+import { month as monthField } from '@charity/rules/contract/fields';
+import { getFundMonth } from '@charity/rules/contract/fund';
+import { Navigate, useParams } from 'react-router';
+import { StateBadge } from '../../components/fund/StateBadge';
+import { Loaded } from '../../components/Loaded';
+import { Page } from '../../components/Page';
+import { useReply } from '../../queries/client';
+import { formatMonth } from '../../utils/dates';
+import { LostPage } from '../LostPage';
+import { PublishedMonth } from '../published/PublishedMonth';
+import { MonthFlow } from './MonthFlow';
+
+function Month({ month }: { month: string }) {
+  const { step } = useParams();
+  const query = useReply(getFundMonth, { params: { month } });
+  return (
+    <Page
+      title={formatMonth(month)}
+      back={{ to: '/months', label: 'Months' }}
+      badge={query.data && <StateBadge state={query.data.state} />}
+    >
+      <Loaded query={query}>
+        {(desk) => {
+          if (desk.state !== 'published' || !desk.published) return <MonthFlow desk={desk} />;
+          if (step) return <Navigate to={`/months/${month}`} replace />;
+          return <PublishedMonth desk={desk} page={desk.published} />;
+        }}
+      </Loaded>
+    </Page>
+  );
+}
+
+export function MonthPage() {
+  const month = monthField.safeParse(useParams().month).data;
+  return month ? <Month key={month} month={month} /> : <LostPage />;
+}

@@ -1,0 +1,18 @@
+import type { FundMonth } from '@charity/rules/contract/fund';
+import { Card } from '../../components/Card';
+import { LinkButton } from '../../components/LinkButton';
+import { currentStep, pathTo, STEP_NAMES } from './steps';
+
+/** Stands in for a step that an earlier one has to precede. */
+export function NotYet({ desk, title, children }: { desk: FundMonth; title: string; children: string }) {
+  const step = currentStep(desk);
+  return (
+    <Card title={title} intro={children}>
+      <div className="actions">
+        <LinkButton look="main" to={desk.terms ? pathTo(desk, step) : '/settings'}>
+          Go to {desk.terms ? STEP_NAMES[step] : 'Settings'}
+        </LinkButton>
+      </div>
+    </Card>
+  );
+}

@@ -1,0 +1,114 @@
+import { MAX_PROOFS_PER_PAYMENT, savePayment, type FundMonth } from '@charity/rules/contract/fund';
+import { balancesOf } from '@charity/rules/fund/balances';
+import { draftPayment, type DraftPayment } from '@charity/rules/fund/draft';
+import { isZero } from '@charity/rules/fund/money';
+import type { Figures } from '@charity/rules/fund/statement';
+import { parseAmount } from '@charity/rules/fund/typedNumbers';
+import { HOUSE_NAMES, type HouseId } from '@charity/rules/houses';
+import { useController } from 'react-hook-form';
+import { useNavigate } from 'react-router';
+import { v4 as uuid } from 'uuid';
+import { z } from 'zod';
+import { Card } from '../../components/Card';
+import { AmountField, TextField } from '../../components/form/fields';
+import { Form } from '../../components/form/Form';
+import { LinkButton } from '../../components/LinkButton';
+import { useKeptForm } from '../../hooks/useKeptForm';
+import { useProofUploads } from '../../hooks/useProofUploads';
+import { changeMonth } from '../../queries/fundMonth';
+import { parsedBy } from '../../utils/typedFields';
+import { moneyIn } from '../../utils/words';
+import { ProofsField } from './ProofsField';
+import { pathTo } from './steps';
+import { formKey } from './unsaved';
+
+interface Props {
+  desk: FundMonth;
+  figures: Figures;
+  houseId: HouseId;
+  /** Left out for a new one. */
+  payment?: DraftPayment;
+}
+
+export function PaymentForm({ desk, figures, houseId, payment }: Props) {
+  const { currency } = desk;
+  const navigate = useNavigate();
+  const { owed, shortfall } = balancesOf(figures).houses[houseId];
+  const title = `Payment for the ${HOUSE_NAMES[houseId]}`;
+  // The amount starts empty: it is copied from the bank's record, not from what was owed.
+  const blank = {
+    id: '',
+    houseId,
+    partner: figures.partners[houseId].name,
+    amount: '',
+    paidOn: '',
+    reference: '',
+    proofs: [],
+  };
+
+  const { form, control, status } = useKeptForm({
+    key: formKey(desk, payment?.id ?? houseId),
+    label: title,
+    saved: payment ?? blank,
+    schema: savePayment.body.omit({ version: true }).extend({
+      id: z.string(),
+      amount: parsedBy((typed) => parseAmount(typed, currency)),
+      proofs: draftPayment.shape.proofs.max(MAX_PROOFS_PER_PAYMENT),
+    }),
+    save: async ({ id, ...body }): Promise<void> => {
+      // The id is kept with the entries, so that a retry after a lost answer cannot record the payment twice.
+      if (!id) form.setValue('id', uuid());
+      await changeMonth(desk, savePayment, body, form.getValues('id'));
+    },
+    onSaved: () => navigate(pathTo(desk, 'payments')),
+  });
+  const { field, fieldState } = useController({ control, name: 'proofs' });
+  const uploads = useProofUploads((proof) =>
+    field.onChange([...form.getValues('proofs').filter(({ sha256 }) => sha256 !== proof.sha256), proof]),
+  );
+  const money = moneyIn(currency);
+  const left =
+    isZero(shortfall) || shortfall === owed ? '' : `, of which ${money(shortfall)} is still to pay`;
+
+  return (
+    <Card
+      title={title}
+      intro={`It is owed ${money(owed)}${left}. Everything here becomes public, except the files’ names.`}
+      badge={
+        <LinkButton look="quiet" to={pathTo(desk, 'payments')}>
+          All payments
+        </LinkButton>
+      }
+    >
+      <Form
+        status={status}
+        submitLabel="Save the payment"
+        waitingFor={uploads.isBusy ? 'Waiting for the uploads…' : undefined}
+      >
+        <div className="columns pairs">
+          <TextField control={control} name="partner" label="Partner" hint="The charity that received it." />
+          <AmountField
+            control={control}
+            name="amount"
+            label="Amount paid"
+            currency={currency}
+            hint="As on the receipt."
+          />
+          <TextField control={control} name="paidOn" label="Date paid" type="date" />
+          <TextField
+            control={control}
+            name="reference"
+            label="Reference"
+            hint="Of the transfer or the receipt; never an account number."
+          />
+        </div>
+        <ProofsField
+          proofs={field.value}
+          error={fieldState.error?.message}
+          uploads={uploads}
+          onChange={field.onChange}
+        />
+      </Form>
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import { removePayment, type FundMonth } from '@charity/rules/contract/fund';
+import type { DraftPayment } from '@charity/rules/fund/draft';
+import { Badge } from '../../components/Badge';
+import { ConfirmButton } from '../../components/ConfirmButton';
+import { ProofButton } from '../../components/fund/ProofButton';
+import { LinkButton } from '../../components/LinkButton';
+import { changeMonth } from '../../queries/fundMonth';
+import { forgetUnsaved } from '../../stores/unsavedStore';
+import { formatDay } from '../../utils/dates';
+import { moneyIn } from '../../utils/words';
+import { isFrozen, pathTo } from './steps';
+import { formKey } from './unsaved';
+
+export function PaymentRow({ desk, payment }: { desk: FundMonth; payment: DraftPayment }) {
+  const { id, partner, paidOn, reference, proofs } = payment;
+  const amount = moneyIn(desk.draft.revenue?.currency ?? desk.currency)(payment.amount);
+  // A late payment only adds to what was published.
+  const isLocked =
+    desk.draft.kind === 'late_payment' && desk.published?.latest.payments.some((old) => old.id === id);
+  const isTakenDown = (sha256: string) =>
+    desk.publishedProofs.some((old) => old.sha256 === sha256 && old.takenDown);
+  const remove = () => changeMonth(desk, removePayment, {}, id).then(() => forgetUnsaved(formKey(desk, id)));
+  return (
+    <li className="inset stack close">
+      <div className="row">
+        <div className="grow">
+          <p>
+            <span className="figure">{amount}</span> to <bdi>{partner}</bdi>
+          </p>
+          <p className="second small">
+            {formatDay(paidOn)} · <bdi>{reference}</bdi>
+          </p>
+        </div>
+        {isLocked ? (
+          <Badge>Already published</Badge>
+        ) : (
+          <div>
+            {isFrozen(desk) && (
+              <LinkButton look="quiet" to={`${pathTo(desk, 'payments')}/${id}`}>
+                Edit
+              </LinkButton>
+            )}
+            <ConfirmButton
+              look="quiet"
+              label="Remove"
+              question="Remove this payment?"
+              isDestructive
+              action={remove}
+            >
+              <p>
+                {amount} to <bdi>{partner}</bdi> is taken out of the draft, with its proofs.
+              </p>
+            </ConfirmButton>
+          </div>
+        )}
+      </div>
+      <div className="line">
+        {proofs.length === 0 && <Badge tone="bad">No proof yet</Badge>}
+        {proofs.map((proof) =>
+          isTakenDown(proof.sha256) ? (
+            <Badge key={proof.sha256}>Proof taken down</Badge>
+          ) : (
+            <ProofButton key={proof.sha256} proof={proof} name={proof.fileName} />
+          ),
+        )}
+      </div>
+    </li>
+  );
+}

@@ -1,0 +1,47 @@
+import type { FundMonth } from '@charity/rules/contract/fund';
+import type { Blocker } from '@charity/rules/fund/draft';
+
+export const STEP_NAMES = { revenue: 'Revenue', split: 'Split', payments: 'Payments', publish: 'Publish' };
+export type Step = keyof typeof STEP_NAMES;
+
+/** Where each blocker is dealt with. */
+const BLOCKED_STEPS: Record<Blocker['code'], Step> = {
+  settings_missing: 'revenue',
+  revenue_missing: 'revenue',
+  month_not_ended: 'split',
+  month_not_closed: 'split',
+  payment_missing: 'payments',
+  proof_missing: 'payments',
+  difference_unexplained: 'payments',
+  nothing_changed: 'payments',
+  reason_missing: 'publish',
+};
+
+export const isFrozen = ({ state }: FundMonth) => state !== 'running' && state !== 'open';
+
+export const pathTo = ({ month }: FundMonth, step: Step) => `/months/${month}/${step}`;
+
+export const pathToFix = (desk: FundMonth, { code }: Blocker) =>
+  code === 'settings_missing' ? '/settings' : pathTo(desk, BLOCKED_STEPS[code]);
+
+export const stepsOf = ({ draft }: FundMonth): Step[] =>
+  draft.kind === 'late_payment' ? ['payments', 'publish'] : ['revenue', 'split', 'payments', 'publish'];
+
+export function isDone(desk: FundMonth, step: Step): boolean {
+  if (step === 'revenue') return desk.figures !== null;
+  if (step === 'publish' || !isFrozen(desk)) return false;
+  return !desk.blockers.some(({ code }) => BLOCKED_STEPS[code] === step);
+}
+
+/** Where an operator picks a month up again. */
+export const currentStep = (desk: FundMonth): Step =>
+  stepsOf(desk).find((step) => !isDone(desk, step)) ?? 'publish';
+
+/** The server names what blocks the next step only, so an open month's list gains the closing itself. */
+export function blockersOf(desk: FundMonth): Blocker[] {
+  if (isFrozen(desk) || desk.blockers.some(({ code }) => code === 'month_not_closed')) return desk.blockers;
+  return [
+    ...desk.blockers,
+    { code: 'month_not_closed', message: 'Check the split and close the month.', houseId: null },
+  ];
+}

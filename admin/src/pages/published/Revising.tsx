@@ -1,0 +1,63 @@
+import { startRevision, type FundMonth } from '@charity/rules/contract/fund';
+import type { PublishedMonth } from '@charity/rules/contract/transparency';
+import { balancesOf } from '@charity/rules/fund/balances';
+import { isZero } from '@charity/rules/fund/money';
+import { useState } from 'react';
+import { Card } from '../../components/Card';
+import { ConfirmButton } from '../../components/ConfirmButton';
+import { Checkbox } from '../../components/form/Checkbox';
+import { Notice } from '../../components/Notice';
+import { changeMonth } from '../../queries/fundMonth';
+import { moneyIn } from '../../utils/words';
+import { useUnsavedIn } from '../month/unsaved';
+
+export function Revising({ desk, latest }: { desk: FundMonth; latest: PublishedMonth }) {
+  const [useCurrentSettings, setUseCurrentSettings] = useState(false);
+  const unsaved = useUnsavedIn(desk).map(([, { label }]) => label);
+  const { shortfall } = balancesOf(latest).total;
+  return (
+    <Card
+      title="Put something right"
+      intro="A change is published as a new revision, with its date and what changed. The earlier ones stay public."
+    >
+      {unsaved.length > 0 && (
+        <Notice tone="caution">
+          This month was published without these entries, which come back if you correct it:{' '}
+          {unsaved.join('; ')}.
+        </Notice>
+      )}
+      <div className="actions">
+        {!isZero(shortfall) && (
+          <ConfirmButton
+            label="Record a late payment"
+            confirmLabel="Start"
+            question="Record a late payment?"
+            action={() => changeMonth(desk, startRevision, { kind: 'late_payment' })}
+          >
+            <p>
+              {moneyIn(latest.currency)(shortfall)} is still to pay. You add the payment and its proof, check
+              the preview, then publish.
+            </p>
+          </ConfirmButton>
+        )}
+        <ConfirmButton
+          label="Correct this month"
+          confirmLabel="Start"
+          question="Draft a correction?"
+          action={() => changeMonth(desk, startRevision, { kind: 'correction', useCurrentSettings })}
+        >
+          <p>
+            You can change revenue, payments and proofs. Points stay frozen. Nothing is public until you
+            publish.
+          </p>
+          <Checkbox
+            label="Use today’s rates and partners"
+            hint="Only if the month was closed with a wrong rate, direct amount or partner, and Settings now has the right one."
+            checked={useCurrentSettings}
+            onChange={setUseCurrentSettings}
+          />
+        </ConfirmButton>
+      </div>
+    </Card>
+  );
+}

@@ -1,0 +1,107 @@
+import type { ActivityLine, ZeroReason } from '@charity/rules/contract/activities';
+import {
+  listUserActivities,
+  restoreActivity,
+  voidActivity,
+  voidDecision,
+} from '@charity/rules/contract/pointsAdmin';
+import { formatDuration, formatKm, formatPace } from '@charity/rules/format';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Loaded } from '../../components/Loaded';
+import { MoreButton } from '../../components/MoreButton';
+import { ReasonButton } from '../../components/ReasonButton';
+import { reread, usePages } from '../../queries/client';
+import { call } from '../../services/api';
+import { formatInstant } from '../../utils/dates';
+import { capitalized, countOf } from '../../utils/words';
+
+const ZERO_REASONS: Record<ZeroReason, string> = {
+  too_short: 'Too short to score',
+  too_long: 'Too long to score',
+  too_fast: 'Too fast to be on foot',
+  future: 'Starts in the future',
+  inconsistent: 'Contradicts its route',
+  overlap: 'Overlaps another',
+  voided: 'Voided',
+};
+
+const DECISIONS = {
+  void: {
+    target: voidActivity,
+    label: 'Void',
+    effect: 'Its points leave the runner’s and the House’s totals.',
+    hint: 'The runner reads this on the activity.',
+  },
+  restore: {
+    target: restoreActivity,
+    label: 'Restore',
+    effect: 'It is scored again, as if it had never been voided.',
+    hint: 'This goes to the log only.',
+  },
+};
+
+function ActivityRow({ activity }: { activity: ActivityLine }) {
+  const { id, zeroReason, voidNote } = activity;
+  const summary = `${capitalized(activity.type)}, ${formatKm(activity.distanceM, 'en')} km`;
+  const { target, label, effect, hint } = DECISIONS[zeroReason === 'voided' ? 'restore' : 'void'];
+  return (
+    <li className="row">
+      <div className="grow">
+        <strong>{summary}</strong> <bdi className="second">{activity.title}</bdi>
+        <p className="second small">
+          {formatInstant(activity.startedAt)} · {formatDuration(activity.movingSeconds)} ·{' '}
+          {formatPace(activity.avgPaceSecPerKm)} /km
+        </p>
+        {voidNote && (
+          <p className="small">
+            <bdi>{voidNote}</bdi>
+          </p>
+        )}
+      </div>
+      {zeroReason && (
+        <Badge tone={zeroReason === 'voided' ? 'bad' : 'caution'}>{ZERO_REASONS[zeroReason]}</Badge>
+      )}
+      <span className="figure">{countOf(activity.points, 'point')}</span>
+      <ReasonButton
+        key={label}
+        formKey={`${label}/${id}`}
+        label={label}
+        question={`${label} this activity’s points?`}
+        confirmLabel={`${label} the points`}
+        isDestructive={target === voidActivity}
+        field={{ label: 'Reason', hint, schema: voidDecision.shape.reason }}
+        action={(reason) =>
+          call(target, { params: { id }, body: { reason } }).then(() => reread(listUserActivities))
+        }
+      >
+        <p>
+          {summary}. {effect} Closed and published months do not change.
+        </p>
+      </ReasonButton>
+    </li>
+  );
+}
+
+export function Activities({ userId }: { userId: string }) {
+  const query = usePages(listUserActivities, (cursor) => [{ params: { id: userId }, query: { cursor } }]);
+  return (
+    <Card title="Activities" intro="Routes are private to their runner, so they are not shown here.">
+      <Loaded query={query}>
+        {({ pages }) => (
+          <ul className="rows">
+            {pages[0]?.activities.length === 0 && (
+              <li className="second">This runner has no activities yet.</li>
+            )}
+            {pages
+              .flatMap(({ activities }) => activities)
+              .map((activity) => (
+                <ActivityRow key={activity.id} activity={activity} />
+              ))}
+          </ul>
+        )}
+      </Loaded>
+      <MoreButton pages={query} />
+    </Card>
+  );
+}

@@ -1,0 +1,109 @@
+import { getFundSettings, saveFundSettings, type FundSettings } from '@charity/rules/contract/fund';
+import { CURRENCIES } from '@charity/rules/fund/money';
+import { parseAmount, parsePercent } from '@charity/rules/fund/typedNumbers';
+import { HOUSE_IDS, perHouse } from '@charity/rules/houses';
+import { useWatch } from 'react-hook-form';
+import { Card } from '../../components/Card';
+import { AmountField, SelectField, TextField } from '../../components/form/fields';
+import { Form } from '../../components/form/Form';
+import { House } from '../../components/House';
+import { useKeptForm } from '../../hooks/useKeptForm';
+import { setReply } from '../../queries/client';
+import { call } from '../../services/api';
+import { orEmpty, parsedBy } from '../../utils/typedFields';
+
+const rate = orEmpty(parsedBy(parsePercent), '');
+const schema = saveFundSettings.body
+  .omit({ version: true })
+  .extend({ baseSharePct: rate, solidaireExtraPct: rate })
+  .superRefine(({ directAmount, currency }, context) => {
+    const parsed = parseAmount(directAmount, currency);
+    if (directAmount.trim() && !parsed.ok)
+      context.addIssue({ code: 'custom', path: ['directAmount'], message: parsed.message });
+  });
+
+const currencyNames = new Intl.DisplayNames('en-GB', { type: 'currency' });
+const CURRENCY_OPTIONS = [...CURRENCIES]
+  .sort()
+  .map((code): [string, string] => [code, `${code} · ${currencyNames.of(code)}`]);
+
+export function FundSettingsForm({ settings }: { settings: FundSettings }) {
+  const { control, status } = useKeptForm({
+    key: 'settings/fund',
+    label: 'The fund’s settings',
+    saved: {
+      currency: settings.currency,
+      baseSharePct: settings.baseSharePct ?? '',
+      solidaireExtraPct: settings.solidaireExtraPct ?? '',
+      directAmount: settings.directAmount ?? '',
+      partners: perHouse((houseId) => ({
+        name: settings.partners[houseId]?.name ?? '',
+        website: settings.partners[houseId]?.website ?? '',
+      })),
+    },
+    schema,
+    save: async (body) =>
+      setReply(
+        await call(saveFundSettings, { body: { ...body, version: settings.version } }),
+        getFundSettings,
+      ),
+  });
+  const currency = useWatch({ control, name: 'currency' });
+
+  return (
+    <Card
+      title="The fund"
+      intro="These apply to every month that is not closed yet. A closed or published month keeps its own."
+    >
+      <Form status={status} submitLabel="Save the fund’s settings">
+        <div className="columns pairs">
+          <TextField
+            control={control}
+            name="baseSharePct"
+            label="Base rate"
+            unit="%"
+            inputMode="decimal"
+            hint="The part of all revenue that goes into the pool."
+          />
+          <TextField
+            control={control}
+            name="solidaireExtraPct"
+            label="Solidaire extra rate"
+            unit="%"
+            inputMode="decimal"
+            hint="Added to the base rate, on Solidaire revenue only."
+          />
+          <AmountField
+            control={control}
+            name="directAmount"
+            label="Direct amount"
+            currency={currency}
+            hint="Each month, per paid Solidaire subscriber, to their House."
+          />
+          <SelectField
+            control={control}
+            name="currency"
+            label="Currency"
+            options={CURRENCY_OPTIONS}
+            hint="Amounts are never converted."
+          />
+        </div>
+        <h3>Partner charities</h3>
+        {HOUSE_IDS.map((houseId) => (
+          <fieldset key={houseId} className="columns">
+            <legend>
+              <House houseId={houseId} />
+            </legend>
+            <TextField control={control} name={`partners.${houseId}.name`} label="Charity" />
+            <TextField
+              control={control}
+              name={`partners.${houseId}.website`}
+              label="Website (optional)"
+              inputMode="url"
+            />
+          </fieldset>
+        ))}
+      </Form>
+    </Card>
+  );
+}

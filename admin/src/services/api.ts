@@ -1,0 +1,47 @@
+import { requestFor, type Endpoint, type InputArgs, type ReplyOf } from '@charity/rules/contract/endpoint';
+import { readReply, unreachable } from '@charity/rules/contract/errors';
+import { uploadProof } from '@charity/rules/contract/fund';
+import { MAX_PROOF_BYTES, proofTooLarge } from '@charity/rules/contract/proofFiles';
+import { authorization, useSessionStore } from '../stores/sessionStore';
+
+const TIMEOUT_MS = 30_000;
+
+interface Sending {
+  method: string;
+  url: string;
+  body?: string | FormData;
+  onProgress?: (fraction: number) => void;
+}
+
+// XMLHttpRequest, because fetch cannot report the progress of an upload.
+function send({ method, url, body, onProgress }: Sending): Promise<XMLHttpRequest> {
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    request.open(method, url);
+    for (const [name, value] of Object.entries(authorization())) request.setRequestHeader(name, value);
+    if (typeof body === 'string') request.setRequestHeader('content-type', 'application/json');
+    if (onProgress) request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
+    else request.timeout = TIMEOUT_MS;
+    request.onload = () => resolve(request);
+    request.onerror = request.ontimeout = request.onabort = (event) => reject(unreachable(event));
+    request.send(body);
+  });
+}
+
+async function exchange<E extends Endpoint>(target: E, sending: Sending): Promise<ReplyOf<E>> {
+  const { status, responseText } = await send(sending);
+  if (status === 401 && target.access !== 'public') useSessionStore.setState({ token: null });
+  return readReply(status, responseText) as ReplyOf<E>;
+}
+
+export function call<E extends Endpoint>(target: E, ...input: InputArgs<E>): Promise<ReplyOf<E>> {
+  const { method, url, json } = requestFor(target, ...input);
+  return exchange(target, { method, url, body: json });
+}
+
+export async function sendProof(file: File, onProgress: (fraction: number) => void) {
+  if (file.size > MAX_PROOF_BYTES) throw proofTooLarge();
+  const body = new FormData();
+  body.append('file', file);
+  return exchange(uploadProof, { ...requestFor(uploadProof), body, onProgress });
+}
