@@ -27,7 +27,7 @@ export const linking: LinkingOptions<StackParams> = {
       Program: 'programs/:id',
       Transparency: 'transparency',
       DonationMonth: 'transparency/:month',
-      Proof: 'proof',
+      Proof: 'transparency/:month/proofs/:sha256',
     },
   },
 };

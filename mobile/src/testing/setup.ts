@@ -12,6 +12,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-secure-store', () => require('./mocks/secureStore'));
+jest.mock('react-native-webview', () => require('./mocks/webView'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

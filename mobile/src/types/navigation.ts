@@ -39,7 +39,7 @@ export type StackParams = {
   Program: { id: string };
   Transparency: undefined;
   DonationMonth: { month: string };
-  Proof: { url: string; name: string };
+  Proof: { month: string; sha256: string };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

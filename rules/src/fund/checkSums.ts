@@ -2,7 +2,7 @@ import { HOUSE_IDS, HOUSE_NAMES } from '../houses';
 import { balancesOf } from './balances';
 import { directDonations, workOutPool } from './pool';
 import { splitPool } from './split';
-import type { Figures } from './statement';
+import { hashOf, statement, statementText, type Figures, type Statement } from './statement';
 
 function mismatchesOf(stated: Figures): string[] {
   const { currency, revenue } = stated;
@@ -39,4 +39,11 @@ export function checkSums(stated: Figures): string[] {
     if (error instanceof RangeError) return [error.message];
     throw error;
   }
+}
+
+/** A device's own check of the month that it was sent. */
+export function verdictOn(sent: Statement & { hash: string; totalDonated: string }) {
+  if (!statement.safeParse(sent).success) return 'unknown_format';
+  if (checkSums(sent).length > 0 || balancesOf(sent).total.paid !== sent.totalDonated) return 'wrong_sums';
+  return hashOf(statementText(sent)) === sent.hash ? 'sound' : 'wrong_hash';
 }

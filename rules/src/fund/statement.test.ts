@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { balancesOf, totalsByCurrency } from './balances';
 import { changesBetween } from './changes';
-import { checkSums } from './checkSums';
+import { checkSums, verdictOn } from './checkSums';
 import { publishBlockers, type Draft } from './draft';
 import { hashOf, statementText, type Statement } from './statement';
 import { paidDraft, sampleFigures, samplePayment, unpaidDraft } from './testing/sampleMonth';
@@ -38,6 +38,14 @@ describe("a statement's text", () => {
 
   test('hashes as any SHA-256 tool would', () => {
     expect(hashOf(text)).toBe(createHash('sha256').update(text).digest('hex'));
+  });
+
+  test('lets a device tell a sound month from an altered one', () => {
+    const sent = { ...stated, hash: hashOf(text), totalDonated: '106.00' };
+    expect(verdictOn(sent)).toBe('sound');
+    expect(verdictOn({ ...sent, totalDonated: '206.00' })).toBe('wrong_sums');
+    expect(verdictOn({ ...sent, reason: 'Reworded' })).toBe('wrong_hash');
+    expect(verdictOn({ ...sent, format: 2 as 1 })).toBe('unknown_format');
   });
 
   test('holds no hidden figure and no file name', () => {

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../theme/palettes';
+import { TYPE } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { Column, Row } from '../common/Stack';
+
+/** The width of a heavy numeral, as a part of its size. */
+const NUMERAL_WIDTH = 0.62;
+
+/** Shrinks to stay on one line, since a sum of money must not wrap or be cut short. */
+export function HeroAmount({ label, amount }: { label: string; amount: string }) {
+  const [width, setWidth] = useState(240);
+  const fontSize = Math.min(TYPE.display.fontSize ?? 0, width / (amount.length * NUMERAL_WIDTH));
+  return (
+    <View accessible onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}>
+      <AppText variant="section" tone="faint">
+        {label}
+      </AppText>
+      <AppText variant="display" allowFontScaling={false} style={{ fontSize }} testID="hero-amount">
+        {amount}
+      </AppText>
+    </View>
+  );
+}
+
+interface LineProps {
+  label: string;
+  hint?: string;
+  amount: string;
+  isTotal?: boolean;
+  tone?: Tone;
+}
+
+/** One line of a sum. */
+export function AmountLine({ label, hint, amount, isTotal, tone }: LineProps) {
+  return (
+    <Row accessible gap="md" align="flex-start">
+      <Column fill>
+        <AppText
+          variant={isTotal ? 'strong' : 'body'}
+          tone={tone ?? (isTotal ? 'text' : 'muted')}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+        {hint && (
+          <AppText variant="small" tone="faint">
+            {hint}
+          </AppText>
+        )}
+      </Column>
+      <AppText variant={isTotal ? 'value' : 'strong'} tone={tone} style={styles.amount}>
+        {amount}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { lineHeight: TYPE.value.lineHeight },
+  amount: { fontVariant: ['tabular-nums'] },
+});

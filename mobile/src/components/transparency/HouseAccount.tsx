@@ -1,0 +1,96 @@
+import type { PublishedMonth } from '@charity/rules/contract/transparency';
+import { balancesOf } from '@charity/rules/fund/balances';
+import { isZero } from '@charity/rules/fund/money';
+import type { HouseId } from '@charity/rules/houses';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/useFormat';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/Button';
+import { Card, Divider } from '../common/Card';
+import { Notice } from '../common/Notice';
+import { Column, Row } from '../common/Stack';
+import { StatRow } from '../common/StatRow';
+import { HouseEmblem } from '../house/HouseEmblem';
+import { AmountLine } from './Amounts';
+import { PaymentBlock } from './PaymentBlock';
+import { useMoney } from './useMoney';
+
+interface Props {
+  entry: PublishedMonth;
+  houseId: HouseId;
+  onOpenProof: (sha256: string) => void;
+  onOpenWebsite: (url: string) => void;
+}
+
+/** What one House was owed, beside what its partner was paid. */
+export function HouseAccount({ entry, houseId, onOpenProof, onOpenWebsite }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const money = useMoney(entry.currency);
+  const { owed, paid, shortfall, surplus } = balancesOf(entry).houses[houseId];
+  const { name, website } = entry.partners[houseId];
+  const { revenue } = entry;
+  const payments = entry.payments.filter((payment) => payment.houseId === houseId);
+  const isShort = !isZero(shortfall);
+  return (
+    <Card testID={`account-${houseId}`}>
+      <Row gap="md">
+        <HouseEmblem houseId={houseId} size={40} />
+        <Column fill>
+          <AppText role="heading" variant="heading">
+            {t(`common.houses.${houseId}.name`)}
+          </AppText>
+          <AppText variant="small" tone="faint">
+            {name}
+          </AppText>
+        </Column>
+        {website && (
+          <IconButton
+            role="link"
+            icon="open-outline"
+            tone="accent"
+            label={t('transparency.website', { partner: name })}
+            onPress={() => onOpenWebsite(website)}
+          />
+        )}
+      </Row>
+      <Column gap="xs">
+        <AmountLine label={t('transparency.fields.perHouse')} amount={money(entry.perHouse[houseId])} />
+        <AmountLine
+          label={t('transparency.fields.solidaireDirect')}
+          hint={
+            revenue
+              ? `${format.integer(revenue.subscribers[houseId])} × ${money(revenue.directAmount)}`
+              : undefined
+          }
+          amount={money(entry.solidaireDirect[houseId])}
+        />
+      </Column>
+      <Divider />
+      <StatRow
+        stats={[
+          { label: t('transparency.owed'), value: money(owed), testID: 'owed' },
+          { label: t('transparency.paid'), value: money(paid), testID: 'paid' },
+        ]}
+      />
+      {owed !== paid && (
+        <Notice
+          tone={isShort ? 'caution' : 'muted'}
+          title={t(isShort ? 'transparency.stillToPay' : 'transparency.paidExtra', {
+            amount: money(isShort ? shortfall : surplus),
+          })}
+          message={entry.differenceReasons[houseId] ?? t('transparency.noReason')}
+        />
+      )}
+      {payments.map((payment, index) => (
+        <PaymentBlock
+          key={payment.id}
+          payment={payment}
+          currency={entry.currency}
+          firstProofNumber={payments.slice(0, index).flatMap(({ proofs }) => proofs).length + 1}
+          onOpenProof={onOpenProof}
+        />
+      ))}
+    </Card>
+  );
+}

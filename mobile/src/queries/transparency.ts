@@ -1,0 +1,25 @@
+import { getMonthPage, getTransparency } from '@charity/rules/contract/transparency';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { api } from '../services/api';
+import { isPreview, onPreview } from '../services/preview';
+
+export function useTransparency() {
+  return useQuery({ queryKey: ['transparency'], queryFn: () => api(getTransparency) });
+}
+
+export function useMonthPage(month: string) {
+  const client = useQueryClient();
+  const isDraft = isPreview(month);
+  useEffect(
+    () => (isDraft ? onPreview((page) => client.setQueryData(['transparency', month], page)) : undefined),
+    [client, isDraft, month],
+  );
+  return useQuery({
+    queryKey: ['transparency', month],
+    queryFn: isDraft ? skipToken : () => api(getMonthPage, { params: { month } }),
+    // The list may already show a correction that a page read a moment ago lacks.
+    staleTime: 0,
+    meta: { persist: !isDraft },
+  });
+}
