@@ -1,5 +1,6 @@
 /** Spread into `useInfiniteQuery` for any endpoint that answers with `nextCursor`. */
 export const byCursor = {
-  initialPageParam: undefined as string | undefined,
+  // Not undefined, which the stored cache would bring back as null and send as "null".
+  initialPageParam: '',
   getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor ?? undefined,
 };

@@ -8,7 +8,13 @@ function usePulse(): Animated.Value {
   const [opacity] = useState(() => new Animated.Value(0.7));
   useEffect(() => {
     const fade = (toValue: number) =>
-      Animated.timing(opacity, { toValue, duration: 800, useNativeDriver: Platform.OS !== 'web' });
+      Animated.timing(opacity, {
+        toValue,
+        duration: 800,
+        useNativeDriver: Platform.OS !== 'web',
+        // A list draws no more rows while an interaction lasts, and this one never ends.
+        isInteraction: false,
+      });
     const pulse = Animated.loop(Animated.sequence([fade(0.3), fade(0.7)]));
     let mounted = true;
     void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => {
