@@ -23,8 +23,8 @@ export const ramadan = layOut({
   level: 'ramadan',
   title: { en: 'Running through Ramadan', fr: 'Courir pendant le Ramadan' },
   description: {
-    en: 'For healthy regular runners who want to keep their fitness while fasting. Start on the first day of Ramadan. Easy runs end just before iftar and harder ones come 2 to 3 hours after it; the last ten nights are lighter, and week 5 resumes after Eid. Do not run in the morning after suhoor, in the heat of the day or straight after the meal. If you have a chronic illness, such as diabetes, or are pregnant, ask a doctor first.',
-    fr: 'Pour les coureurs réguliers en bonne santé qui veulent garder la forme en jeûnant. Commencez le premier jour du Ramadan. Les sorties faciles finissent juste avant l’iftar, les plus dures ont lieu 2 à 3 heures après ; les dix dernières nuits sont allégées et la semaine 5 reprend après l’Aïd. Ne courez ni le matin après le suhoor, ni aux heures chaudes, ni juste après le repas. En cas de maladie chronique, comme le diabète, ou de grossesse, demandez d’abord l’avis d’un médecin.',
+    en: 'For healthy regular runners who want to keep their fitness while fasting. Start on the first day of Ramadan.\n\nEasy runs end just before iftar and harder ones come 2 to 3 hours after it; the last ten nights are lighter, and week 5 resumes after Eid.\n\nDo not run in the morning after suhoor, in the heat of the day or straight after the meal. If you have a chronic illness, such as diabetes, or are pregnant, ask a doctor first.',
+    fr: 'Pour les coureurs réguliers en bonne santé qui veulent garder la forme en jeûnant. Commencez le premier jour du Ramadan.\n\nLes sorties faciles finissent juste avant l’iftar, les plus dures ont lieu 2 à 3 heures après ; les dix dernières nuits sont allégées et la semaine 5 reprend après l’Aïd.\n\nNe courez ni le matin après le suhoor, ni aux heures chaudes, ni juste après le repas. En cas de maladie chronique, comme le diabète, ou de grossesse, demandez d’abord l’avis d’un médecin.',
   },
   days: [2, 4, 6],
   // Eid falls on day 2 or 3 of week 5, so that week's runs must come later.

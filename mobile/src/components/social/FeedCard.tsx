@@ -2,7 +2,6 @@ import type { FeedItem } from '@charity/rules/contract/feed';
 import { formatDuration, formatPace, paceSecPerKm } from '@charity/rules/format';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { tint } from '../../theme/palettes';
 import { themedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
@@ -30,7 +29,7 @@ export function FeedCard({ item, onCheer }: { item: FeedItem; onCheer: () => voi
             {format.ago(item.startedAt)}
           </AppText>
         </Column>
-        <Badge label={t(`common.types.${item.type}`)} />
+        <Badge tone="muted" label={t(`common.types.${item.type}`)} />
       </Row>
       <StatRow
         stats={[
@@ -45,7 +44,11 @@ export function FeedCard({ item, onCheer }: { item: FeedItem; onCheer: () => voi
           onPress={onCheer}
           style={[styles.cheer, cheered && styles.cheered]}
         >
-          <Icon name={cheered ? 'flame' : 'flame-outline'} size={18} tone={cheered ? 'accent' : 'text'} />
+          <Icon
+            name={cheered ? 'thumbs-up' : 'thumbs-up-outline'}
+            size={18}
+            tone={cheered ? 'accent' : 'text'}
+          />
           <AppText variant="label" tone={cheered ? 'accent' : 'text'}>
             {t(cheered ? 'social.cheered' : 'social.cheer')}
           </AppText>
@@ -59,7 +62,12 @@ export function FeedCard({ item, onCheer }: { item: FeedItem; onCheer: () => voi
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: { padding: SPACE.lg, borderRadius: RADIUS.lg, backgroundColor: palette.inset },
+  card: {
+    marginBottom: SPACE.sm,
+    padding: SPACE.lg,
+    borderRadius: RADIUS.lg,
+    backgroundColor: palette.inset,
+  },
   cheer: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -68,5 +76,5 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: palette.insetStrong,
   },
-  cheered: { backgroundColor: tint(palette.brand, 0.12) },
+  cheered: { backgroundColor: palette.card },
 }));

@@ -9,6 +9,7 @@ import { Screen } from '../../components/common/Screen';
 import { Column } from '../../components/common/Stack';
 import { FeedCard } from '../../components/social/FeedCard';
 import { useNow } from '../../hooks/useNow';
+import { useOnline } from '../../hooks/useOnline';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useCheer, useFeed } from '../../queries/feed';
 import { useFriends } from '../../queries/friends';
@@ -19,6 +20,7 @@ export function FeedScreen() {
   const navigation = useNavigation();
   const feed = useFeed();
   const cheer = useCheer();
+  const online = useOnline();
   const runners = useFriends().data?.runners ?? [];
   // Keeps "5 minutes ago" true while the tab stays open.
   const nowMs = useNow(60_000);
@@ -27,9 +29,9 @@ export function FeedScreen() {
   const openFriends = () => navigation.navigate('Friends');
   const requestCount = runners.filter(({ relation }) => relation === 'received').length;
   const hasFriends = runners.some(({ relation }) => relation === 'friend');
-  const showsCache = feed.data !== undefined && feed.isError;
+  const showsCache = feed.data !== undefined && (feed.isError || !online);
   const header = (
-    <Column gap="sm">
+    <Column gap="sm" style={{ marginBottom: SPACE.sm }}>
       {showsCache && <LastUpdated atMs={feed.dataUpdatedAt} />}
       {requestCount > 0 && (
         <Card
@@ -53,7 +55,6 @@ export function FeedScreen() {
         extraData={nowMs}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <FeedCard item={item} onCheer={() => cheer(item)} />}
-        contentContainerStyle={{ gap: SPACE.sm }}
         ListHeaderComponent={showsCache || requestCount > 0 ? header : null}
         empty={
           <EmptyState

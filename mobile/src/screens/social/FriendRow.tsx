@@ -7,18 +7,20 @@ import { Button, IconButton } from '../../components/common/Button';
 import { ConfirmDialog } from '../../components/common/Dialog';
 import { Column, Row } from '../../components/common/Stack';
 import { useFriendChange } from '../../queries/friends';
-import { SPACE } from '../../theme/tokens';
+import { usePalette } from '../../theme/ThemeProvider';
+import { RADIUS, SPACE } from '../../theme/tokens';
 
 export function FriendRow({ user, relation }: Runner) {
   const { t } = useTranslation();
+  const { brand } = usePalette();
   const { mutate, isPending } = useFriendChange(user.id);
   const [confirming, setConfirming] = useState(false);
   const name = { name: user.displayName };
 
-  const action = (word: 'add' | 'accept' | 'withdraw' | 'remove', onPress: () => void) => (
+  const action = (word: 'add' | 'withdraw' | 'remove', onPress: () => void) => (
     <Button
       size="small"
-      look={word === 'add' || word === 'accept' ? 'primary' : 'secondary'}
+      look={word === 'add' ? 'primary' : 'secondary'}
       label={t(`social.${word}`)}
       aria-label={t(`social.${word}Name`, name)}
       disabled={isPending}
@@ -47,7 +49,14 @@ export function FriendRow({ user, relation }: Runner) {
       {relation === 'friend' && action('remove', () => setConfirming(true))}
       {relation === 'received' && (
         <Row>
-          {action('accept', () => mutate('accept'))}
+          <IconButton
+            icon="checkmark"
+            tone="onBrand"
+            label={t('social.acceptName', name)}
+            disabled={isPending}
+            style={{ borderRadius: RADIUS.pill, backgroundColor: brand }}
+            onPress={() => mutate('accept')}
+          />
           <IconButton
             icon="close"
             tone="muted"
