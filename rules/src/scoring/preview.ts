@@ -28,18 +28,28 @@ function withTerms(facts: ScoringFacts, basis: ScoringBasis | undefined): Scorab
   return { ...facts, config: basis.config, plan: lapsed ? 'free' : basis.plan };
 }
 
-function estimateShare(upload: ActivityUpload, points: number, { basis, houseId }: PreviewInput) {
-  if (!basis || !houseId || monthOf(basis.asOf) !== monthOf(upload.startedAt)) return null;
+/** Scores what the server has not seen, among what it has. An id in both takes its unsent facts. */
+export function previewScores(unsent: readonly ScoringFacts[], basis?: ScoringBasis): Map<string, Score> {
+  const known = new Map([...(basis?.recent ?? []), ...unsent].map((facts) => [facts.id, facts]));
+  return scoreActivities([...known.values()].map((facts) => withTerms(facts, basis)));
+}
+
+/** Null when the totals of the activity's month are not at hand. */
+export function previewShare(
+  startedAt: string,
+  points: number,
+  houseId: HouseId,
+  basis?: ScoringBasis,
+): ShareChange | null {
+  if (!basis || monthOf(basis.asOf) !== monthOf(startedAt)) return null;
   const totals = { ...basis.housePoints, [houseId]: basis.housePoints[houseId] + points };
   return shareChangeOf(totals, houseId, points);
 }
 
 /** What the server is expected to answer for an upload. Its own answer is final. */
 export function previewPoints(upload: ActivityUpload, input: PreviewInput): Preview {
-  const { basis, pending = [], nowMs } = input;
+  const { basis, pending = [], houseId, nowMs } = input;
   const unsent = [...pending, upload].map((each) => factsOf(each, nowMs));
-  const known = new Map([...(basis?.recent ?? []), ...unsent].map((facts) => [facts.id, facts]));
-  const scores = scoreActivities([...known.values()].map((facts) => withTerms(facts, basis)));
-  const score = scoreOf(scores, upload.id);
-  return { ...score, share: estimateShare(upload, score.points, input) };
+  const score = scoreOf(previewScores(unsent, basis), upload.id);
+  return { ...score, share: houseId ? previewShare(upload.startedAt, score.points, houseId, basis) : null };
 }
