@@ -1,0 +1,142 @@
+import { saveActivity } from '@charity/rules/contract/activities';
+import * as fund from '@charity/rules/contract/fund';
+import { uploadOf } from '@charity/rules/testing/uploads';
+import { readFile } from 'node:fs/promises';
+import { samplePdf } from '../backend/src/services/testing/proofSamples';
+import { saveSettings, treasurerOf, uploadFile } from '../backend/src/testing/treasurer';
+import { expectAccessible } from './support/access';
+import { button, cutNetwork, expect, shown, test } from './support/test';
+
+/** A pool of €1,252.94, split 835.29 to Water and 417.65 to the Orphans, of which `orphanPaid` is paid. */
+async function publishDecember(server, orphanPaid = '417.65') {
+  const operator = await server.signUpOperator();
+  const runner = await server.signUp();
+  const other = await server.signUp({ houseId: 'orphan' });
+  await runner.call(saveActivity, {
+    body: uploadOf({ startedAt: '2026-12-10T08:00:00Z', distanceM: 10_000 }),
+  });
+  await other.call(saveActivity, { body: uploadOf({ startedAt: '2026-12-11T08:00:00Z', distanceM: 5000 }) });
+  await saveSettings(operator);
+  const treasurer = treasurerOf(operator, '2026-12');
+  await treasurer.close();
+  const { sha256 } = await uploadFile(operator, await samplePdf(2));
+  await treasurer.pay('water', '835.29', { proofs: [{ sha256, fileName: 'advice.pdf' }] });
+  await treasurer.pay('orphan', orphanPaid);
+  await treasurer.step(fund.saveNotes, { differenceReasons: { orphan: 'The bank capped the transfer.' } });
+  await treasurer.step(fund.publishMonth);
+  return { operator, runner, treasurer, sha256 };
+}
+
+const viewerOf = (page) => page.frameLocator('iframe[title="Proof of payment"]');
+
+test("a stranger follows a month's link from the points to the receipt", async ({ page, server }) => {
+  await publishDecember(server);
+  await page.goto('/app/transparency/2026-12');
+  await expect(page.getByTestId('hero-amount')).toHaveText('€1,252.94');
+  await expect(shown(page, 'The sums add up')).toBeVisible();
+  await button(page, 'Show the arithmetic').click();
+  await expect(page.getByTestId('split-orphan')).toContainText(
+    '€1,252.94 × 50 ÷ 150 ≈ €417.646666 €417.64 + €0.01 = €417.65',
+  );
+  await expect(page.getByTestId('account-water').getByTestId('paid')).toHaveText('€835.29');
+  await expect(page.locator('body')).not.toContainText('8,765.43');
+  await expectAccessible(page);
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Download as CSV').click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    'Water House,pool share,100,835.29',
+  );
+
+  await button(page, 'Open proof 1 of the Water House (PDF)').click();
+  await expect(viewerOf(page).getByRole('status')).toHaveText('1 / 2');
+  await expectAccessible(page);
+  await button(page, 'Previous proof').click();
+  await expect(viewerOf(page).getByRole('img')).toBeVisible();
+  await page.reload();
+  await expect(shown(page, '€417.65')).toBeVisible();
+});
+
+test('the list has this month without money, and says which months are not published', async ({
+  page,
+  server,
+}) => {
+  await page.goto('/app/transparency');
+  await expect(shown(page, 'No donations published yet')).toBeVisible();
+  await expect(page.getByTestId('month-2026-12')).toContainText('Nothing published for this month yet');
+
+  await publishDecember(server);
+  await page.reload();
+  await expect(page.getByTestId('month-2026-12')).toContainText(/Water€835.29Sample water charity/);
+  await expect(page.getByTestId('month-2027-01')).toContainText('In progress');
+  await expect(page.getByTestId('month-2027-01')).not.toContainText('€');
+  await expectAccessible(page);
+
+  await page.goto('/app/transparency/2031-01');
+  await expect(shown(page, 'There is no page for this month')).toBeVisible();
+  await button(page, 'See all months').click();
+  await expect(shown(page, 'Donated so far')).toBeVisible();
+});
+
+test('a shortfall, a late payment, a correction and a take-down all stay in view', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { operator, runner, treasurer, sha256 } = await publishDecember(server, '400');
+  await openAs(runner, 'transparency/2026-12');
+  await expect(shown(page, 'You earned 100 pts that month')).toBeVisible();
+  await expect(page.getByTestId('account-orphan')).toContainText(
+    '€17.65 still to payThe bank capped the transfer.',
+  );
+
+  await treasurer.step(fund.startRevision, { kind: 'late_payment' });
+  await treasurer.payInFull();
+  await treasurer.step(fund.publishMonth);
+  await treasurer.step(fund.startRevision, { kind: 'correction' });
+  await treasurer.step(fund.saveRevenue, { revenueAmount: '9000', solidaireRevenueAmount: '2345.67' });
+  await treasurer.payInFull();
+  await treasurer.step(fund.saveNotes, { reason: 'A payout was <b>missed</b>.' });
+  await treasurer.step(fund.publishMonth);
+  await operator.call(fund.takeDownProof, {
+    params: { sha256 },
+    body: { note: 'It showed an account number.' },
+  });
+
+  await page.reload();
+  await expect(shown(page, 'Paid in full')).toBeVisible();
+  await expect(page.getByTestId('revision-2')).toContainText('None → €17.65');
+  await expect(page.getByTestId('revision-3')).toContainText(
+    'A payout was <b>missed</b>.Pool€1,252.94 → €1,281.95',
+  );
+  await expectAccessible(page);
+  await button(page, 'Open proof 1 of the Water House (taken down)').click();
+  await expect(shown(page, 'It showed an account number.')).toBeVisible();
+});
+
+test('the app says so when what it is sent does not add up', async ({ page, server }) => {
+  await publishDecember(server);
+  await page.route(`${server.url}/transparency/2026-12`, async (route) => {
+    const honest = await (await route.fetch()).text();
+    await route.fulfill({ body: honest.replaceAll('835.29', '835.28').replaceAll('417.65', '417.66') });
+  });
+  await page.goto('/app/transparency/2026-12');
+  await expect(shown(page, 'The sums do not add up')).toBeVisible();
+});
+
+test('pages already seen open offline after a restart', async ({ page, server }) => {
+  await publishDecember(server);
+  await page.goto('/app/transparency');
+  await button(page, 'December 2026: €1,252.94 donated').click();
+  await expect(shown(page, 'The sums add up')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('revisions');
+
+  await cutNetwork(page);
+  await page.reload();
+  await expect(shown(page, 'The sums add up')).toBeVisible();
+  await expect(page.getByText(/^Last updated/)).toBeVisible();
+  await button(page, 'Open proof 1 of the Water House (PDF)').click();
+  await expect(shown(page, "Can't reach the server")).toBeVisible();
+  await page.goto('/app/transparency');
+  await expect(page.getByTestId('month-2026-12')).toContainText('€1,252.94');
+});
