@@ -4,7 +4,7 @@ import { eq, gt } from 'drizzle-orm';
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { sha256 } from '../core/hash';
 import { proofs, statements } from '../db/schema/fund';
 import { startTestServer, type TestMember, type TestServer } from '../testing/server';
@@ -35,6 +35,7 @@ beforeAll(async () => {
   };
 });
 afterEach(async () => {
+  vi.restoreAllMocks();
   await server.db.delete(statements);
   await server.db.delete(proofs);
   await server.db.insert(statements).values(honest.statements);
@@ -81,6 +82,18 @@ test('an altered amount with a fresh hash fails the sums and the chain', async (
 test('a statement that is no longer one is named too', async () => {
   await alterNovember('"poolAmount":"1252.94"', '"poolAmount":"lots"');
   expect(await verifyCommand(address)).toEqual(failing(/FAIL {2}2026-11 .*not in a format/));
+});
+
+test('a page that departs from its statement fails', async () => {
+  const honestFetch = fetch;
+  vi.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    const response = await honestFetch(url, options);
+    if (url !== `${address}/transparency`) return response;
+    return new Response(
+      (await response.text()).replace('"totalDonated":"1252.94"', '"totalDonated":"9252.94"'),
+    );
+  });
+  expect(await verifyCommand(address)).toEqual(failing(/FAIL {2}2026-11 {2}the list of months differs/));
 });
 
 test('one altered byte of a proof fails, and so does a missing proof', async () => {

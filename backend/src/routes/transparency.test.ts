@@ -157,6 +157,9 @@ test('a proof that is taken down leaves its hash and a note, and cannot come bac
   expect((await server.inject({ url })).statusCode).toBe(410);
   expect((await operator.inject({ url: `/admin/api/proofs/${hash}` })).statusCode).toBe(410);
   expect((await server.call(getChain)).statements).toEqual(chain.statements);
+  expect(await server.call(getMonthPage, { params: { month: '2026-12' } })).toMatchObject({
+    takenDown: [{ sha256: hash }],
+  });
   const proofs = [{ sha256: hash, fileName: '' }];
   await expect(treasurerOf(operator, '2026-11').pay('water', '1', { proofs })).rejects.toMatchObject({
     status: 409,

@@ -5,7 +5,7 @@ import { statement, statementText } from '@charity/rules/fund/statement';
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 import { sha256 } from '../core/hash';
-import { pageOf, type Sealed, type TakeDowns } from '../services/fund/chain';
+import { citedHashes, pageOf, type Sealed, type TakeDowns } from '../services/fund/chain';
 import { csvLines } from '../services/fund/downloads';
 import { BadAnswer, CannotVerify, parsed, type PublicServer } from './publicServer';
 
@@ -26,7 +26,7 @@ export interface Verdict {
   proofsChecked: number;
 }
 
-const jsonDownload = z.object({ statements: z.array(z.object({ statement })) });
+const jsonDownload = z.object({ statements: z.array(z.object({ hash: z.string(), statement })) });
 
 /** Each pair is a claim that should hold, and what to say if it does not. */
 const failed = (...claims: [holds: boolean, message: string][]) =>
@@ -60,36 +60,50 @@ function checkStatement(sealed: Sealed, bytes: Buffer, link: Link, links: Link[]
   ].map((message) => `revision ${link.revision}: ${message}`);
 }
 
-/** What people are shown and can download must be what the statements say. */
+/** The downloads for one month, or for all, must be what `statements` say. */
+async function checkDownloads(server: PublicServer, statements: Sealed[], month?: string) {
+  const csv = await server.file(calls.downloadCsv, { query: { month } });
+  const json = await server.file(calls.downloadJson, { query: { month } });
+  const downloaded = parsed(jsonDownload, json, 'the JSON download').statements;
+  const latest = [...new Map(statements.map((sealed) => [sealed.month, sealed])).values()];
+  const lines = latest.sort((a, b) => b.month.localeCompare(a.month)).map(csvLines);
+  return failed(
+    [
+      csv.toString().replace(/^.*\r\n/, '') === lines.join(''),
+      'the CSV download differs from the statements',
+    ],
+    [
+      isDeepStrictEqual(
+        downloaded.map((entry) => ({ ...entry.statement, hash: entry.hash })),
+        statements,
+      ),
+      'the JSON download differs from the statements',
+    ],
+  );
+}
+
+/** `listed` is the month's entry in the list of months, unless that list could not be read. */
 async function checkPages(
   server: PublicServer,
   revisions: Sealed[],
   takeDowns: TakeDowns,
-  listed: unknown[],
+  listed?: unknown[],
 ) {
   const latest = revisions.at(-1);
   if (!latest) return ['it is listed, but has no statement'];
   const { month } = latest;
   const page = await server.json(calls.getMonthPage, { params: { month } });
-  const csv = await server.file(calls.downloadCsv, { query: { month } });
-  const json = parsed(
-    jsonDownload,
-    await server.file(calls.downloadJson, { query: { month } }),
-    'the JSON download',
-  );
   const expected = pageOf(revisions.slice(0, -1), latest, takeDowns);
-  return failed(
-    [isDeepStrictEqual(listed, [expected.latest]), 'the list of months differs from its statement'],
-    [isDeepStrictEqual(page, expected), 'its page differs from its statements'],
-    [csv.toString().replace(/^.*\r\n/, '') === csvLines(latest), 'its CSV differs from its statement'],
-    [
-      isDeepStrictEqual(
-        json.statements.map((entry) => statementText(entry.statement)),
-        revisions.map(statementText),
-      ),
-      'its JSON download differs from its statements',
-    ],
-  );
+  return [
+    ...failed(
+      [
+        !listed || isDeepStrictEqual(listed, [expected.latest]),
+        'the list of months differs from its statement',
+      ],
+      [isDeepStrictEqual(page, expected), 'its page differs from its statements'],
+    ),
+    ...(await checkDownloads(server, revisions, month)),
+  ];
 }
 
 async function checkEverything(server: PublicServer, chain: Chain): Promise<Verdict> {
@@ -114,17 +128,16 @@ async function checkEverything(server: PublicServer, chain: Chain): Promise<Verd
     });
   }
 
-  let listed: calls.PublishedMonth[] = [];
+  let listed: calls.PublishedMonth[] | undefined;
   await check(null, async () => {
     listed = (await server.json(calls.getTransparency)).months;
     return [];
   });
 
   let proofsChecked = 0;
-  for (const month of new Set([...chain.statements, ...listed].map((entry) => entry.month))) {
+  for (const month of new Set([...chain.statements, ...(listed ?? [])].map((entry) => entry.month))) {
     const revisions = statements.filter((sealed) => sealed.month === month);
-    const cited = revisions.flatMap(({ payments }) => payments.flatMap(({ proofs }) => proofs));
-    for (const hash of new Set(cited.map((proof) => proof.sha256).filter((hash) => !takeDowns.has(hash)))) {
+    for (const hash of new Set(revisions.flatMap(citedHashes).filter((hash) => !takeDowns.has(hash)))) {
       proofsChecked++;
       await check(month, async () => {
         const bytes = await server.file(calls.getProof, { params: { sha256: hash }, query: {} });
@@ -133,9 +146,10 @@ async function checkEverything(server: PublicServer, chain: Chain): Promise<Verd
     }
     // Pages drawn from a statement that is already at fault would only repeat the finding.
     if (problems.some((problem) => problem.month === month)) continue;
-    const entries = listed.filter((entry) => entry.month === month);
+    const entries = listed?.filter((entry) => entry.month === month);
     await check(month, () => checkPages(server, revisions, takeDowns, entries));
   }
+  if (problems.length === 0) await check(null, () => checkDownloads(server, statements));
   return { problems, statements, takenDown: chain.takenDown, proofsChecked };
 }
 

@@ -8,6 +8,9 @@ import { houseTotal } from './leaderboards';
 export const takeDown = z.object({ note: z.string(), takenDownAt: z.iso.datetime() });
 export type TakeDown = z.infer<typeof takeDown>;
 
+const takenDownProof = takeDown.extend({ sha256: sha256Hex });
+export type TakenDownProof = z.infer<typeof takenDownProof>;
+
 export const publicProof = statedProof.extend({
   /** A path on the server. It answers 410 once the proof is taken down. */
   url: z.string(),
@@ -56,6 +59,8 @@ export const publishedPage = z.object({
   latest: publishedMonth,
   /** Newest first, down to the original. */
   revisions: z.array(revision),
+  /** From any revision: the note outlasts a correction that replaces the file. */
+  takenDown: z.array(takenDownProof),
 });
 export type PublishedPage = z.infer<typeof publishedPage>;
 
@@ -82,7 +87,7 @@ export const getChain = endpoint({
   summary: 'Every statement ever published, oldest first, and the proofs that were taken down',
   response: z.object({
     statements: z.array(chainLink),
-    takenDown: z.array(takeDown.extend({ sha256: sha256Hex })),
+    takenDown: z.array(takenDownProof),
   }),
 });
 

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { balancesOf, totalsByCurrency } from './balances';
 import { changesBetween } from './changes';
 import { checkSums, verdictOn } from './checkSums';
 import { publishBlockers, type Draft } from './draft';
-import { hashOf, statementText, type Statement } from './statement';
+import { hashOf, statement, statementText, type Statement } from './statement';
 import { paidDraft, sampleFigures, samplePayment, unpaidDraft } from './testing/sampleMonth';
 
 const paid = sampleFigures(paidDraft);
@@ -51,6 +52,15 @@ describe("a statement's text", () => {
   test('holds no hidden figure and no file name', () => {
     expect(text).not.toMatch(/900|200\.00|Pct|subscribers|iban/);
   });
+});
+
+test('a statement published in format 1 still opens, adds up and keeps its hash', () => {
+  const published = readFileSync(new URL('fixtures/statement-format-1.txt', import.meta.url), 'utf8');
+  const opened = statement.parse(JSON.parse(published));
+  expect(hashOf(statementText(opened))).toBe(
+    '7300c74c5137808e76933cd2f047ccb21a5f799dcdb1aa721a655ee351c8d147',
+  );
+  expect(checkSums(opened)).toEqual([]);
 });
 
 test("one House's surplus does not hide another's shortfall", () => {

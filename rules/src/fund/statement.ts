@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import { count, houseId, month } from '../contract/fields';
 import { PROOF_MEDIA_TYPES } from '../contract/proofFiles';
@@ -85,6 +85,6 @@ export function statementText(source: Statement): string {
   return JSON.stringify(statement.parse(source), withSortedKeys);
 }
 
-export function hashOf(content: string | Uint8Array): string {
-  return bytesToHex(sha256(content));
+export function hashOf(text: string): string {
+  return bytesToHex(sha256(utf8ToBytes(text)));
 }

@@ -56,11 +56,17 @@ export async function readTakeDowns(db: Db): Promise<TakeDowns> {
   return new Map(rows.flatMap(({ sha256, takenDown }) => (takenDown ? [[sha256, takenDown]] : [])));
 }
 
+const listOf = (takeDowns: TakeDowns) =>
+  [...takeDowns].map(([sha256, takenDown]) => ({ sha256, ...takenDown }));
+
+export const citedHashes = ({ payments }: Statement) =>
+  payments.flatMap((payment) => payment.proofs.map(({ sha256 }) => sha256));
+
 export async function readChain(db: Db) {
   const { sequence, month, revision, hash } = statements;
   return {
     statements: await db.select({ sequence, month, revision, hash }).from(statements).orderBy(sequence),
-    takenDown: [...(await readTakeDowns(db))].map(([sha256, takenDown]) => ({ sha256, ...takenDown })),
+    takenDown: listOf(await readTakeDowns(db)),
   };
 }
 
@@ -94,10 +100,12 @@ export function pageOf(
     const changes = before ? changesBetween(before, sealed) : [];
     return { sequence, month, revision, hash, kind, reason, publishedAt, changes };
   });
+  const cited = new Set([...earlier, latest].flatMap(citedHashes));
   return {
     state: 'published',
     month: latest.month,
     latest: publishedMonthOf(latest, takeDowns, urlOf),
     revisions: revisions.reverse(),
+    takenDown: listOf(takeDowns).filter(({ sha256 }) => cited.has(sha256)),
   };
 }

@@ -11,7 +11,7 @@ import type { Context } from '../../core/context';
 import { refusal } from '../../core/refusals';
 import { proofs, statements } from '../../db/schema/fund';
 import type { Db } from '../../db/types';
-import { pageOf, readStatements, readTakeDowns, type Sealed } from './chain';
+import { citedHashes, pageOf, readStatements, readTakeDowns, type Sealed } from './chain';
 import { readDesk } from './desk';
 import { readFundSettings } from './settings';
 import { requireState, requireUnblocked, takeStep, type Entered, type MonthCall } from './step';
@@ -64,8 +64,10 @@ export function publish(ctx: Context, call: MonthCall) {
       const sealed = await nextStatement(tx, desk, ctx.clock.now());
       const { sequence, month, revision, kind, reason, hash } = sealed;
       await tx.insert(statements).values({ sequence, month, revision, hash, text: statementText(sealed) });
-      const cited = sealed.payments.flatMap((payment) => payment.proofs.map(({ sha256 }) => sha256));
-      await tx.update(proofs).set({ isPublished: true }).where(inArray(proofs.sha256, cited));
+      await tx
+        .update(proofs)
+        .set({ isPublished: true })
+        .where(inArray(proofs.sha256, citedHashes(sealed)));
       // A reason that no longer applies must not come back to excuse some later difference.
       const differenceReasons = perHouse((houseId) => sealed.differenceReasons[houseId] ?? '');
       const draft = { ...desk.draft, differenceReasons };

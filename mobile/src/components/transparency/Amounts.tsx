@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Tone } from '../../theme/palettes';
 import { TYPE } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Stack';
@@ -29,19 +28,14 @@ interface LineProps {
   hint?: string;
   amount: string;
   isTotal?: boolean;
-  tone?: Tone;
 }
 
 /** One line of a sum. */
-export function AmountLine({ label, hint, amount, isTotal, tone }: LineProps) {
+export function AmountLine({ label, hint, amount, isTotal }: LineProps) {
   return (
     <Row accessible gap="md" align="flex-start">
       <Column fill>
-        <AppText
-          variant={isTotal ? 'strong' : 'body'}
-          tone={tone ?? (isTotal ? 'text' : 'muted')}
-          style={styles.label}
-        >
+        <AppText variant={isTotal ? 'strong' : 'body'} tone={isTotal ? 'text' : 'muted'} style={styles.label}>
           {label}
         </AppText>
         {hint && (
@@ -50,7 +44,7 @@ export function AmountLine({ label, hint, amount, isTotal, tone }: LineProps) {
           </AppText>
         )}
       </Column>
-      <AppText variant={isTotal ? 'value' : 'strong'} tone={tone} style={styles.amount}>
+      <AppText variant={isTotal ? 'value' : 'strong'} style={styles.amount}>
         {amount}
       </AppText>
     </Row>

@@ -1,6 +1,7 @@
 import type { HouseId } from '@charity/rules/houses';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SPACE } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Stack';
 import { HouseEmblem } from '../house/HouseEmblem';
@@ -19,10 +20,8 @@ export function HouseLine({ houseId, value, detail, children }: Props) {
     <Row gap="md">
       <HouseEmblem houseId={houseId} size={32} />
       <Column fill accessible>
-        <Row gap="sm" align="flex-start">
-          <AppText variant="strong" style={{ flex: 1 }}>
-            {t(`common.houses.${houseId}.short`)}
-          </AppText>
+        <Row wrap justify="space-between" style={{ columnGap: SPACE.sm }}>
+          <AppText variant="strong">{t(`common.houses.${houseId}.short`)}</AppText>
           <AppText variant="value">{value}</AppText>
         </Row>
         {detail && (

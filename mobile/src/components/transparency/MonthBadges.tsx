@@ -22,7 +22,11 @@ export function MonthBadges({ entry }: { entry: PublishedMonth }) {
         />
       )}
       {entry.kind !== 'original' && (
-        <Badge tone="muted" icon="create-outline" label={t(`transparency.revised.${entry.kind}`)} />
+        <Badge
+          tone="muted"
+          icon="create-outline"
+          label={t(`transparency.revised.${entry.revision > 2 ? 'often' : entry.kind}`)}
+        />
       )}
     </Row>
   );

@@ -1,13 +1,15 @@
 import type { PublishedPage } from '@charity/rules/contract/transparency';
 import { balancesOf } from '@charity/rules/fund/balances';
 import { verdictOn } from '@charity/rules/fund/checkSums';
+import { sumAmounts } from '@charity/rules/fund/money';
 import { perHouse } from '@charity/rules/houses';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
+import { Card, Divider } from '../common/Card';
 import { Notice } from '../common/Notice';
-import { HeroAmount } from './Amounts';
+import { Column } from '../common/Stack';
+import { AmountLine, HeroAmount } from './Amounts';
 import { HouseBar } from './HouseStack';
 import { MonthBadges } from './MonthBadges';
 import { useMoney } from './useMoney';
@@ -18,7 +20,8 @@ export function MonthSummary({ page: { latest, revisions } }: { page: PublishedP
   const { t } = useTranslation();
   const format = useFormat();
   const money = useMoney(latest.currency);
-  const { houses } = balancesOf(latest);
+  const { houses, total } = balancesOf(latest);
+  const direct = sumAmounts(Object.values(latest.solidaireDirect), latest.currency);
   const verdict = verdictOn(latest);
   const published = format.date((revisions.at(-1) ?? latest).publishedAt);
   return (
@@ -32,6 +35,12 @@ export function MonthSummary({ page: { latest, revisions } }: { page: PublishedP
             ? t('transparency.publishedOn', { published })
             : t('transparency.revisedOn', { published, revised: format.date(latest.publishedAt) })}
         </AppText>
+        <Divider />
+        <Column gap="xs">
+          <AmountLine label={t('transparency.fields.poolAmount')} amount={money(latest.poolAmount)} />
+          <AmountLine label={t('transparency.fields.solidaireDirect')} amount={money(direct)} />
+          <AmountLine isTotal label={t('transparency.owed')} amount={money(total.owed)} />
+        </Column>
       </Card>
       <Notice
         tone={TONES[verdict]}

@@ -1,4 +1,4 @@
-import type { Revision } from '@charity/rules/contract/transparency';
+import type { Revision, TakenDownProof } from '@charity/rules/contract/transparency';
 import { formatChanged, type Change } from '@charity/rules/fund/changes';
 import type { Currency } from '@charity/rules/fund/money';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { AppText } from '../common/AppText';
 import { Card, Divider } from '../common/Card';
 import { Column } from '../common/Stack';
+import { Fingerprint } from './Fingerprint';
 
 function ChangeLine({ change, currency }: { change: Change; currency: Currency }) {
   const { t } = useTranslation();
@@ -51,6 +52,17 @@ export function RevisionCard({ revision, currency }: { revision: Revision; curre
       {revision.changes.map((change, index) => (
         <ChangeLine key={index} change={change} currency={currency} />
       ))}
+    </Card>
+  );
+}
+
+export function TakeDownCard({ proof }: { proof: TakenDownProof }) {
+  const { t } = useTranslation();
+  const date = useFormat().date(proof.takenDownAt);
+  return (
+    <Card icon="eye-off-outline" title={t('transparency.proof.takenDown', { date })}>
+      <AppText>{proof.note}</AppText>
+      <Fingerprint label={t('transparency.proof.fingerprint')} hash={proof.sha256} />
     </Card>
   );
 }

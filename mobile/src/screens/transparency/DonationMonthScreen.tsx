@@ -40,6 +40,7 @@ export function DonationMonthScreen({ route, navigation }: ScreenProps<'Donation
   const allMonths = (
     <Button
       look="text"
+      disabled={isDraft}
       label={t('transparency.allMonths')}
       onPress={() => navigation.popTo('Transparency')}
     />

@@ -94,9 +94,16 @@ export function ProofScreen({ route, navigation }: ScreenProps<'Proof'>) {
                 <Row key={id} accessible gap="sm">
                   <HouseEmblem houseId={houseId} size={32} />
                   <Column fill>
-                    <AppText variant="value">{formatMoney(amount, shown.currency, format.language)}</AppText>
-                    <AppText variant="small" tone="faint" numberOfLines={2}>
-                      {`${partner} · ${format.date(paidOn)}`}
+                    <Row wrap style={{ columnGap: SPACE.sm }}>
+                      <AppText variant="value">
+                        {formatMoney(amount, shown.currency, format.language)}
+                      </AppText>
+                      <AppText variant="small" tone="faint">
+                        {format.date(paidOn)}
+                      </AppText>
+                    </Row>
+                    <AppText variant="small" tone="faint" numberOfLines={1}>
+                      {partner}
                     </AppText>
                   </Column>
                 </Row>

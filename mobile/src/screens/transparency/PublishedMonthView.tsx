@@ -8,7 +8,7 @@ import { Fingerprint } from '../../components/transparency/Fingerprint';
 import { HouseAccount } from '../../components/transparency/HouseAccount';
 import { MonthSummary } from '../../components/transparency/MonthSummary';
 import { PoolCard } from '../../components/transparency/PoolCard';
-import { RevisionCard } from '../../components/transparency/RevisionCard';
+import { RevisionCard, TakeDownCard } from '../../components/transparency/RevisionCard';
 import { SplitCard } from '../../components/transparency/SplitCard';
 import { AccountIdContext } from '../../hooks/useAccountId';
 import { CheckItYourself, openLink } from './CheckItYourself';
@@ -48,11 +48,14 @@ export function PublishedMonthView({ page, isDraft, onOpenProof }: Props) {
           ))}
         </Column>
       </Section>
-      {corrections.length > 0 && (
+      {corrections.length + page.takenDown.length > 0 && (
         <Section title={t('transparency.corrections')}>
           <Column gap="md">
             {corrections.map((revision) => (
               <RevisionCard key={revision.revision} revision={revision} currency={latest.currency} />
+            ))}
+            {page.takenDown.map((proof) => (
+              <TakeDownCard key={proof.sha256} proof={proof} />
             ))}
           </Column>
         </Section>
