@@ -12,7 +12,7 @@ import { lockAccount } from './accounts';
 import { activityDeleted, readActivity } from './activities';
 import { toActivityWithShare } from './activityViews';
 import { completeSession } from './enrollments';
-import { commitChanges } from './scoring/commit';
+import { commitChanges, lockNotHeld } from './scoring/commit';
 import { readLedger, spanAround } from './scoring/ledger';
 import { deltaOf, reckon } from './scoring/rescore';
 import { toStored } from './scoring/storedScore';
@@ -45,9 +45,7 @@ async function attemptSave(db: Db, arrival: Arrival): Promise<ActivityWithShare 
   }
 
   const { fresh, changes } = reckon(ledger, [{ ...facts, houseId, receivedAtMs: receivedAt.getTime() }]);
-  const added: ActivityRow = {
-    ...upload,
-    ...toStored(scoreOf(fresh, upload.id)),
+  const added: ActivityRow = Object.assign(toStored(scoreOf(fresh, upload.id)), upload, {
     userId,
     startedAt: new Date(facts.startedAtMs),
     endedAt: new Date(facts.endedAtMs),
@@ -57,20 +55,33 @@ async function attemptSave(db: Db, arrival: Arrival): Promise<ActivityWithShare 
     voidNote: null,
     sessionId: upload.sessionId ?? null,
     thumbnail,
-  };
+  });
   if (upload.sessionId) await completeSession(db, userId, upload.sessionId);
-  const deltas = [...changes.deltas, deltaOf(added, 1)];
-  const housePoints = await commitChanges(db, ledger, { added, scores: changes.scores, deltas });
+  changes.added = added;
+  changes.deltas.push(deltaOf(added, 1));
+  const housePoints = await commitChanges(db, { userId, version: ledger.version, changes });
   return housePoints && toActivityWithShare(added, housePoints);
 }
 
-function saveUnderLock(db: Db, arrival: Arrival): Promise<ActivityWithShare> {
-  return db.transaction(async (tx) => {
-    await lockAccount(tx, arrival.userId);
-    const saved = await attemptSave(tx, arrival);
-    if (!saved) throw new Error("A user's points changed while the account was locked.");
-    return saved;
+/** A clash of ids fails the whole statement, so each save that shared it goes on to try alone. */
+function saveWithoutLock(db: Db, arrival: Arrival): Promise<ActivityWithShare | null> {
+  return attemptSave(db, arrival).catch((error: unknown) => {
+    if (isUniqueViolation(error)) return null;
+    throw error;
   });
+}
+
+async function saveUnderLock(db: Db, arrival: Arrival): Promise<ActivityWithShare> {
+  try {
+    return await db.transaction(async (tx) => {
+      await lockAccount(tx, arrival.userId);
+      const saved = await attemptSave(tx, arrival);
+      if (!saved) throw lockNotHeld();
+      return saved;
+    });
+  } catch (error) {
+    throw isUniqueViolation(error) ? idTaken() : error;
+  }
 }
 
 /** A runner seldom writes twice at once, so the lock and its three extra round trips are kept for when one does. */
@@ -79,11 +90,7 @@ export async function saveUpload({ db, clock }: Context, userId: string, upload:
   const route = decodeRoute(upload);
   const facts = factsOf(upload, receivedAt.getTime(), route);
   const arrival = { userId, upload, facts, thumbnail: routeThumbnail(route), receivedAt };
-  try {
-    // Completing a training session is a second write, which needs the transaction.
-    const saved = upload.sessionId ? null : await attemptSave(db, arrival);
-    return saved ?? (await saveUnderLock(db, arrival));
-  } catch (error) {
-    throw isUniqueViolation(error) ? idTaken() : error;
-  }
+  // Completing a training session is a second write, which needs the transaction.
+  const saved = upload.sessionId ? null : await saveWithoutLock(db, arrival);
+  return saved ?? saveUnderLock(db, arrival);
 }

@@ -13,6 +13,7 @@ type ListedRow = Pick<ActivityRow, keyof typeof listColumns>;
 
 /** Names each field, so that no trace of the route can slip into it. */
 export function toLine(row: ListedRow): ActivityLine {
+  const { points, pointLines, zeroReason } = fromStored(row);
   return {
     id: row.id,
     type: row.type,
@@ -28,21 +29,22 @@ export function toLine(row: ListedRow): ActivityLine {
     houseIdAtTime: row.houseIdAtTime,
     month: monthOf(row.startedAt),
     voidNote: row.voidNote,
-    ...fromStored(row),
+    points,
+    pointLines,
+    zeroReason,
   };
 }
 
 /** For its owner alone. `housePoints` are those of its month, and include it. */
 export function toActivityWithShare(row: ActivityRow, housePoints: HousePoints): ActivityWithShare {
   return {
-    activity: {
-      ...toLine(row),
+    activity: Object.assign(toLine(row), {
       userId: row.userId,
-      status: 'saved',
+      status: 'saved' as const,
       splitSeconds: row.splitSeconds,
       polyline: row.polyline,
       segmentBreaks: row.segmentBreaks,
-    },
+    }),
     share: shareChangeOf(housePoints, row.houseIdAtTime, row.points),
   };
 }

@@ -64,6 +64,11 @@ export const activityUpload = recording.refine(
 export type ActivityUpload = z.output<typeof activityUpload>;
 
 const scoredActivity = recording.extend({
+  // Checked on the way in; checking them again in every reply would cost more than scoring does.
+  title: z.string(),
+  startedAt: instant,
+  endedAt: instant,
+  polyline: z.string(),
   avgPaceSecPerKm: count,
   houseIdAtTime: houseId,
   /** The UTC month that it counts toward. */

@@ -26,10 +26,10 @@ export const runnerTotals = pgTable(
 );
 
 /**
- * A sum that every runner adds to is spread over several rows, and a runner always uses the same one.
- * With a single row, each save would wait for the commit of the one before.
+ * A sum that every runner adds to is spread over several rows, and each connection adds to one of them.
+ * With a single row, each commit would wait for the one before. Only the sum over the slots means anything.
  */
-export const slotOf = (userId: string) => parseInt(userId.slice(0, 2), 16) % 8;
+export const OWN_SLOT = sql`pg_backend_pid() % 8`;
 
 export const houseTotals = pgTable(
   'house_totals',

@@ -4,6 +4,7 @@ import { SCORE_REACH } from '@charity/rules/scoring/score';
 import type { ConfigChange, PlanSpan } from '@charity/rules/scoring/terms';
 import { sql } from 'drizzle-orm';
 import { signedOut } from '../../core/refusals';
+import { batched } from '../../db/batched';
 import { epochMs, statement } from '../../db/statement';
 import type { Db } from '../../db/types';
 import type { StoredScore } from './storedScore';
@@ -33,7 +34,7 @@ export interface Ledger {
 interface Arrival {
   /** Set when its id is in use. */
   ownerId: string | null;
-  wasDeleted: boolean;
+  wasDeleted: true | null;
   /** At its start; the first House if it started before the pick. */
   houseAtStart: HouseId | null;
 }
@@ -44,43 +45,55 @@ export const spanAround = (startedAtMs: number): Span => ({
   toMs: startedAtMs + SCORE_REACH.beforeMs,
 });
 
-const selectLedger = statement<
-  Record<'userId' | 'from' | 'to', string> & Record<'arrivingId' | 'arrivingStart', string | null>,
-  Omit<Ledger, 'userId' | 'span'> & Arrival
->('read_ledger', (value) => {
-  const [from, to] = [value('from', 'timestamptz'), value('to', 'timestamptz')];
-  const arrivingId = value('arrivingId', 'uuid');
-  return sql`
-    select
-      score_version as version,
-      (select coalesce(json_agg(entry), '[]') from (
-        select id, type, ${epochMs(sql`started_at`)} as "startedAtMs", ${epochMs(sql`ended_at`)} as "endedAtMs",
-          ${epochMs(sql`received_at`)} as "receivedAtMs", time_zone as "timeZone", distance_m as "distanceM",
-          moving_seconds as "movingSeconds", flaw, void_note is not null as voided, house_id_at_time as "houseId",
-          points, distance_points as "distancePoints", pace_points as "pacePoints", plan_points as "planPoints",
-          streak_points as "streakPoints", zero_reason as "zeroReason"
-        from activities where user_id = users.id and started_at between ${from} and ${to}
-      ) entry) as entries,
-      (select coalesce(json_agg(span), '[]') from (
-        select plan, ${epochMs(sql`starts_at`)} as "startsAtMs", ${epochMs(sql`ends_at`)} as "endsAtMs"
-        from plan_periods where user_id = users.id and ends_at > ${from} and starts_at <= ${to}
-      ) span) as plans,
-      (select coalesce(json_agg(change order by "effectiveAtMs" desc), '[]') from (
-        select ${epochMs(sql`effective_at`)} as "effectiveAtMs", config from point_configs
-        where effective_at between
-          coalesce((select max(effective_at) from point_configs where effective_at <= ${from}), ${from}) and ${to}
-      ) change) as configs,
-      (select user_id from activities where id = ${arrivingId}) as "ownerId",
-      exists (select from deleted_activities where user_id = users.id and id = ${arrivingId}) as "wasDeleted",
-      coalesce(
-        (select house_id from house_history
-          where user_id = users.id and since <= ${value('arrivingStart', 'timestamptz')} order by since desc limit 1),
-        (select house_id from house_history where user_id = users.id order by since limit 1)
-      ) as "houseAtStart"
-    from users where id = ${value('userId', 'uuid')}`;
-});
+interface LedgerRequest {
+  userId: string;
+  from: Date;
+  to: Date;
+  arrivingId?: string;
+  arrivingStart?: Date;
+}
 
-const iso = (instantMs: number) => new Date(instantMs).toISOString();
+type Found = Pick<Ledger, 'entries' | 'plans' | 'configs'> & Arrival & { version: number | null };
+
+const selectLedgers = statement<{ requests: string }, { found: Found[] }>(
+  'read_ledgers',
+  (value) => sql`
+    select json_agg(ledger) as found from (
+      select
+        (select score_version from users where id = "userId") as version,
+        (select coalesce(json_agg(entry), '[]') from (
+          select id, type, ${epochMs(sql`started_at`)} as "startedAtMs", ${epochMs(sql`ended_at`)} as "endedAtMs",
+            ${epochMs(sql`received_at`)} as "receivedAtMs", time_zone as "timeZone", distance_m as "distanceM",
+            moving_seconds as "movingSeconds", flaw, void_note is not null as voided, house_id_at_time as "houseId",
+            points, distance_points as "distancePoints", pace_points as "pacePoints", plan_points as "planPoints",
+            streak_points as "streakPoints", zero_reason as "zeroReason"
+          from activities where user_id = "userId" and started_at between "from" and "to"
+        ) entry) as entries,
+        (select coalesce(json_agg(span), '[]') from (
+          select plan, ${epochMs(sql`starts_at`)} as "startsAtMs", ${epochMs(sql`ends_at`)} as "endsAtMs"
+          from plan_periods where user_id = "userId" and ends_at > "from" and starts_at <= "to"
+        ) span) as plans,
+        (select coalesce(json_agg(change order by "effectiveAtMs" desc), '[]') from (
+          select ${epochMs(sql`effective_at`)} as "effectiveAtMs", config from point_configs
+          where effective_at <= "to"
+            and effective_at >= coalesce((select max(effective_at) from point_configs where effective_at <= "from"), "from")
+        ) change) as configs,
+        (select user_id from activities where id = "arrivingId") as "ownerId",
+        (select true from deleted_activities where user_id = "userId" and id = "arrivingId") as "wasDeleted",
+        coalesce(
+          (select house_id from house_history
+            where user_id = "userId" and since <= "arrivingStart" order by since desc limit 1),
+          (select house_id from house_history where user_id = "userId" order by since limit 1)
+        ) as "houseAtStart"
+      from json_to_recordset(${value('requests', 'json')})
+        as given("userId" uuid, "from" timestamptz, "to" timestamptz, "arrivingId" uuid, "arrivingStart" timestamptz)
+    ) ledger`,
+);
+
+const findLedger = batched<LedgerRequest, Found>(async (db, requests) => {
+  const [row] = await selectLedgers(db, { requests: JSON.stringify(requests) });
+  return row?.found ?? [];
+});
 
 export async function readLedger(
   db: Db,
@@ -88,13 +101,13 @@ export async function readLedger(
   span: Span,
   arriving?: Pick<ScoringFacts, 'id' | 'startedAtMs'>,
 ): Promise<Ledger & Arrival> {
-  const [row] = await selectLedger(db, {
+  const found = await findLedger(db, {
     userId,
-    from: iso(span.fromMs - SCORE_REACH.beforeMs),
-    to: iso(span.toMs + SCORE_REACH.afterMs),
-    arrivingId: arriving?.id ?? null,
-    arrivingStart: arriving ? iso(arriving.startedAtMs) : null,
+    from: new Date(span.fromMs - SCORE_REACH.beforeMs),
+    to: new Date(span.toMs + SCORE_REACH.afterMs),
+    arrivingId: arriving?.id,
+    arrivingStart: arriving && new Date(arriving.startedAtMs),
   });
-  if (!row) throw signedOut();
-  return { ...row, userId, span };
+  if (found.version === null) throw signedOut();
+  return Object.assign(found, { userId, span, version: found.version });
 }

@@ -8,14 +8,15 @@ import { runnerTotals } from '../../db/schema/totals';
 import { users } from '../../db/schema/users';
 import type { Tx } from '../../db/types';
 import { lockAccount } from '../accounts';
-import { commitChanges, type Changes, type Delta } from './commit';
+import { commitChanges, lockNotHeld, type Changes, type Commit, type Delta } from './commit';
 import { readLedger, spanAround, type Entry, type Ledger, type Span } from './ledger';
 import { isSameScore, toStored } from './storedScore';
 
 function withTerms(entry: Entry, { configs, plans }: Ledger): Scorable {
   // A phone whose clock runs ahead must not be given parameters that were set after its upload.
   const config = configAt(configs, Math.min(entry.startedAtMs, entry.receivedAtMs));
-  return { ...entry, config, plan: planAt(plans, entry.startedAtMs) };
+  // Not a spread: copying every entry is a measurable part of a save.
+  return Object.assign(entry, { config, plan: planAt(plans, entry.startedAtMs) });
 }
 
 /** Scores the ledger's span afresh, with an arriving activity if there is one, and lists what has changed. */
@@ -49,10 +50,15 @@ export function deltaOf(row: ActivityRow, sign: 1 | -1): Delta {
   };
 }
 
+async function commitUnderLock(tx: Tx, commit: Commit): Promise<void> {
+  if (!(await commitChanges(tx, commit))) throw lockNotHeld();
+}
+
 async function rescoreSpan(tx: Tx, userId: string, span: Span, deltas: Delta[] = []): Promise<void> {
   const ledger = await readLedger(tx, userId, span);
   const { changes } = reckon(ledger);
-  await commitChanges(tx, ledger, { ...changes, deltas: [...changes.deltas, ...deltas] });
+  changes.deltas.push(...deltas);
+  await commitUnderLock(tx, { userId, version: ledger.version, changes });
 }
 
 /** Call it under `lockAccount`, after changing an activity or, with its negative delta, deleting one. */
@@ -83,5 +89,5 @@ export async function withdrawTotals(tx: Tx, userId: string): Promise<void> {
       ? []
       : { month, houseId: board, points: -points, distanceM: -distanceM, activityCount: -activityCount },
   );
-  await commitChanges(tx, { userId, version: scoreVersion }, { scores: [], deltas });
+  await commitUnderLock(tx, { userId, version: scoreVersion, changes: { scores: [], deltas } });
 }
