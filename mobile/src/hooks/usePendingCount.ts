@@ -1,4 +1,6 @@
+import { useQueue } from './useQueue';
+
 /** How many of this account's activities have changes that the server has not taken yet. */
 export function usePendingCount(): number {
-  return 0;
+  return useQueue()?.changes.size ?? 0;
 }

@@ -1,5 +1,5 @@
-import { getMyPoints } from '@charity/rules/contract/points';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { getMyPoints, getScoringBasis } from '@charity/rules/contract/points';
+import { queryOptions, useInfiniteQuery } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { byCursor } from './paging';
 
@@ -12,3 +12,10 @@ export function useMyPoints(month?: string) {
     ...byCursor,
   });
 }
+
+/** What points and share are estimated from until the server has scored an activity. */
+export const scoringBasisQuery = queryOptions({
+  queryKey: ['scoringBasis'],
+  queryFn: () => api(getScoringBasis),
+  meta: { essential: true },
+});

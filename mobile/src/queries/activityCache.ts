@@ -1,0 +1,83 @@
+import type { ActivityLine, ActivityWithShare } from '@charity/rules/contract/activities';
+import type { ReplyOf } from '@charity/rules/contract/endpoint';
+import type { getMyPoints } from '@charity/rules/contract/points';
+import { decodeRoute, routeThumbnail } from '@charity/rules/route';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { newestFirst } from '../services/sync/localView';
+import { activityQuery, historyQuery } from './activities';
+
+const LISTS = ['activities', 'points'];
+const MOVED_BY_A_SYNC = [...LISTS, 'scoringBasis', 'leaderboards', 'programs', 'feed'];
+
+interface Page {
+  activities: ActivityLine[];
+  nextCursor: string | null;
+}
+
+/** Puts a row in its place, or takes it out. One that is older than the loaded pages comes with a later page. */
+function withRow<P extends Page>(pages: P[], id: string, row: P['activities'][number] | null): P[] {
+  const home = pages.findIndex(({ activities, nextCursor }) => {
+    const oldest = activities.at(-1);
+    return row && (!nextCursor || (oldest && (oldest.id === id || newestFirst(row, oldest) < 0)));
+  });
+  return pages.map((page, index) => {
+    const others = page.activities.filter((each) => each.id !== id);
+    return { ...page, activities: row && index === home ? [...others, row].sort(newestFirst) : others };
+  });
+}
+
+type PointsPages = InfiniteData<ReplyOf<typeof getMyPoints>>;
+
+function withLine(data: PointsPages, id: string, line: ActivityLine | null): PointsPages {
+  const pages = withRow(data.pages, id, line?.month === data.pages[0]?.month ? line : null);
+  const [was, is] = [data.pages, pages].map((list) =>
+    list.flatMap((page) => page.activities).find((each) => each.id === id),
+  );
+  return {
+    ...data,
+    pages: pages.map((page) => ({
+      ...page,
+      points: page.points + (is?.points ?? 0) - (was?.points ?? 0),
+      distanceM: page.distanceM + (is?.distanceM ?? 0) - (was?.distanceM ?? 0),
+      activityCount: page.activityCount + Number(!!is) - Number(!!was),
+    })),
+  };
+}
+
+/**
+ * Writes the server's answer into every list at once. The row then never vanishes between leaving the queue
+ * and the next fetch, and it is still there if the network drops in between.
+ */
+export function cacheAnswer(client: QueryClient, id: string, saved: ActivityWithShare | null): void {
+  let line = null;
+  let summary = null;
+  if (saved) {
+    const { splitSeconds, polyline, segmentBreaks, userId, status, ...rest } = saved.activity;
+    line = rest;
+    summary = { ...rest, thumbnail: routeThumbnail(decodeRoute(saved.activity)) };
+  }
+  client.setQueryData(activityQuery(id).queryKey, saved);
+  client.setQueryData(historyQuery.queryKey, (data) => ({
+    pageParams: data?.pageParams ?? [historyQuery.initialPageParam],
+    pages: withRow(data?.pages ?? [{ activities: [], nextCursor: null }], id, summary),
+  }));
+  client.setQueriesData<PointsPages>({ queryKey: ['points'] }, (data) => data && withLine(data, id, line));
+  // A fetch under way may have been answered before this change, so it starts again.
+  for (const name of LISTS) void client.refetchQueries({ queryKey: [name], fetchStatus: 'fetching' });
+}
+
+export function refreshAfterSync(client: QueryClient): void {
+  for (const name of MOVED_BY_A_SYNC) void client.invalidateQueries({ queryKey: [name] });
+}
+
+const PAGES_KEPT = 3;
+
+/** A refresh fetches every loaded page in turn, so a long scroll is not kept once its screen closes. */
+export function forgetDeepPages(client: QueryClient, queryKey: readonly string[]): void {
+  for (const { queryKey: key, state } of client.getQueryCache().findAll({ queryKey })) {
+    const { pages = [], pageParams = [] } = (state.data ?? {}) as Partial<InfiniteData<Page>>;
+    if (pages.length <= PAGES_KEPT) continue;
+    const kept = { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams.slice(0, PAGES_KEPT) };
+    client.setQueryData(key, kept, { updatedAt: state.dataUpdatedAt });
+  }
+}

@@ -1,0 +1,114 @@
+import {
+  flaw,
+  type ActivityLine,
+  type ActivitySummary,
+  type ActivityUpload,
+} from '@charity/rules/contract/activities';
+import type { ErrorReply } from '@charity/rules/contract/errors';
+import type { ScoringBasis, ScoringFacts } from '@charity/rules/contract/points';
+import { paceSecPerKm } from '@charity/rules/format';
+import type { HouseId } from '@charity/rules/houses';
+import { monthOf } from '@charity/rules/months';
+import { decodeRoute, routeThumbnail } from '@charity/rules/route';
+import { factsOf } from '@charity/rules/scoring/flaws';
+import { previewScores } from '@charity/rules/scoring/preview';
+import { scoreOf } from '@charity/rules/scoring/score';
+import type { Queue } from './queueStorage';
+import { uploadsIn } from './uploadQueue';
+
+/** An activity as the runner should see it: the server's copy with this device's unsent changes on top. */
+export interface ShownActivity extends ActivityLine {
+  thumbnail?: string[];
+  isPending?: boolean;
+  /** The points were worked out on the device. */
+  isEstimate?: boolean;
+  refusal?: ErrorReply;
+}
+
+export interface LocalState {
+  changes: Queue['changes'];
+  basis: ScoringBasis | undefined;
+  houseId: HouseId;
+}
+
+const DIGESTS_KEPT = 200;
+const digests = new Map<string, { polyline: string; facts: ScoringFacts; thumbnail: string[] }>();
+
+/** Decoding a long route is the costly part of drawing a queued run, so it is done once. */
+function digestOf(upload: ActivityUpload) {
+  const known = digests.get(upload.id);
+  if (known?.polyline === upload.polyline) return known;
+  const route = decodeRoute(upload);
+  // The device's clock stamped it, so only the server can tell that it starts in the future.
+  const facts = factsOf(upload, Date.parse(upload.endedAt), route);
+  const digest = { polyline: upload.polyline, facts, thumbnail: routeThumbnail(route) };
+  if (digests.size >= DIGESTS_KEPT) digests.clear();
+  digests.set(upload.id, digest);
+  return digest;
+}
+
+const factsOfUpload = (upload: ActivityUpload) => ({ ...digestOf(upload).facts, type: upload.type });
+
+function factsOfLine({ startedAt, endedAt, zeroReason, ...line }: ActivityLine): ScoringFacts {
+  return {
+    ...line,
+    startedAtMs: Date.parse(startedAt),
+    endedAtMs: Date.parse(endedAt),
+    flaw: flaw.safeParse(zeroReason).data ?? null,
+    voided: zeroReason === 'voided',
+  };
+}
+
+/** Scores the given activities as they will stand once the queue has been sent. */
+function estimateScores(subjects: ScoringFacts[], { changes, basis }: LocalState) {
+  const recent = (basis?.recent ?? []).flatMap((facts) => {
+    const change = changes.get(facts.id);
+    return change?.deleted ? [] : { ...facts, type: change?.edit?.type ?? facts.type };
+  });
+  const unsent = [...uploadsIn(changes.values()).map(factsOfUpload), ...subjects];
+  return previewScores(unsent, basis && { ...basis, recent });
+}
+
+/** Activities that the server has not scored yet, with the points that it is expected to give. */
+export function estimateUploads(uploads: ActivityUpload[], local: LocalState): ShownActivity[] {
+  if (uploads.length === 0) return [];
+  const scores = estimateScores(uploads.map(factsOfUpload), local);
+  return uploads.map((upload) => {
+    const { splitSeconds, polyline, segmentBreaks, ...line } = upload;
+    const summary: ActivitySummary = {
+      ...line,
+      ...scoreOf(scores, upload.id),
+      avgPaceSecPerKm: paceSecPerKm(upload.distanceM, upload.movingSeconds),
+      houseIdAtTime: local.houseId,
+      month: monthOf(upload.startedAt),
+      voidNote: null,
+      thumbnail: digestOf(upload).thumbnail,
+    };
+    const change = local.changes.get(upload.id);
+    return { ...summary, isEstimate: true, isPending: !!change, refusal: change?.refusal };
+  });
+}
+
+/** Null once it has been deleted on this device. */
+export function withChange(saved: ActivityLine, local: LocalState): ShownActivity | null {
+  const change = local.changes.get(saved.id);
+  if (!change) return saved;
+  if (change.deleted && !change.refusal) return null;
+  const edited = { ...saved, ...change.edit, isPending: true, refusal: change.refusal };
+  if (edited.type === saved.type) return edited;
+  return { ...edited, ...scoreOf(estimateScores([factsOfLine(edited)], local), saved.id), isEstimate: true };
+}
+
+export function newestFirst(a: ActivityLine, b: ActivityLine): number {
+  return Date.parse(b.startedAt) - Date.parse(a.startedAt) || (a.id < b.id ? 1 : -1);
+}
+
+/** The server's list with the queue applied. An upload that is in both shows once. */
+export function mergeQueue(saved: ActivityLine[], local: LocalState): ShownActivity[] {
+  if (local.changes.size === 0) return saved;
+  const savedIds = new Set(saved.map(({ id }) => id));
+  const unsent = uploadsIn(local.changes.values()).filter(({ id }) => !savedIds.has(id));
+  return [...estimateUploads(unsent, local), ...saved.flatMap((each) => withChange(each, local) ?? [])].sort(
+    newestFirst,
+  );
+}
