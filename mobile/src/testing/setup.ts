@@ -11,6 +11,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-media-library', () => require('./mocks/mediaLibrary'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-secure-store', () => require('./mocks/secureStore'));
 jest.mock('react-native-webview', () => require('./mocks/webView'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));

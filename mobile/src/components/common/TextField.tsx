@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { themedStyles, usePalette } from '../../theme/ThemeProvider';
 import { fontFamily, RADIUS, SPACE, TYPE } from '../../theme/tokens';
@@ -9,6 +9,7 @@ interface Props extends TextInputProps {
   label: string;
   hint?: string;
   error?: string;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({ label, hint, error, style, onFocus, onBlur, ...rest }: Props) {

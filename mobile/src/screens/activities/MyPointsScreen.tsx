@@ -1,5 +1,125 @@
+import { addMonths, monthOf } from '@charity/rules/months';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PointsRow } from '../../components/activities/PointsRow';
+import { AppText } from '../../components/common/AppText';
+import { IconButton } from '../../components/common/Button';
+import { Card, Divider } from '../../components/common/Card';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Notice } from '../../components/common/Notice';
+import { PagedList } from '../../components/common/PagedList';
+import { LastUpdated } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
+import { Column, Row } from '../../components/common/Stack';
+import { StatRow } from '../../components/common/StatRow';
+import { useForgetDeepPages, useMergedPages } from '../../hooks/useActivities';
+import { useNow } from '../../hooks/useNow';
+import { useQueue } from '../../hooks/useQueue';
+import { useFormat } from '../../i18n/useFormat';
+import { useMyPoints } from '../../queries/points';
+import { GUTTER, SPACE } from '../../theme/tokens';
+import { useOpenActivity } from './useOpenActivity';
+
+function MonthSelector(props: { month: string; latest: string; onChange: (month: string) => void }) {
+  const { month, latest, onChange } = props;
+  const { t } = useTranslation();
+  return (
+    <Row style={{ marginHorizontal: GUTTER }}>
+      <IconButton
+        icon="chevron-back-circle-outline"
+        label={t('activities.myPoints.previous')}
+        onPress={() => onChange(addMonths(month, -1))}
+      />
+      <AppText role="heading" aria-live="polite" variant="title" centered style={{ flex: 1 }}>
+        {useFormat().monthTitle(month)}
+      </AppText>
+      <IconButton
+        icon="chevron-forward-circle-outline"
+        label={t('activities.myPoints.next')}
+        disabled={month >= latest}
+        onPress={() => onChange(addMonths(month, 1))}
+      />
+    </Row>
+  );
+}
+
+function Totals({ totals }: { totals: { points: number; distanceM: number; activityCount: number } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card>
+      <Column accessible>
+        <AppText variant="section" tone="faint" centered>
+          {t('activities.myPoints.total')}
+        </AppText>
+        <AppText variant="display" tone="accent" centered testID="month-total">
+          {format.integer(totals.points)}
+          <AppText variant="stat" tone="faint">{` ${t('common.pts')}`}</AppText>
+        </AppText>
+      </Column>
+      <StatRow
+        stats={[
+          { label: t('common.distance'), value: format.distance(totals.distanceM) },
+          {
+            label: t('activities.myPoints.activities', { count: totals.activityCount }),
+            value: format.integer(totals.activityCount),
+          },
+        ]}
+      />
+    </Card>
+  );
+}
 
 export function MyPointsScreen() {
-  return <Screen title="MyPoints">{null}</Screen>;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const open = useOpenActivity();
+  const deviceMonth = monthOf(useNow(60_000));
+  // The server says which month it is, and Home shares that query.
+  const serverMonth = useMyPoints().data?.pages[0]?.month ?? deviceMonth;
+  const [chosen, setChosen] = useState<string>();
+  const month = chosen ?? serverMonth;
+  const query = useMyPoints(month === serverMonth ? undefined : month);
+  const totals = query.data?.pages[0];
+  const merged = useMergedPages(query.data?.pages);
+  const lines = useMemo(() => merged.filter((line) => line.month === month), [merged, month]);
+  const changes = useQueue()?.changes;
+  const isBehind =
+    lines.some((line) => line.isEstimate) ||
+    query.data?.pages.some((page) => page.activities.some(({ id }) => changes?.get(id)?.deleted));
+  useForgetDeepPages('points');
+
+  return (
+    <Screen bare title={t('activities.myPoints.title')}>
+      <MonthSelector
+        month={month}
+        latest={deviceMonth > serverMonth ? deviceMonth : serverMonth}
+        onChange={setChosen}
+      />
+      <PagedList
+        key={month}
+        query={query}
+        data={lines}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <PointsRow activity={item} onOpen={open} />}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={
+          <Column gap="sm" style={{ marginBottom: SPACE.xs }}>
+            {totals && <Totals totals={totals} />}
+            {totals && query.isError && <LastUpdated atMs={query.dataUpdatedAt} />}
+            {totals && isBehind && (
+              <Notice tone="caution" icon="cloud-upload" message={t('activities.myPoints.behind')} />
+            )}
+          </Column>
+        }
+        empty={
+          <EmptyState
+            icon="star-outline"
+            title={t('activities.myPoints.empty', { month: format.month(month) })}
+            message={t('activities.myPoints.emptyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
 }

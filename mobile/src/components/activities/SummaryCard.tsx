@@ -1,0 +1,46 @@
+import { formatDuration, formatPace } from '@charity/rules/format';
+import type { Segments } from '@charity/rules/route';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/useFormat';
+import type { ShownActivity } from '../../services/sync/localView';
+import { SPACE } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Column } from '../common/Stack';
+import { StatRow } from '../common/StatRow';
+import { RouteMap } from '../map/RouteMap';
+import { ActivityBadges } from './ActivityBadges';
+
+interface Props {
+  activity: ShownActivity;
+  segments: Segments;
+  mapHeight: number;
+}
+
+export function SummaryCard({ activity, segments, mapHeight }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card flush>
+      {segments.length > 0 && <RouteMap segments={segments} style={{ height: mapHeight }} />}
+      <Column gap="md" style={{ paddingVertical: SPACE.lg, paddingHorizontal: SPACE.sm }}>
+        <Column>
+          <ActivityBadges centered activity={activity} />
+          <AppText variant="hero" centered testID="activity-distance">
+            {format.km(activity.distanceM)}
+            <AppText variant="stat" tone="faint">
+              {` ${t('common.km')}`}
+            </AppText>
+          </AppText>
+        </Column>
+        <StatRow
+          stats={[
+            { label: t('common.time'), value: formatDuration(activity.movingSeconds) },
+            { label: t('activities.averagePace'), value: formatPace(activity.avgPaceSecPerKm) },
+            { label: t('activities.climb'), value: `${format.integer(activity.elevationGainM)}\u00a0m` },
+          ]}
+        />
+      </Column>
+    </Card>
+  );
+}
