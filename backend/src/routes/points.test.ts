@@ -15,7 +15,7 @@ import {
   voidActivity,
 } from '@charity/rules/contract/pointsAdmin';
 import { DEFAULT_POINT_CONFIG } from '@charity/rules/scoring/config';
-import { previewPoints } from '@charity/rules/scoring/preview';
+import { previewPoints, previewShare } from '@charity/rules/scoring/preview';
 import { uploadOf } from '@charity/rules/testing/uploads';
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
@@ -63,9 +63,10 @@ test('a preview on the phone gives what the server then answers', async () => {
 
   const upload = uploadOf({ startedAt: '2027-01-15T08:00:00Z', movingSeconds: 1000 });
   const basis = await member.call(getScoringBasis);
-  const preview = previewPoints(upload, { basis, houseId: 'sick', nowMs: server.clock.now().getTime() });
+  const preview = previewPoints(upload, { basis, nowMs: server.clock.now().getTime() });
   const { activity, share } = await save(member, upload);
-  expect(preview).toEqual({ points: 53, pointLines: activity.pointLines, zeroReason: null, share });
+  expect(preview).toEqual({ points: 53, pointLines: activity.pointLines, zeroReason: null });
+  expect(previewShare(upload.startedAt, preview.points, 'sick', basis)).toEqual(share);
 });
 
 test('a back-dated plan adds its bonus to the activities that it covers', async () => {

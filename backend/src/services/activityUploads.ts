@@ -18,7 +18,7 @@ import { deltaOf, reckon } from './scoring/rescore';
 import { toStored } from './scoring/storedScore';
 
 /** Within about a month either side of an upload. It bounds the cost of scoring one. */
-export const MAX_NEARBY_ACTIVITIES = 5000;
+const MAX_NEARBY_ACTIVITIES = 5000;
 
 const idTaken = () => refusal(409, 'id_taken', 'Another activity has this id.', { field: 'id' });
 

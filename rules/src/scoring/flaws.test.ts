@@ -21,6 +21,8 @@ test.each<[string, Partial<ActivityUpload>, string | null]>([
   ['a ride with its splits left out', { movingSeconds: 400, splitSeconds: [] }, 'too_fast'],
   ['a route a little short', { polyline: threeKmRoute }, null],
   ['a route far too short', { distanceM: 4000, polyline: threeKmRoute }, 'inconsistent'],
+  ['the same at a slow climb', { distanceM: 4000, movingSeconds: 6000, polyline: threeKmRoute }, null],
+  ['no route, however slow', { movingSeconds: 21_000, polyline: '' }, 'inconsistent'],
   ['no route', { polyline: '' }, 'inconsistent'],
   ['a route that is all pauses', { segmentBreaks: [1, 2] }, 'inconsistent'],
   ['more moving time than time', { endedAt: '2027-01-10T08:10:00Z' }, 'inconsistent'],

@@ -2,8 +2,8 @@ import type { ActivityUpload, Flaw } from '../contract/activities';
 import type { ScoringFacts } from '../contract/points';
 import { decodeRoute, routeLengthM, type Segments } from '../route';
 
-export const MIN_SCORING_DISTANCE_M = 500;
-export const MAX_SCORING_SECONDS = 6 * 3600;
+const MIN_SCORING_DISTANCE_M = 500;
+const MAX_SCORING_SECONDS = 6 * 3600;
 
 const CLOCK_ERROR_MS = 15 * 60_000;
 /** About the world record for two kilometres. */
@@ -11,8 +11,6 @@ const RIDE_SPEED_MPS = 7;
 const RIDE_DISTANCE_M = 2000;
 /** The recorder drops anything faster, so no recording can average it. */
 const IMPOSSIBLE_SPEED_MPS = 12;
-/** A stored route is thinned out, which makes it a little shorter than the distance measured along it. */
-const ROUTE_SLACK = { ratio: 1.15, metres: 100 };
 const TIME_SLACK_SECONDS = 60;
 
 function isRide({ distanceM, movingSeconds, splitSeconds }: ActivityUpload): boolean {
@@ -23,13 +21,21 @@ function isRide({ distanceM, movingSeconds, splitSeconds }: ActivityUpload): boo
   );
 }
 
+/**
+ * A stored route keeps a point every few metres, so it is a little shorter than the distance measured along it.
+ * The slower the going, the more bends fall between two points: a real steep hike came out 11% longer than its route.
+ */
+function longestDistanceM(routeM: number, movingSeconds: number): number {
+  return 100 + 1.1 * routeM + Math.min(0.2 * movingSeconds, 0.4 * routeM);
+}
+
 /** Only a claim of too much is a contradiction: claiming too little gains nothing. */
 function contradictsItself(upload: ActivityUpload, route: Segments): boolean {
   const elapsedSeconds = (Date.parse(upload.endedAt) - Date.parse(upload.startedAt)) / 1000;
   return (
     upload.movingSeconds > elapsedSeconds + TIME_SLACK_SECONDS ||
     upload.distanceM > upload.movingSeconds * IMPOSSIBLE_SPEED_MPS ||
-    upload.distanceM > routeLengthM(route) * ROUTE_SLACK.ratio + ROUTE_SLACK.metres
+    upload.distanceM > longestDistanceM(routeLengthM(route), upload.movingSeconds)
   );
 }
 

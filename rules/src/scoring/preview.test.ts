@@ -3,7 +3,8 @@ import type { ScoringBasis } from '../contract/points';
 import { perHouse } from '../houses';
 import { uploadOf } from '../testing/uploads';
 import { DEFAULT_POINT_CONFIG } from './config';
-import { previewPoints } from './preview';
+import { factsOf } from './flaws';
+import { previewPoints, previewScores, previewShare } from './preview';
 
 const upload = uploadOf({ startedAt: '2027-01-10T08:00:00Z' });
 const basis: ScoringBasis = {
@@ -15,29 +16,37 @@ const basis: ScoringBasis = {
   recent: [],
 };
 const nowMs = Date.parse('2027-01-10T09:00:00Z');
-const preview = (changes: Partial<ScoringBasis>, of = upload) =>
-  previewPoints(of, { basis: { ...basis, ...changes }, houseId: 'water', nowMs });
+const pointsWith = (changes: Partial<ScoringBasis>) =>
+  previewPoints(upload, { basis: { ...basis, ...changes }, nowMs }).points;
+const shareOf = (points: number, changes: Partial<ScoringBasis> = {}) =>
+  previewShare(upload.startedAt, points, 'water', { ...basis, ...changes });
 
 test('with nothing fetched, it is what a new free account earns, with no share', () => {
-  expect(previewPoints(upload, { nowMs })).toMatchObject({ points: 32, share: null });
+  expect(previewPoints(upload, { nowMs }).points).toBe(32);
+  expect(previewShare(upload.startedAt, 32, 'water')).toBeNull();
 });
 
-test('uploads that are waiting count toward bonuses, and the activity does not overlap itself', () => {
-  const pending = [uploadOf({ startedAt: '2027-01-09T08:00:00Z' }), upload];
-  expect(previewPoints(upload, { basis, pending, nowMs }).points).toBe(42);
+test('uploads that are waiting count toward bonuses, and one that has arrived does not overlap itself', () => {
+  const [yesterday, today] = [
+    factsOf(uploadOf({ startedAt: '2027-01-09T08:00:00Z' }), nowMs),
+    factsOf(upload, nowMs),
+  ];
+  expect(previewScores([yesterday, today], { ...basis, recent: [{ ...today }] }).get(upload.id)?.points).toBe(
+    42,
+  );
 });
 
 test('a plan counts until it lapses', () => {
-  expect(preview({ plan: 'solidaire', planExpiresAt: '2027-01-10T08:00:01Z' }).points).toBe(38);
-  expect(preview({ plan: 'solidaire', planExpiresAt: '2027-01-10T08:00:00Z' }).points).toBe(32);
+  expect(pointsWith({ plan: 'solidaire', planExpiresAt: '2027-01-10T08:00:01Z' })).toBe(38);
+  expect(pointsWith({ plan: 'solidaire', planExpiresAt: '2027-01-10T08:00:00Z' })).toBe(32);
 });
 
 test('the share moves by the points alone', () => {
-  expect(preview({}).share).toEqual({ before: 0.25, after: 132 / 432 });
-  expect(preview({}, { ...upload, distanceM: 400 }).share).toEqual({ before: 0.25, after: 0.25 });
-  expect(preview({ housePoints: perHouse(() => 0) }).share).toEqual({ before: 0, after: 1 });
+  expect(shareOf(32)).toEqual({ before: 0.25, after: 132 / 432 });
+  expect(shareOf(0)).toEqual({ before: 0.25, after: 0.25 });
+  expect(shareOf(32, { housePoints: perHouse(() => 0) })).toEqual({ before: 0, after: 1 });
 });
 
 test("last month's totals give no share", () => {
-  expect(preview({ asOf: '2026-12-31T00:00:00Z' }).share).toBeNull();
+  expect(shareOf(32, { asOf: '2026-12-31T00:00:00Z' })).toBeNull();
 });

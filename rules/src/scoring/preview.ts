@@ -8,19 +8,7 @@ import type { Scorable, Score } from './formula';
 import { scoreActivities, scoreOf } from './score';
 import { shareChangeOf } from './share';
 
-interface PreviewInput {
-  /** The last one fetched. Without it, the estimate is that of a new, free account. */
-  basis?: ScoringBasis;
-  /** Saved on the device but not yet uploaded. It may include the upload being previewed. */
-  pending?: readonly ActivityUpload[];
-  houseId?: HouseId | null;
-  nowMs: number;
-}
-
-export interface Preview extends Score {
-  /** Null when the totals of the activity's month are not at hand. */
-  share: ShareChange | null;
-}
+// The phone's estimates, from the last basis that it fetched. Without one they are a new, free account's.
 
 function withTerms(facts: ScoringFacts, basis: ScoringBasis | undefined): Scorable {
   if (!basis) return { ...facts, config: DEFAULT_POINT_CONFIG, plan: 'free' };
@@ -46,10 +34,10 @@ export function previewShare(
   return shareChangeOf(totals, houseId, points);
 }
 
-/** What the server is expected to answer for an upload. Its own answer is final. */
-export function previewPoints(upload: ActivityUpload, input: PreviewInput): Preview {
-  const { basis, pending = [], houseId, nowMs } = input;
-  const unsent = [...pending, upload].map((each) => factsOf(each, nowMs));
-  const score = scoreOf(previewScores(unsent, basis), upload.id);
-  return { ...score, share: houseId ? previewShare(upload.startedAt, score.points, houseId, basis) : null };
+/** What the server is expected to answer for one upload. Its own answer is final. */
+export function previewPoints(
+  upload: ActivityUpload,
+  { basis, nowMs }: { basis?: ScoringBasis; nowMs: number },
+): Score {
+  return scoreOf(previewScores([factsOf(upload, nowMs)], basis), upload.id);
 }
