@@ -16,6 +16,9 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-secure-store', () => require('./mocks/secureStore'));
 jest.mock('react-native-webview', () => require('./mocks/webView'));
+jest.mock('expo-location', () => require('./mocks/location'));
+jest.mock('expo-task-manager', () => require('./mocks/taskManager'));
+jest.mock('@rnmapbox/maps', () => require('./mocks/mapbox'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

@@ -33,12 +33,17 @@ export class JumpFilter {
     this.limits = SPEED_LIMITS[type];
   }
 
-  /** The fixes that can be trusted now that this one has come, oldest first. */
+  /** False for a repeated or backward time. A lone waiting fix sets no bar, since its own time may be wrong. */
+  isNew({ t }: Fix): boolean {
+    const { waiting } = this;
+    const bar = waiting.length > 1 ? waiting.at(-1) : this.trusted;
+    return t > (bar?.t ?? -Infinity) && t !== waiting[0]?.t;
+  }
+
+  /** Takes a new fix, and gives those that can be trusted now that it has come, oldest first. */
   add(fix: Fix): TrustedFix[] {
     const { trusted } = this;
-    if (trusted && fix.t <= trusted.t) return [];
     const latest = this.waiting.at(-1);
-    if (latest?.t === fix.t) return [];
     if (latest && this.follows(latest, fix)) {
       this.waiting.push(fix);
       return this.waiting.length < AGREEING_FIXES ? [] : this.release();
@@ -48,8 +53,7 @@ export class JumpFilter {
       this.trusted = fix;
       return [{ fix, joined: true }];
     }
-    // A stale fix among those waiting is a repeat, not a reason to start over.
-    if (!latest || fix.t > latest.t || this.waiting.length === 1) this.waiting = [fix];
+    this.waiting = [fix];
     return [];
   }
 

@@ -94,19 +94,19 @@ export class Recorder {
 
   /** Whether a fix could count. Any other changes nothing, and need not be stored. */
   wants(fix: Fix): boolean {
-    return this.phase === 'recording' && isUsable(fix) && fix.t >= this.activeSince;
+    return this.phase === 'recording' && isUsable(fix) && fix.t >= this.activeSince && this.jumps.isNew(fix);
   }
 
   add(entry: Entry): void {
     if ('mark' in entry) return this.mark(entry);
     if (!this.wants(entry)) return;
-    this.signalAt = Math.max(this.signalAt, entry.t);
+    this.signalAt = entry.t;
     for (const trusted of this.jumps.add(entry)) this.measure(trusted);
   }
 
   private mark({ mark, t }: Mark): void {
     const next = PHASE_AFTER[mark];
-    if (this.phase === 'finished' || this.phase === next) return;
+    if (this.phase === next) return;
     if (this.phase === 'recording') {
       for (const trusted of this.jumps.close()) this.measure(trusted);
       this.endSegment(mark === 'interrupt' ? this.clockAt : t);

@@ -1,25 +1,56 @@
-import type { Segments } from '@charity/rules/route';
-import { useState } from 'react';
+import type { Position, Segments } from '@charity/rules/route';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { usePalette } from '../../theme/ThemeProvider';
+import { themedStyles } from '../../theme/ThemeProvider';
 import { RouteOutline } from './RouteOutline';
+import { HAS_STREET_MAP, StreetMap } from './StreetMap';
 
-/** A finished route. Give it its size through `style`. */
-export function RouteMap({ segments, style }: { segments: Segments; style?: StyleProp<ViewStyle> }) {
+interface Props {
+  segments: Segments;
+  /** For a live route: the street map follows this position. */
+  runner?: Position;
+  /** Stands in for the outline while there is no line yet. */
+  empty?: ReactNode;
+  /** Gives it its size. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A route on a street map. Until the tiles load, and wherever they cannot, it is a plain outline. */
+export function RouteMap({ segments, runner, empty, style }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [size, setSize] = useState({ width: 0, height: 0 });
+  const [tiles, setTiles] = useState<'loading' | 'shown' | 'failed'>(HAS_STREET_MAP ? 'loading' : 'failed');
+  const hasLine = segments.length > 0;
   return (
-    <View
-      role="img"
-      aria-label={t('common.routeOutline')}
-      style={[{ backgroundColor: usePalette().inset, overflow: 'hidden' }, style]}
-    >
-      <View style={StyleSheet.absoluteFill} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-        {size.width > 0 && (
-          <RouteOutline marked segments={segments} width={size.width} height={size.height} />
-        )}
-      </View>
+    <View style={[styles.frame, style]}>
+      {tiles !== 'failed' && (hasLine || runner) && (
+        <StreetMap
+          segments={segments}
+          runner={runner}
+          onLoad={() => setTiles((now) => (now === 'loading' ? 'shown' : now))}
+          onError={() => setTiles('failed')}
+        />
+      )}
+      {tiles !== 'shown' && (
+        <View
+          role="img"
+          aria-label={t('common.routeOutline')}
+          style={[StyleSheet.absoluteFill, styles.outline]}
+          onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        >
+          {hasLine && size.width > 0 && (
+            <RouteOutline marked segments={segments} width={size.width} height={size.height} />
+          )}
+          {!hasLine && empty}
+        </View>
+      )}
     </View>
   );
 }
+
+const useStyles = themedStyles((palette) => ({
+  frame: { backgroundColor: palette.inset, overflow: 'hidden' },
+  outline: { alignItems: 'center', justifyContent: 'center', backgroundColor: palette.inset },
+}));

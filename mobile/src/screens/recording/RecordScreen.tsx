@@ -1,5 +1,54 @@
+import { activityUpload } from '@charity/rules/contract/activities';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { Screen } from '../../components/common/Screen';
+import { useRecordingStore } from '../../stores/recordingStore';
+import type { ScreenProps, TrainingTarget } from '../../types/navigation';
+import { BeforeStart } from './BeforeStart';
+import { LiveRecording } from './LiveRecording';
+import { UnreadableRecording } from './UnreadableRecording';
 
-export function RecordScreen() {
-  return <Screen title="Record">{null}</Screen>;
+/** It can come from a link, and an id that the server refuses would hold up the whole activity. */
+function trainingFrom(params: TrainingTarget | undefined) {
+  const sessionId = activityUpload.shape.sessionId.safeParse(params?.sessionId).data;
+  if (!params || !sessionId) return undefined;
+  const target = (value?: number) => (Number.isFinite(value) ? value : undefined);
+  return {
+    ...params,
+    targetDistanceM: target(params.targetDistanceM),
+    targetSeconds: target(params.targetSeconds),
+  };
+}
+
+/** Apart from the header, which need not be redrawn with every fix. */
+function Body({ params }: { params: TrainingTarget | undefined }) {
+  const { t } = useTranslation();
+  const { status, recording } = useRecordingStore();
+  if (status === 'loading') return <ActivityIndicator aria-label={t('common.loading')} style={{ flex: 1 }} />;
+  if (status === 'unreadable') return <UnreadableRecording />;
+  return recording ? (
+    <LiveRecording recording={recording} />
+  ) : (
+    <BeforeStart training={trainingFrom(params)} />
+  );
+}
+
+/** Leaving this screen does not stop the recording; Home leads back to it. */
+export function RecordScreen({ navigation, route }: ScreenProps<'Record'>) {
+  const { t } = useTranslation();
+  const type = useRecordingStore(({ recording }) => recording?.header.type);
+  const finished = useRecordingStore(({ recording }) => Boolean(recording?.finished));
+  const focused = useIsFocused();
+
+  useEffect(() => {
+    if (finished && focused) navigation.replace('Finish');
+  }, [finished, focused, navigation]);
+
+  return (
+    <Screen bare title={type ? t(`common.types.${type}`) : t('recording.title')}>
+      {!finished && <Body params={route.params} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,88 @@
+import { activityType, type ActivityType } from '@charity/rules/contract/activities';
+import { gpsSignal } from '@charity/rules/recording/live';
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Segmented } from '../../components/common/Segmented';
+import { showError } from '../../components/common/toast';
+import { RecordLayout } from '../../components/recording/RecordLayout';
+import { GpsPill } from '../../components/recording/StatusPills';
+import { TrainingCard } from '../../components/recording/TrainingCard';
+import { useLatestFix } from '../../hooks/useLatestFix';
+import { useLocationAccess } from '../../hooks/useLocationAccess';
+import { useNow } from '../../hooks/useNow';
+import { useFeatures } from '../../queries/features';
+import type { Training } from '../../services/recording/journal';
+import { simulateRecording, startRecording } from '../../stores/recordingStore';
+import { PrayerSoonNotice } from '../reminders/PrayerSoonNotice';
+import { AccessProblem } from './AccessProblem';
+
+const NO_ROUTE = [] as const;
+const HINTS = { none: 'waiting', weak: 'weak', fair: 'ready', strong: 'ready' } as const;
+
+export function BeforeStart({ training }: { training?: Training }) {
+  const { t } = useTranslation();
+  const [type, setType] = useState<ActivityType>('run');
+  const focused = useIsFocused();
+  const { access, askAgain } = useLocationAccess(focused);
+  const fix = useLatestFix(focused && access === 'granted');
+  const signal = gpsSignal(fix, useNow(1000));
+  const hint = HINTS[signal];
+  const simulates = useFeatures()?.localMode;
+  const launch = useMutation({
+    mutationFn: (simulated: boolean) => (simulated ? simulateRecording() : startRecording(type, training)),
+    networkMode: 'always',
+    onError: showError,
+  });
+
+  const controls = (
+    <>
+      <Button
+        size="large"
+        icon={hint === 'ready' ? 'play' : 'locate'}
+        label={t(hint === 'ready' ? 'recording.start' : 'recording.waitingForGps')}
+        disabled={hint !== 'ready' || launch.isPending}
+        onPress={() => launch.mutate(false)}
+      />
+      {simulates && (
+        <Button
+          look="text"
+          size="small"
+          icon="flask-outline"
+          label={t('recording.simulate')}
+          busy={launch.isPending && launch.variables}
+          onPress={() => launch.mutate(true)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <RecordLayout
+      segments={NO_ROUTE}
+      runner={fix && signal !== 'none' ? fix : undefined}
+      pills={<GpsPill signal={signal} />}
+      controls={controls}
+    >
+      {access && access !== 'granted' ? (
+        <AccessProblem access={access} onAskAgain={askAgain} />
+      ) : (
+        <AppText variant="small" tone="muted" centered>
+          {t(`recording.hints.${hint === 'ready' && Platform.OS === 'web' ? 'readyInBrowser' : hint}`)}
+        </AppText>
+      )}
+      {training && <TrainingCard training={training} />}
+      <PrayerSoonNotice />
+      <Segmented
+        label={t('recording.type')}
+        options={activityType.options.map((value) => ({ value, label: t(`common.types.${value}`) }))}
+        value={type}
+        onChange={setType}
+      />
+    </RecordLayout>
+  );
+}

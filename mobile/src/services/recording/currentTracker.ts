@@ -1,0 +1,52 @@
+import type { Fix } from '@charity/rules/recording/fix';
+import { currentAccountId, onAccountChange, readStoredAccountId } from '../session';
+import { stopUpdates } from './locationSource';
+import { Tracker, type TrackerState } from './tracker';
+
+const listeners = new Set<(state: TrackerState) => void>();
+let tracker: Tracker | null = null;
+
+export function trackerState(): TrackerState {
+  return tracker?.state ?? { status: 'loading', recording: null };
+}
+
+export function onTrackerChange(listener: (state: TrackerState) => void): void {
+  listeners.add(listener);
+}
+
+function announce(): void {
+  const state = trackerState();
+  for (const listener of listeners) listener(state);
+}
+
+/** The screens and the background task share one tracker, whichever of them asks first. */
+function trackerOf(accountId: string): Tracker {
+  if (tracker?.accountId !== accountId) {
+    tracker = new Tracker(accountId, announce);
+    void tracker.load();
+    announce();
+  }
+  return tracker;
+}
+
+export function currentTracker(): Tracker {
+  const accountId = currentAccountId();
+  if (accountId === null) throw new Error('Recording needs a signed-in account.');
+  return trackerOf(accountId);
+}
+
+/** For the background task, which may run before any launch has restored the session. */
+export async function receiveFixes(fixes: readonly Fix[], unattended: boolean): Promise<void> {
+  const accountId = tracker?.accountId ?? (await readStoredAccountId());
+  await (accountId === null ? stopUpdates() : trackerOf(accountId).receive(fixes, unattended));
+}
+
+onAccountChange((accountId) => {
+  if (tracker && tracker.accountId !== accountId) {
+    // What was stored stays, and is offered at that account's next sign-in.
+    tracker = null;
+    stopUpdates().catch((error: unknown) => console.warn('Location updates did not stop', error));
+    announce();
+  }
+  if (accountId !== null) trackerOf(accountId);
+});

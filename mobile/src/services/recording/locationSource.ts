@@ -1,0 +1,60 @@
+import type { Fix } from '@charity/rules/recording/fix';
+import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
+import { i18n } from '../../i18n/i18n';
+import { LIGHT } from '../../theme/palettes';
+import { fixOf, type LocationAccess } from './locationFix';
+
+export const LOCATION_TASK = 'record-activity';
+
+/** Android otherwise reports only after some metres of movement, which would look like a lost signal. */
+const EVERY_SECOND = {
+  accuracy: Location.Accuracy.BestForNavigation,
+  timeInterval: 1000,
+  distanceInterval: 0,
+};
+
+/** `ask` lets the system show its permission dialog, if it still will. */
+export async function locationAccess(ask: boolean): Promise<LocationAccess> {
+  if (!(await Location.hasServicesEnabledAsync())) return 'off';
+  const { granted, ios, android } = await (ask
+    ? Location.requestForegroundPermissionsAsync()
+    : Location.getForegroundPermissionsAsync());
+  if (!granted) return 'denied';
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
+}
+
+/** Null in a browser, which lets no page open its settings. */
+export const openLocationSettings: ((access: LocationAccess) => Promise<void>) | null = (access) =>
+  access === 'off' && Platform.OS === 'android'
+    ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+    : Linking.openSettings();
+
+/** Before Start, while the screen is open. Resolves to the function that stops it. */
+export async function watchSignal(onFix: (fix: Fix) => void): Promise<() => void> {
+  const watch = await Location.watchPositionAsync(EVERY_SECOND, (location) => onFix(fixOf(location)));
+  return () => watch.remove();
+}
+
+/** On a phone the fixes go to the background task, not to `_onFixes`. */
+export function startUpdates(_onFixes: (fixes: Fix[]) => void): Promise<void> {
+  return Location.startLocationUpdatesAsync(LOCATION_TASK, {
+    ...EVERY_SECOND,
+    activityType: Location.ActivityType.Fitness,
+    // On iOS this defaults to true, and updates paused in the background never start again.
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+    // With this service, Android needs no "all the time" permission.
+    foregroundService: {
+      notificationTitle: i18n.t('recording.service.title'),
+      notificationBody: i18n.t('recording.service.body'),
+      notificationColor: LIGHT.brand,
+      killServiceOnDestroy: false,
+    },
+  });
+}
+
+export async function stopUpdates(): Promise<void> {
+  if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK))
+    await Location.stopLocationUpdatesAsync(LOCATION_TASK);
+}

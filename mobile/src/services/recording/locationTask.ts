@@ -1,0 +1,12 @@
+import { defineTask } from 'expo-task-manager';
+import { AppState } from 'react-native';
+import { receiveFixes } from './currentTracker';
+import { fixOf, type DeviceLocation } from './locationFix';
+import { LOCATION_TASK } from './locationSource';
+
+// At the top level, because a launch in the background mounts no screen. The system may suspend the app as
+// soon as the task resolves, so it waits for storage, and for nothing else.
+defineTask<{ locations: DeviceLocation[] }>(LOCATION_TASK, async ({ data, error }) => {
+  if (error) return console.warn('The location task got no fix', error.message);
+  await receiveFixes(data.locations.map(fixOf), AppState.currentState === 'background');
+});

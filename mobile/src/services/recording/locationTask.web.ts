@@ -1,0 +1,2 @@
+// A browser has no background location; its fixes reach the tracker through `startUpdates`.
+export {};

@@ -1,0 +1,31 @@
+import { getScoringBasis } from '@charity/rules/contract/points';
+import { simulatedRun, type Stretch } from '@charity/rules/recording/simulation';
+import { api } from '../api';
+import { queuedUploads } from '../sync/uploadQueue';
+import { trackerState } from './currentTracker';
+import type { Tracker } from './tracker';
+
+const FRAMES = 60;
+const FRAME_MS = 60;
+
+/** The queue is read first, so an activity that uploads meanwhile is in one list or the other. */
+async function busyStretches(accountId: string): Promise<Stretch[]> {
+  const queued = (await queuedUploads(accountId)).map(({ startedAt, endedAt }) => ({
+    startedAtMs: Date.parse(startedAt),
+    endedAtMs: Date.parse(endedAt),
+  }));
+  return [...queued, ...(await api(getScoringBasis)).recent];
+}
+
+/** Plays a made-up run through the real recorder and storage, in a few seconds. */
+export async function playSimulatedRun(tracker: Tracker): Promise<void> {
+  const fixes = simulatedRun(await busyStretches(tracker.accountId), Date.now(), Math.random());
+  const recording = await tracker.startSimulated(fixes[0]?.t ?? 0);
+  const perFrame = Math.ceil(fixes.length / FRAMES);
+  for (let from = 0; from < fixes.length; from += perFrame) {
+    await recording.addFixes(fixes.slice(from, from + perFrame));
+    await new Promise((resolve) => setTimeout(resolve, FRAME_MS));
+    if (trackerState().recording?.header.id !== recording.snapshot.header.id) return;
+  }
+  await recording.mark('finish', fixes.at(-1)?.t ?? 0);
+}

@@ -1,0 +1,149 @@
+import type { ActivityType, ActivityUpload } from '@charity/rules/contract/activities';
+import type { Fix } from '@charity/rules/recording/fix';
+import { randomUUID } from 'expo-crypto';
+import { getCalendars } from 'expo-localization';
+import { eraseJournal, type Header, type Training } from './journal';
+import { startUpdates, stopUpdates } from './locationSource';
+import { canResume, Recording, type RecordingSnapshot, type SaveEdit } from './recording';
+
+const COUNTDOWN_MS = 3000;
+/** Android restarts a killed app within seconds to keep its location service going. */
+const RESTART_MS = 60_000;
+
+export interface TrackerState {
+  status: 'loading' | 'ready' | 'unreadable';
+  recording: RecordingSnapshot | null;
+}
+
+/** Joins one account's recording to the location source. It needs no screen. */
+export class Tracker {
+  private status: TrackerState['status'] = 'loading';
+  private recording: Recording | null = null;
+  private lastAction: Promise<unknown> = Promise.resolve();
+  private loading: Promise<void> = Promise.resolve();
+
+  constructor(
+    readonly accountId: string,
+    private readonly onChange: () => void,
+  ) {}
+
+  get state(): TrackerState {
+    return { status: this.status, recording: this.recording?.snapshot ?? null };
+  }
+
+  load(): Promise<void> {
+    return (this.loading = this.inTurn(async () => {
+      try {
+        this.recording ??= await Recording.recover(this.accountId, this.onChange);
+        this.status = 'ready';
+      } catch (error) {
+        console.warn('The stored recording could not be read', error);
+        this.status = 'unreadable';
+      }
+    }));
+  }
+
+  /**
+   * The activity is dated from the end of the countdown, but location updates start at once: Android refuses
+   * to start them once the phone is in a pocket.
+   */
+  start(type: ActivityType, training?: Training): Promise<void> {
+    return this.inTurn(async () => {
+      this.expectFree();
+      await startUpdates((fixes) => void this.receive(fixes));
+      await this.begin({ type, training, startedAt: Date.now() + COUNTDOWN_MS }).flush();
+    });
+  }
+
+  /** The caller feeds it, and finishes it. */
+  startSimulated(startedAt: number): Promise<Recording> {
+    return this.inTurn(() => {
+      this.expectFree();
+      return this.begin({ type: 'run', startedAt, simulated: true });
+    });
+  }
+
+  /** Updates go on during a pause, so that the fix is warm on resuming. */
+  pause(): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.state.recording?.reading.phase === 'recording')
+        await this.recording?.mark('pause', Date.now());
+    });
+  }
+
+  resume(): Promise<void> {
+    return this.inTurn(async () => {
+      if (!this.recording || !canResume(this.recording.snapshot)) return;
+      if (!this.isUnderWay()) await startUpdates((fixes) => void this.receive(fixes));
+      await this.recording.mark('resume', Date.now());
+    });
+  }
+
+  finish(): Promise<void> {
+    return this.inTurn(async () => {
+      await this.recording?.mark('finish', Date.now());
+      await stopUpdates();
+    });
+  }
+
+  save(edit: SaveEdit): Promise<ActivityUpload> {
+    return this.inTurn(async () => {
+      if (!this.recording) throw new Error('There is no activity to save.');
+      const upload = await this.recording.save(edit);
+      this.recording = null;
+      return upload;
+    });
+  }
+
+  discard(): Promise<void> {
+    return this.inTurn(async () => {
+      await stopUpdates();
+      await (this.recording ? this.recording.discard() : eraseJournal(this.accountId));
+      this.recording = null;
+      this.status = 'ready';
+    });
+  }
+
+  /**
+   * Resolves once the fixes are stored. With nothing to record it stops the updates, which the system keeps
+   * up even after the app has been closed. `unattended` is a wake-up with no one there to ask about resuming.
+   */
+  async receive(fixes: readonly Fix[], unattended = false): Promise<void> {
+    await this.loading;
+    if (this.isUnderWay()) return this.recording?.addFixes(fixes);
+    // In turn, because a start or a resume may be half-way through.
+    await this.inTurn(async () => {
+      const firstAt = Math.min(...fixes.map(({ t }) => t));
+      if (unattended && this.diedJustBefore(firstAt)) await this.recording?.mark('resume', firstAt);
+      await (this.isUnderWay() ? this.recording?.addFixes(fixes) : stopUpdates());
+    });
+  }
+
+  private isUnderWay(): boolean {
+    const { recording } = this.state;
+    if (!recording || recording.recovered || recording.header.simulated) return false;
+    return recording.reading.phase === 'recording' || recording.reading.phase === 'paused';
+  }
+
+  private diedJustBefore(t: number): boolean {
+    const { recording } = this.state;
+    if (recording?.reading.phase !== 'interrupted' || !canResume(recording)) return false;
+    return Math.abs(t - recording.reading.signalAt) < RESTART_MS;
+  }
+
+  private expectFree(): void {
+    if (this.recording || this.status !== 'ready') throw new Error('Another activity is not saved yet.');
+  }
+
+  private begin(details: Omit<Header, 'id' | 'timeZone'>): Recording {
+    const header = { id: randomUUID(), timeZone: getCalendars()[0].timeZone ?? 'UTC', ...details };
+    return (this.recording = Recording.begin(this.accountId, header, this.onChange));
+  }
+
+  /** One action at a time, so that a double tap or a late batch finds the state that the last one left. */
+  private inTurn<Result>(action: () => Result | Promise<Result>): Promise<Result> {
+    const result = this.lastAction.then(action, action).finally(this.onChange);
+    this.lastAction = result;
+    return result;
+  }
+}
