@@ -19,6 +19,7 @@ type Section = { schemaVersion: number } | { table: TableHeader; rows: string[] 
 
 /** The header, then the rows in batches. gzip's checksum catches a file that was cut short or altered. */
 async function* readSections(path: string): AsyncGenerator<Section> {
+  let hasHeader = false;
   let table: TableHeader | undefined;
   let rows: string[] = [];
   let characters = 0;
@@ -29,8 +30,10 @@ async function* readSections(path: string): AsyncGenerator<Section> {
         yield { table, rows };
         [rows, characters] = [[], 0];
       }
-      if (startsTable) table = tableHeader.parse(JSON.parse(line));
-      else if (!table) yield fileHeader.parse(JSON.parse(line));
+      if (!hasHeader) {
+        yield fileHeader.parse(JSON.parse(line));
+        hasHeader = true;
+      } else if (startsTable) table = tableHeader.parse(JSON.parse(line));
       else {
         rows.push(line);
         characters += line.length;

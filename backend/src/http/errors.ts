@@ -8,7 +8,7 @@ function asRefusal(error: FastifyError, request: FastifyRequest): ApiError {
   const [issue] = error.validation ?? [];
   if (issue) {
     const field = issue.instancePath.slice(1).replaceAll('/', '.') || (error.validationContext ?? 'body');
-    return invalid(field, issue.message ?? 'This is not valid.');
+    return invalid(field, (issue.message ?? 'Invalid input').replace(/^Invalid input/, `Invalid ${field}`));
   }
   if (error.code === 'FST_ERR_CTP_INVALID_JSON_BODY') return invalid('body', 'This is not valid JSON.');
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
