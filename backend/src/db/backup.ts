@@ -14,10 +14,6 @@ import type { Db } from './types';
  */
 export const BACKUP_FORMAT = 'charity-running-tracker backup 1';
 
-/** Some line readers also break at the Unicode separators. */
-const oneLine = (json: string) =>
-  json.replace(/[\r\n]/g, ' ').replace(/[\u2028\u2029]/g, (mark) => `\\u${mark.charCodeAt(0).toString(16)}`);
-
 async function* rowBatches(tx: Db, table: Table): AsyncGenerator<string[]> {
   await tx.execute(sql`
     declare backup no scroll cursor for
@@ -27,7 +23,8 @@ async function* rowBatches(tx: Db, table: Table): AsyncGenerator<string[]> {
       sql.raw(`fetch ${table.holdsFiles ? 4 : 200} from backup`),
     );
     if (rows.length === 0) break;
-    yield rows.map(({ json }) => oneLine(json));
+    // Only a json column's own layout can hold a raw line break.
+    yield rows.map(({ json }) => json.replaceAll('\n', ' '));
   }
   await tx.execute(sql`close backup`);
 }

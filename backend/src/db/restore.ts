@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
 import { createGunzip } from 'node:zlib';
 import { z } from 'zod';
 import { StartupError } from '../core/startupError';
@@ -17,6 +16,22 @@ type TableHeader = z.infer<typeof tableHeader>;
 
 type Section = { schemaVersion: number } | { table: TableHeader; rows: string[] };
 
+/** Node's readline would read a thousand lines ahead, and one line may hold a 20 MB proof. */
+async function* readLines(path: string): AsyncGenerator<string> {
+  const text = createGunzip().setEncoding('utf8');
+  createReadStream(path)
+    .on('error', (error) => text.destroy(error))
+    .pipe(text);
+  let unfinished = '';
+  for await (const chunk of text as AsyncIterable<string>) {
+    const [first, ...others] = chunk.split('\n');
+    const lines = [unfinished + first, ...others];
+    unfinished = lines.pop() ?? '';
+    yield* lines;
+  }
+  if (unfinished) yield unfinished;
+}
+
 /** The header, then the rows in batches. gzip's checksum catches a file that was cut short or altered. */
 async function* readSections(path: string): AsyncGenerator<Section> {
   let hasHeader = false;
@@ -24,7 +39,7 @@ async function* readSections(path: string): AsyncGenerator<Section> {
   let rows: string[] = [];
   let characters = 0;
   try {
-    for await (const line of createInterface(createReadStream(path).compose(createGunzip()))) {
+    for await (const line of readLines(path)) {
       const startsTable = line.startsWith('[');
       if (table && (startsTable || characters > BATCH_CHARACTERS)) {
         yield { table, rows };

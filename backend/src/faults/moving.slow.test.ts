@@ -26,7 +26,7 @@ test('a backup of the embedded database restores into PostgreSQL, and back, with
   ];
   const original = await contentsOf(places[0]);
   expect(original.activities.length).toBeGreaterThan(200);
-  expect(original.files.length).toBeGreaterThan(4);
+  expect(original.proofs.length).toBeGreaterThan(4);
 
   for (const from of [0, 1]) {
     const file = join(folder, `${from}.jsonl.gz`);

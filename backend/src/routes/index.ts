@@ -14,7 +14,6 @@ import { serverRoutes } from './server';
 import { transparencyRoutes } from './transparency';
 
 export const routes: Route[] = [
-  // One line for each resource.
   ...serverRoutes,
   ...authRoutes,
   ...meRoutes,

@@ -9,7 +9,8 @@ import { EVERY_ROUTE, requestOf, type Input } from '../testing/everyRoute';
 import { startTestServer, type TestServer } from '../testing/server';
 
 const SEED = 2027;
-const CASES_PER_ROUTE = Number(process.env.MALFORMED_CASES ?? 30);
+/** Raise it to try every combination, which takes a minute or so. */
+const CASES_PER_ROUTE = Number(process.env.MALFORMED_CASES ?? 40);
 
 const ODD_TEXT = [
   ...['', ' ', '\0', 'a\0b', '%', '\\', "'; --", '__proto__', 'constructor', '🏃', 'ليلى', 'x'.repeat(3000)],

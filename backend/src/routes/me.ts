@@ -28,9 +28,9 @@ export const meRoutes = [
       params: idParams,
     },
     async (ctx, { params, reply }) => {
-      const { bytes, contentType } = await readAvatar(ctx, params.id);
-      void reply.type(contentType).header('cache-control', 'private, max-age=31536000, immutable');
-      return bytes;
+      const jpeg = await readAvatar(ctx, params.id);
+      void reply.type('image/jpeg').header('cache-control', 'private, max-age=31536000, immutable');
+      return jpeg;
     },
   ),
 ];

@@ -1,12 +1,12 @@
 import { MAX_AVATAR_BYTES, type Me } from '@charity/rules/contract/me';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { fileTypeFromBuffer } from 'file-type';
+import { randomUUID } from 'node:crypto';
 import type { Context } from '../core/context';
 import { notFound, refusal } from '../core/refusals';
-import { files } from '../db/schema/files';
+import { avatars } from '../db/schema/avatars';
 import { users } from '../db/schema/users';
 import { lockAccount, readMe } from './accounts';
-import { storeFile } from './files';
 
 const AVATAR_SIDE_PX = 320;
 /** Above a phone's 50-megapixel photo. A small file can claim far more, to exhaust memory. */
@@ -39,27 +39,19 @@ async function toAvatar(photo: Buffer): Promise<Buffer> {
 }
 
 export async function replaceAvatar(ctx: Context, userId: string, imageBase64: string): Promise<Me> {
-  const bytes = await toAvatar(Buffer.from(imageBase64.replace(/^data:[^,]{0,100},/, ''), 'base64'));
+  const jpeg = await toAvatar(Buffer.from(imageBase64.replace(/^data:[^,]{0,100},/, ''), 'base64'));
+  const id = randomUUID();
   await ctx.db.transaction(async (tx) => {
     await lockAccount(tx, userId);
-    await tx.delete(files).where(eq(files.ownerId, userId));
-    const { id } = await storeFile(tx, {
-      bytes,
-      contentType: 'image/jpeg',
-      ownerId: userId,
-      createdAt: ctx.clock.now(),
-    });
+    await tx.delete(avatars).where(eq(avatars.userId, userId));
+    await tx.insert(avatars).values({ id, userId, jpeg });
     await tx.update(users).set({ avatarId: id }).where(eq(users.id, userId));
   });
   return readMe(ctx, userId);
 }
 
-/** Proofs share the table but have no owner, so an unpublished one cannot be fetched this way. */
-export async function readAvatar({ db }: Context, id: string) {
-  const [file] = await db
-    .select({ bytes: files.bytes, contentType: files.contentType })
-    .from(files)
-    .where(and(eq(files.id, id), isNotNull(files.ownerId)));
-  if (!file) throw notFound('picture');
-  return file;
+export async function readAvatar({ db }: Context, id: string): Promise<Buffer> {
+  const [avatar] = await db.select().from(avatars).where(eq(avatars.id, id));
+  if (!avatar) throw notFound('picture');
+  return avatar.jpeg;
 }

@@ -3,23 +3,30 @@ import { eq, sql } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 import type { Caller, Context } from '../core/context';
 import { sha256 } from '../core/hash';
-import { oncePerDatabase } from '../db/prepared';
+import { batched } from '../db/batched';
 import { sessions } from '../db/schema/sessions';
-import { users } from '../db/schema/users';
+import { statement } from '../db/statement';
 import { isOperator, readMe } from './accounts';
 
-const callerQuery = oncePerDatabase((db) =>
-  db
-    .select({ id: users.id, email: users.email })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_caller'),
+const selectCallers = statement<{ tokenHashes: string[] }, { caller: Omit<Caller, 'isOperator'> | null }>(
+  'find_callers',
+  (value) => sql`
+    select (
+      select json_build_object('id', id, 'email', email)
+      from sessions join users on users.id = user_id where token_hash = asked
+    ) as caller
+    from unnest((select ${value('tokenHashes', 'text[]')})) with ordinality given (asked, place) order by place`,
+);
+
+const callerOf = batched((db, tokens: readonly string[]) =>
+  selectCallers(db, { tokenHashes: tokens.map(sha256) }),
 );
 
 export async function findCaller({ db, settings }: Context, token: string): Promise<Caller | undefined> {
-  const [user] = await callerQuery(db).execute({ tokenHash: sha256(token) });
-  return user && { ...user, isOperator: isOperator(settings, user.email) };
+  const { caller } = await callerOf(db, token);
+  return caller
+    ? { id: caller.id, email: caller.email, isOperator: isOperator(settings, caller.email) }
+    : undefined;
 }
 
 export async function startSession(ctx: Context, userId: string): Promise<SignInReply> {

@@ -10,7 +10,7 @@ export const users = pgTable(
     email: text().unique(),
     username: text().notNull().unique(),
     displayName: text().notNull(),
-    /** A row of `files`. Each upload gets a new id, so a cached picture is never stale. */
+    /** A row of `avatars`. Each upload gets a new id, so a cached picture is never stale. */
     avatarId: uuid(),
     houseId: houseColumn(),
     /** The first pick is not a change. */
