@@ -70,6 +70,8 @@ const writeChanges = statement<
       from ${givenRows(value('scores', 'json'), { id: activities.id, userId, ...scoreColumns })}
       where activities.id = given.id and ${isClaimed(sql`"userId"`)}
         and activities.id = any(array(select id from ${givenRows(value('scores', 'json'), { id: activities.id })}))
+        -- Most saves change no other score, and a plan made while the table was small would scan it for nothing.
+        and (select json_array_length(${value('scores', 'json')})) > 0
     ), deltas as (
       select "userId" as user_id, month, board, sum(points)::int as points,
         sum("distanceM") as distance_m, sum("activityCount") as activity_count
