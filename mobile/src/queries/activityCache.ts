@@ -66,8 +66,8 @@ export function cacheAnswer(client: QueryClient, id: string, saved: ActivityWith
   for (const name of LISTS) void client.refetchQueries({ queryKey: [name], fetchStatus: 'fetching' });
 }
 
-export function refreshAfterSync(client: QueryClient): void {
-  for (const name of MOVED_BY_A_SYNC) void client.invalidateQueries({ queryKey: [name] });
+export function refreshAfterSync(client: QueryClient): Promise<unknown> {
+  return Promise.all(MOVED_BY_A_SYNC.map((name) => client.invalidateQueries({ queryKey: [name] })));
 }
 
 const PAGES_KEPT = 3;

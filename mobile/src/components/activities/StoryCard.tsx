@@ -24,11 +24,13 @@ type TextProps = ComponentProps<typeof AppText> & { scale: number };
 
 /** Part of a picture, so it follows the card's size and not the reader's text size. */
 function CardText({ scale, variant = 'body', ...rest }: TextProps) {
-  const { fontSize = 0, lineHeight = 0, letterSpacing = 0 } = TYPE[variant];
+  const { fontSize = 0, lineHeight = 0 } = TYPE[variant];
   const size = {
     fontSize: fontSize * scale,
     lineHeight: lineHeight * scale,
-    letterSpacing: letterSpacing * scale,
+    // A browser's capture places spaced or tabular figures wrongly.
+    letterSpacing: 0,
+    fontVariant: ['proportional-nums' as const],
   };
   return <AppText centered allowFontScaling={false} variant={variant} style={size} {...rest} />;
 }

@@ -11,6 +11,9 @@ import { StatRow } from '../common/StatRow';
 import { RouteMap } from '../map/RouteMap';
 import { ActivityBadges } from './ActivityBadges';
 
+/** From here on, the time is too wide for a third of a small phone. */
+const TEN_HOURS = 36_000;
+
 interface Props {
   activity: ShownActivity;
   segments: Segments;
@@ -20,6 +23,9 @@ interface Props {
 export function SummaryCard({ activity, segments, mapHeight }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const time = { label: t('common.time'), value: formatDuration(activity.movingSeconds) };
+  const pace = { label: t('activities.averagePace'), value: formatPace(activity.avgPaceSecPerKm) };
+  const climb = { label: t('activities.climb'), value: `${format.integer(activity.elevationGainM)}\u00a0m` };
   return (
     <Card flush>
       {segments.length > 0 && <RouteMap segments={segments} style={{ height: mapHeight }} />}
@@ -33,13 +39,14 @@ export function SummaryCard({ activity, segments, mapHeight }: Props) {
             </AppText>
           </AppText>
         </Column>
-        <StatRow
-          stats={[
-            { label: t('common.time'), value: formatDuration(activity.movingSeconds) },
-            { label: t('activities.averagePace'), value: formatPace(activity.avgPaceSecPerKm) },
-            { label: t('activities.climb'), value: `${format.integer(activity.elevationGainM)}\u00a0m` },
-          ]}
-        />
+        {activity.movingSeconds < TEN_HOURS ? (
+          <StatRow stats={[time, pace, climb]} />
+        ) : (
+          <>
+            <StatRow stats={[time, pace]} />
+            <StatRow stats={[climb]} />
+          </>
+        )}
       </Column>
     </Card>
   );

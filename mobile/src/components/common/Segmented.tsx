@@ -12,6 +12,8 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   /** Orange in settings; otherwise a raised tile. */
   orange?: boolean;
+  /** Shares the width by the labels' lengths, for a place too narrow for equal parts. */
+  fitted?: boolean;
 }
 
 export function Segmented<Value extends string | number>({
@@ -20,6 +22,7 @@ export function Segmented<Value extends string | number>({
   value,
   onChange,
   orange,
+  fitted,
 }: Props<Value>) {
   const styles = useStyles();
   const chosenTone = orange ? 'onBrand' : 'text';
@@ -33,7 +36,11 @@ export function Segmented<Value extends string | number>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && (orange ? styles.orange : styles.raised)]}
+            style={[
+              styles.segment,
+              fitted ? styles.fitted : styles.equal,
+              chosen && (orange ? styles.orange : styles.raised),
+            ]}
           >
             <AppText variant="label" tone={chosen ? chosenTone : 'muted'} centered>
               {option.label}
@@ -47,7 +54,9 @@ export function Segmented<Value extends string | number>({
 
 const useStyles = themedStyles((palette) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.md, backgroundColor: palette.inset },
-  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.md - 3 },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
+  segment: { justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.md - 3 },
   raised: {
     backgroundColor: palette.isDark ? palette.outline : palette.card,
     boxShadow: '0 1px 4px #1C19171F',

@@ -14,7 +14,7 @@ import { showError } from '../../components/common/toast';
 import { useAccountId } from '../../hooks/useAccountId';
 import { useActivity, type ActivityView } from '../../hooks/useActivities';
 import { errorMessage } from '../../i18n/errorMessage';
-import { retryRefused } from '../../services/sync/uploadQueue';
+import { retryRefused, sendNow } from '../../services/sync/uploadQueue';
 import type { ScreenProps } from '../../types/navigation';
 import { DeleteDialog, EditDialog } from './ActivityDialogs';
 import { ActivityGate } from './ActivityGate';
@@ -57,7 +57,7 @@ function Detail({ view, onRefresh, onDelete }: DetailProps) {
     <Screen
       title={text.title}
       subtitle={text.dateTime}
-      onRefresh={activity.isPending ? undefined : onRefresh}
+      onRefresh={activity.isPending ? () => Promise.resolve(sendNow()) : onRefresh}
       right={
         <IconButton
           icon="create-outline"

@@ -12,6 +12,7 @@ import { useForgetDeepPages, useHistory } from '../../hooks/useActivities';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/useFormat';
 import type { ShownActivity } from '../../services/sync/localView';
+import { sendNow } from '../../services/sync/uploadQueue';
 import { themedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/navigation';
@@ -29,6 +30,11 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const { query, activities } = useHistory();
   const thisYear = String(new Date(useNow(3_600_000)).getFullYear());
   useForgetDeepPages('activities');
+
+  function refresh() {
+    sendNow();
+    return query.refetch();
+  }
 
   // Each row draws its own slice of its day's card, so that the list stays virtualised row by row.
   function renderRow({ item, index }: { item: ShownActivity; index: number }) {
@@ -53,7 +59,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   return (
     <Screen bare title={t('activities.history.title')}>
       <PagedList
-        query={query}
+        query={{ ...query, refetch: refresh }}
         data={activities}
         keyExtractor={({ id }) => id}
         renderItem={renderRow}

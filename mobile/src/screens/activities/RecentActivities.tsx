@@ -52,7 +52,7 @@ export function RecentActivities() {
   useRefreshOnFocus('activities');
   const link = (
     <Button
-      label={t('activities.history.title')}
+      label={t('common.seeAll')}
       look="text"
       size="small"
       style={{ paddingRight: 0 }}

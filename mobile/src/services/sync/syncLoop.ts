@@ -19,8 +19,8 @@ function waitMs(failures: number): number {
 
 export interface SyncListener {
   onAnswer: OnAnswer;
-  /** The server's totals have moved. */
-  onSynced: () => void;
+  /** The server's totals have moved. Resolves once the screens have caught up. */
+  onSynced: () => Promise<unknown>;
   /** The device's storage failed. The queue is kept and tried again. */
   onError: (error: unknown) => void;
 }
@@ -55,7 +55,7 @@ export function startSync(accountId: string, { onAnswer, onSynced, onError }: Sy
       }
       failures = 0;
     } finally {
-      if (answered && state !== 'stopped') onSynced();
+      if (answered && state !== 'stopped') void onSynced();
     }
   }
 
@@ -91,8 +91,9 @@ export function startSync(accountId: string, { onAnswer, onSynced, onError }: Sy
     }),
     onOtherTabWrite((key, wasRemoved) => {
       if (!isQueueKey(accountId, key)) return;
-      loadQueue(accountId).catch(onError);
-      if (wasRemoved) onSynced();
+      // A row that the other tab has sent stays on show here until the server's copy can take its place.
+      const caughtUp = wasRemoved ? onSynced() : Promise.resolve();
+      caughtUp.then(() => loadQueue(accountId)).catch(onError);
     }),
   ];
   wake();

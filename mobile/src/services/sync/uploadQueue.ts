@@ -10,10 +10,15 @@ export function onQueued(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
+/** Cuts short any wait between tries. */
+export function sendNow(): void {
+  for (const listener of listeners) listener();
+}
+
 /** A change from the runner may be what the server was missing, so it lifts a refusal. */
 async function queue(accountId: string, id: string, update: (stored: QueuedChange) => QueuedChange) {
   await updateChange(accountId, id, ({ refusal, ...stored }) => (stored.deleted ? stored : update(stored)));
-  for (const listener of listeners) listener();
+  sendNow();
 }
 
 /** Resolves once the activity is in the device's storage. Queuing the same id again adds nothing. */
