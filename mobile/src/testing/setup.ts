@@ -1,4 +1,5 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { rows } from './mocks/androidStorage';
 import { keychain } from './mocks/secureStore';
 
@@ -35,6 +36,7 @@ jest.mock('expo-crypto', () => {
 });
 
 configure({ asyncUtilTimeout: 20_000 });
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(() => {
   rows.clear();

@@ -33,7 +33,7 @@ export function PagedList<Item>({ query, empty, contentContainerStyle, ...list }
   const more = query.error ? (
     <Button label={t('common.retry')} look="text" onPress={loadMore} />
   ) : (
-    <Skeleton heights={[56]} />
+    <Skeleton heights={[56]} label={t('common.loadingMore')} />
   );
   return (
     <FlatList

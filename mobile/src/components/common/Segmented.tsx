@@ -54,9 +54,14 @@ export function Segmented<Value extends string | number>({
 
 const useStyles = themedStyles((palette) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.md, backgroundColor: palette.inset },
+<<<<<<< Updated upstream
   equal: { flex: 1 },
   fitted: { flexGrow: 1, flexShrink: 1 },
   segment: { justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.md - 3 },
+=======
+  // Sized from their labels, so that a long word is not broken on a small phone.
+  segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.md - 3 },
+>>>>>>> Stashed changes
   raised: {
     backgroundColor: palette.isDark ? palette.outline : palette.card,
     boxShadow: '0 1px 4px #1C19171F',

@@ -29,13 +29,13 @@ function usePulse(): Animated.Value {
 }
 
 /** Pulsing blocks, as tall as the cards or rows that are loading. */
-export function Skeleton({ heights = [72, 72, 72, 72] }: { heights?: number[] }) {
+export function Skeleton({ heights = [72, 72, 72, 72], label }: { heights?: number[]; label?: string }) {
   const { t } = useTranslation();
   const backgroundColor = usePalette().outline;
   return (
     <Animated.View
       role="progressbar"
-      aria-label={t('common.loading')}
+      aria-label={label ?? t('common.loading')}
       style={{ opacity: usePulse(), gap: SPACE.md }}
     >
       {heights.map((height, index) => (
