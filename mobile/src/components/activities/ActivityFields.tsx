@@ -50,7 +50,6 @@ export function ActivityFields({ draft, defaultTitle, titleRef, onChange }: Prop
           {t('activities.form.type')}
         </AppText>
         <Segmented
-          fitted
           label={t('activities.form.type')}
           options={activityType.options.map((value) => ({ value, label: t(`common.types.${value}`) }))}
           value={draft.type}

@@ -12,8 +12,6 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   /** Orange in settings; otherwise a raised tile. */
   orange?: boolean;
-  /** Shares the width by the labels' lengths, for a place too narrow for equal parts. */
-  fitted?: boolean;
 }
 
 export function Segmented<Value extends string | number>({
@@ -22,7 +20,6 @@ export function Segmented<Value extends string | number>({
   value,
   onChange,
   orange,
-  fitted,
 }: Props<Value>) {
   const styles = useStyles();
   const chosenTone = orange ? 'onBrand' : 'text';
@@ -36,11 +33,7 @@ export function Segmented<Value extends string | number>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              fitted ? styles.fitted : styles.equal,
-              chosen && (orange ? styles.orange : styles.raised),
-            ]}
+            style={[styles.segment, chosen && (orange ? styles.orange : styles.raised)]}
           >
             <AppText variant="label" tone={chosen ? chosenTone : 'muted'} centered>
               {option.label}
@@ -54,14 +47,14 @@ export function Segmented<Value extends string | number>({
 
 const useStyles = themedStyles((palette) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.md, backgroundColor: palette.inset },
-<<<<<<< Updated upstream
-  equal: { flex: 1 },
-  fitted: { flexGrow: 1, flexShrink: 1 },
-  segment: { justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.md - 3 },
-=======
   // Sized from their labels, so that a long word is not broken on a small phone.
-  segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.md - 3 },
->>>>>>> Stashed changes
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.md - 3,
+  },
   raised: {
     backgroundColor: palette.isDark ? palette.outline : palette.card,
     boxShadow: '0 1px 4px #1C19171F',
