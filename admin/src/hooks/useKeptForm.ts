@@ -57,6 +57,14 @@ export function useKeptForm<Values extends FieldValues, Output>(options: Options
     return form.subscribe({ formState: { values: true }, callback: () => onEdit() });
   }, [form]);
 
+  // Another tab with the same form may have replaced or dropped these entries in storage.
+  const onLeave = useEffectEvent(() => isEqual(form.getValues(), base.current) || remember());
+  useEffect(() => {
+    const listener = () => onLeave();
+    addEventListener('pagehide', listener);
+    return () => removeEventListener('pagehide', listener);
+  }, []);
+
   useEffect(() => {
     if (isEqual(base.current, saved)) return;
     const values = rebase(base.current, form.getValues(), saved);
@@ -65,9 +73,11 @@ export function useKeptForm<Values extends FieldValues, Output>(options: Options
   }, [form, saved, saveCount]);
 
   async function send(output: Output) {
+    const saving = save(output);
+    // Read once the save has started, which may have given the entries an id.
     const sent = structuredClone(form.getValues());
     try {
-      await save(output);
+      await saving;
     } catch (error) {
       const field = error instanceof ApiError ? (error.reply.field as Path<Values> | undefined) : undefined;
       const { message } = error as Error;
@@ -88,7 +98,6 @@ export function useKeptForm<Values extends FieldValues, Output>(options: Options
     if (isSending.current) return;
     isSending.current = true;
     setFailure(null);
-    // Another tab that saved the same form has dropped these entries from storage.
     remember();
     void form
       .handleSubmit(send, onInvalid)()

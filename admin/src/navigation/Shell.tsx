@@ -14,7 +14,7 @@ import { Icon } from '../components/Icon';
 import { Notice } from '../components/Notice';
 import { useReply } from '../queries/client';
 import { endSession } from '../queries/session';
-import { handUnsavedTo, useUnsavedStore } from '../stores/unsavedStore';
+import { eraseUnsaved, useUnsavedStore } from '../stores/unsavedStore';
 
 const SECTIONS = [
   ['/months', 'Months', calendarOutline],
@@ -31,7 +31,7 @@ function SignOutButton() {
       look="quiet"
       label="Sign out"
       question="Sign out?"
-      action={() => endSession().then(() => handUnsavedTo(null))}
+      action={() => endSession().then(eraseUnsaved)}
     >
       {labels.length > 0 ? (
         <Notice tone="caution">

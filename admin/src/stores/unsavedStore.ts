@@ -28,8 +28,10 @@ export function forgetUnsaved(key: string): void {
   useUnsavedStore.setState(({ forms: { [key]: forgotten, ...forms } }) => ({ forms }));
 }
 
+export const eraseUnsaved = () => useUnsavedStore.setState({ operatorId: null, forms: {} });
+
 /** One operator is never shown what another left typed. */
-export function handUnsavedTo(operatorId: string | null): void {
+export function handUnsavedTo(operatorId: string): void {
   if (useUnsavedStore.getState().operatorId !== operatorId)
     useUnsavedStore.setState({ operatorId, forms: {} });
 }

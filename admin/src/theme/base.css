@@ -146,6 +146,7 @@ textarea {
 .button.quiet {
   padding-inline: 12px;
   border-color: transparent;
+  color: var(--accent);
   font-weight: 600;
 }
 .button:active {

@@ -18,7 +18,9 @@
   outline-offset: 0;
 }
 .field textarea {
+  min-height: 72px;
   resize: vertical;
+  field-sizing: content;
 }
 .field [aria-invalid='true'] {
   border-color: var(--bad);

@@ -47,15 +47,16 @@ aside h2 {
 }
 .sum > div {
   display: flex;
+  flex-wrap: wrap;
   align-items: baseline;
-  justify-content: space-between;
-  gap: 16px;
+  gap: 0 16px;
 }
 .sum dt {
   color: var(--second);
   overflow-wrap: break-word;
 }
 .sum dd {
+  margin-left: auto;
   font-variant-numeric: tabular-nums;
   font-weight: 600;
   white-space: nowrap;
@@ -159,5 +160,14 @@ aside h2 {
     flex-direction: column;
     gap: 4px;
     font-size: 0.8125rem;
+  }
+}
+
+@container (max-width: 320px) {
+  .phone {
+    width: calc(100% + 32px);
+    margin-inline: -16px;
+    border-inline: 0;
+    border-radius: 0;
   }
 }

@@ -74,6 +74,10 @@
 .notice > .icon {
   color: var(--tone);
 }
+.notice:not(:has(> .button)) > .icon {
+  align-self: start;
+  margin-top: 1px;
+}
 .notice > div {
   flex: 1 1 150px;
 }
@@ -88,12 +92,15 @@
   background: var(--card);
   container-type: inline-size;
 }
+.card[id] {
+  scroll-margin-top: 20px;
+}
 .card.flush {
   gap: 0;
   padding: 0;
   overflow: hidden;
 }
-.card > :empty {
+.card > :is(ul, ol, .actions):empty {
   display: none;
 }
 .inset {
@@ -192,4 +199,9 @@ a:active {
 .dialog iframe {
   flex: 1;
   border: 0;
+}
+
+.dialog-title .button,
+.notice .button.quiet {
+  color: var(--text);
 }

@@ -19,13 +19,13 @@ function spanOf([a, b]: TouchList): DOMRect | null {
 }
 
 /** Zooms the scroller's one child by button, pinch or Ctrl and the wheel, around the point that is looked at. */
-export function useZoom(scroller: RefObject<HTMLElement | null>) {
+export function useZoom(scrollerRef: RefObject<HTMLElement | null>) {
   const [zoom, setZoom] = useState(1);
   const latest = useRef(1);
 
   const zoomBy = useCallback(
     (factor: number, around?: Point) => {
-      const frame = scroller.current;
+      const frame = scrollerRef.current;
       const sheets = frame?.firstElementChild;
       if (!frame || !sheets) return;
       const { clientX, clientY } = around ?? middleOf(frame.getBoundingClientRect());
@@ -39,11 +39,11 @@ export function useZoom(scroller: RefObject<HTMLElement | null>) {
       );
       setZoom(latest.current);
     },
-    [scroller],
+    [scrollerRef],
   );
 
   useEffect(() => {
-    const frame = scroller.current;
+    const frame = scrollerRef.current;
     if (!frame) return;
     const stop = new AbortController();
     // React's own touch and wheel listeners are passive, so they cannot keep the whole page from zooming.
@@ -66,7 +66,7 @@ export function useZoom(scroller: RefObject<HTMLElement | null>) {
     frame.addEventListener('touchmove', onTouch, options);
     frame.addEventListener('wheel', onWheel, options);
     return () => stop.abort();
-  }, [scroller, zoomBy]);
+  }, [scrollerRef, zoomBy]);
 
   return { zoom, zoomBy };
 }

@@ -68,6 +68,7 @@
 }
 .toolbar .button {
   padding-inline: 11px;
+  color: var(--text);
 }
 
 @media (max-width: 479px) {

@@ -36,6 +36,12 @@ export async function inspectPdf(bytes: Buffer, maxPages: number): Promise<z.inf
     [...flags, '--eval', INSPECTOR, pathToFileURL(pdfjs).href, String(maxPages)],
     { timeout: TIME_LIMIT_MS },
   );
-  const [{ stdout }] = await Promise.all([run, run.child.stdin && pipeline([bytes], run.child.stdin)]);
-  return verdict.parse(stdout.split('\n').at(-1));
+  try {
+    const [{ stdout }] = await Promise.all([run, run.child.stdin && pipeline([bytes], run.child.stdin)]);
+    return verdict.parse(stdout.split('\n').at(-1));
+  } catch (error) {
+    // It ran out of time or memory, as it would on a reader's phone.
+    if (run.child.signalCode) return 'damaged';
+    throw error;
+  }
 }

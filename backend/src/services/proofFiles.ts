@@ -30,7 +30,7 @@ interface Upload {
   claimedType?: string;
 }
 
-export interface ProofFile {
+interface ProofFile {
   bytes: Buffer;
   mediaType: ProofMediaType;
   name: string;

@@ -17,6 +17,8 @@ const NAMES: Record<string, string> = {
   paceBonusPts: 'pace bonus',
   streakBonusPts: 'streak bonus',
   planBonusPct: 'plan bonus (%)',
+  sizeBytes: 'bytes',
+  useCurrentSettings: 'uses current settings',
   late_payment: 'late payment',
 };
 const BOOKKEEPING = ['id', 'version'];

@@ -38,6 +38,7 @@ export function HousePayments({
 
   return (
     <Card
+      id={houseId}
       title={<House houseId={houseId} />}
       badge={<BalanceBadge balance={balance} currency={desk.currency} />}
       intro={

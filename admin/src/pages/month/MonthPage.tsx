@@ -3,6 +3,7 @@ import { getFundMonth } from '@charity/rules/contract/fund';
 import { Navigate, useParams } from 'react-router';
 import { StateBadge } from '../../components/fund/StateBadge';
 import { Loaded } from '../../components/Loaded';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useReply } from '../../queries/client';
 import { formatMonth } from '../../utils/dates';
@@ -21,6 +22,13 @@ function Month({ month }: { month: string }) {
     >
       <Loaded query={query}>
         {(desk) => {
+          if (desk.state === 'running')
+            return (
+              <Notice>
+                Runners are still earning points. Come back once the month has ended, at midnight UTC, to
+                enter its revenue and close it.
+              </Notice>
+            );
           if (desk.state !== 'published' || !desk.published) return <MonthFlow desk={desk} />;
           if (step) return <Navigate to={`/months/${month}`} replace />;
           return <PublishedMonth desk={desk} page={desk.published} />;

@@ -5,6 +5,7 @@ import { isZero } from '@charity/rules/fund/money';
 import type { Figures } from '@charity/rules/fund/statement';
 import { parseAmount } from '@charity/rules/fund/typedNumbers';
 import { HOUSE_NAMES, type HouseId } from '@charity/rules/houses';
+import { chevronBack } from 'ionicons/icons';
 import { useController } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 import { v4 as uuid } from 'uuid';
@@ -60,7 +61,7 @@ export function PaymentForm({ desk, figures, houseId, payment }: Props) {
       if (!id) form.setValue('id', uuid());
       await changeMonth(desk, savePayment, body, form.getValues('id'));
     },
-    onSaved: () => navigate(pathTo(desk, 'payments')),
+    onSaved: () => navigate(pathTo(desk, 'payments', houseId)),
   });
   const { field, fieldState } = useController({ control, name: 'proofs' });
   const uploads = useProofUploads((proof) =>
@@ -75,7 +76,7 @@ export function PaymentForm({ desk, figures, houseId, payment }: Props) {
       title={title}
       intro={`It is owed ${money(owed)}${left}. Everything here becomes public, except the files’ names.`}
       badge={
-        <LinkButton look="quiet" to={pathTo(desk, 'payments')}>
+        <LinkButton look="quiet" icon={chevronBack} to={pathTo(desk, 'payments')}>
           All payments
         </LinkButton>
       }

@@ -113,7 +113,7 @@ export function PublishStep({ desk }: { desk: FundMonth }) {
         title="Preview"
         intro="This is the app’s own screen, showing your draft. Scroll through it and open each proof."
       >
-        {draft.kind !== 'late_payment' && <RevenueChoice desk={desk} />}
+        {draft.kind !== 'late_payment' && !desk.published?.latest.revenue && <RevenueChoice desk={desk} />}
         <Preview desk={desk} />
       </Card>
       <Publishing desk={desk} figures={figures} />

@@ -1,5 +1,6 @@
 import type { FundMonth } from '@charity/rules/contract/fund';
 import type { Blocker } from '@charity/rules/fund/draft';
+import type { HouseId } from '@charity/rules/houses';
 
 export const STEP_NAMES = { revenue: 'Revenue', split: 'Split', payments: 'Payments', publish: 'Publish' };
 export type Step = keyof typeof STEP_NAMES;
@@ -17,12 +18,13 @@ const BLOCKED_STEPS: Record<Blocker['code'], Step> = {
   reason_missing: 'publish',
 };
 
-export const isFrozen = ({ state }: FundMonth) => state !== 'running' && state !== 'open';
+export const isFrozen = ({ state }: FundMonth) => state !== 'open';
 
-export const pathTo = ({ month }: FundMonth, step: Step) => `/months/${month}/${step}`;
+export const pathTo = ({ month }: FundMonth, step: Step, houseId?: HouseId | null) =>
+  `/months/${month}/${step}${houseId ? `#${houseId}` : ''}`;
 
-export const pathToFix = (desk: FundMonth, { code }: Blocker) =>
-  code === 'settings_missing' ? '/settings' : pathTo(desk, BLOCKED_STEPS[code]);
+export const pathToFix = (desk: FundMonth, { code, houseId }: Blocker) =>
+  code === 'settings_missing' ? '/settings' : pathTo(desk, BLOCKED_STEPS[code], houseId);
 
 export const stepsOf = ({ draft }: FundMonth): Step[] =>
   draft.kind === 'late_payment' ? ['payments', 'publish'] : ['revenue', 'split', 'payments', 'publish'];

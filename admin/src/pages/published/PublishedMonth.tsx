@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { BalanceTable } from '../../components/fund/BalanceTable';
 import { ChangeList } from '../../components/fund/ChangeList';
 import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
 import { formatInstant } from '../../utils/dates';
 import { moneyIn } from '../../utils/words';
 import { PublishedProofs } from './PublishedProofs';
@@ -22,6 +23,9 @@ export function PublishedMonth({
 }) {
   return (
     <>
+      <Notice tone="good">
+        Revision {latest.revision} has been public since {formatInstant(latest.publishedAt)}.
+      </Notice>
       <Card
         title={<span className="section-label">Total donated</span>}
         intro={<span className="hero">{moneyIn(latest.currency)(latest.totalDonated)}</span>}

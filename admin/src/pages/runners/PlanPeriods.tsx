@@ -77,7 +77,7 @@ export function PlanPeriods({ runner: { id, username } }: { runner: Me }) {
   const { control, status } = useKeptForm({
     key: `plan-period/${id}`,
     label: `A paid period for @${username}`,
-    saved: { plan: 'solidaire' as z.infer<typeof supportPlanId>, startsAt: '', endsAt: '', reference: '' },
+    saved: { plan: 'solidaire', startsAt: '', endsAt: '', reference: '' },
     schema,
     save: (body) => call(recordPaidPeriod, { params: { id }, body }).then(rereadRunner),
   });

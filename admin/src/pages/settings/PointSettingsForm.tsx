@@ -1,5 +1,7 @@
+import { ApiError } from '@charity/rules/contract/errors';
 import { getPointSettings, setPointConfig, type PointSettings } from '@charity/rules/contract/pointsAdmin';
 import { pointConfig } from '@charity/rules/scoring/config';
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { Card } from '../../components/Card';
 import { TextField } from '../../components/form/fields';
@@ -66,7 +68,13 @@ export function PointSettingsForm({ settings: { config, history } }: { settings:
       },
     },
     schema,
-    save: async (body) => setReply(await call(setPointConfig, { body }), getPointSettings),
+    async save(body) {
+      // These carry no version, so a stale tab is found by reading them again.
+      if (!isEqual((await call(getPointSettings)).config, config)) {
+        throw new ApiError(409, { code: 'stale_version', message: 'The point parameters have changed.' });
+      }
+      setReply(await call(setPointConfig, { body }), getPointSettings);
+    },
   });
   const since = history[0] ? `Last changed on ${formatInstant(history[0].effectiveAt)}.` : '';
 

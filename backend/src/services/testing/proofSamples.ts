@@ -1,4 +1,4 @@
-import { PDFDocument, PDFHexString, rgb, StandardFonts } from 'pdf-lib';
+import { drawObject, PDFDocument, PDFHexString, rgb, scale, StandardFonts } from 'pdf-lib';
 import sharp from 'sharp';
 
 /** Each page of `samplePdf` has a block of one of these colours, so that a test can tell which page is drawn. */
@@ -52,4 +52,31 @@ export function samplePhoto(format: 'jpeg' | 'png' | 'webp' = 'jpeg'): Promise<B
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '48/1 51/1 24/1' } })
     .toFormat(format)
     .toBuffer();
+}
+
+// Eight pixels square, in the first of PAGE_COLOURS. sharp cannot write this format.
+const JPEG_2000 =
+  'AAAADGpQICANCocKAAAAFGZ0eXBqcDIgAAAAAGpwMiAAAAAtanAyaAAAABZpaGRyAAAACAAAAAgAAwcHAAAAAAAPY29scgEA' +
+  'AAAAABAAAACjanAyY/9P/1EALwAAAAAACAAAAAgAAAAAAAAAAAAAAAgAAAAIAAAAAAAAAAAAAwcBAQcBAQcBAf9SAAwAAAAB' +
+  'AQMEBAAB/1wADUBASEhQSEhQSEhQ/2QAJQABQ3JlYXRlZCBieSBPcGVuSlBFRyB2ZXJzaW9uIDIuNS4w/5AACgAAAAAAIgAB' +
+  '/5PH1AQJd4DfgBAC34CAgICAgICAgP/Z';
+
+/** One page that is a single JPEG 2000 picture, as many office scanners make. */
+export async function scannedPdf(): Promise<Buffer> {
+  const pdf = await PDFDocument.create();
+  const page = pdf.addPage([595, 842]);
+  const picture = pdf.context.stream(Buffer.from(JPEG_2000, 'base64'), {
+    Type: 'XObject',
+    Subtype: 'Image',
+    Width: 8,
+    Height: 8,
+    ColorSpace: 'DeviceRGB',
+    BitsPerComponent: 8,
+    Filter: 'JPXDecode',
+  });
+  page.pushOperators(
+    scale(595, 842),
+    drawObject(page.node.newXObject('Scan', pdf.context.register(picture))),
+  );
+  return Buffer.from(await pdf.save());
 }
