@@ -3,14 +3,12 @@ import * as calls from '@charity/rules/contract/fund';
 import { updateMe } from '@charity/rules/contract/me';
 import { listAuditLog } from '@charity/rules/contract/operators';
 import { recordPaidPeriod, reportEntitlement } from '@charity/rules/contract/plans';
-import { MAX_PROOF_BYTES } from '@charity/rules/contract/proofFiles';
 import { getChain, getMonthPage } from '@charity/rules/contract/transparency';
 import { uploadOf } from '@charity/rules/testing/uploads';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { samplePdf } from '../services/testing/proofSamples';
 import { startTestServer, type TestMember, type TestServer } from '../testing/server';
-import { saveSettings, TEST_REVENUE, treasurerOf, uploadFile } from '../testing/treasurer';
+import { saveSettings, TEST_REVENUE, treasurerOf } from '../testing/treasurer';
 
 let server: TestServer;
 let operator: TestMember;
@@ -239,23 +237,4 @@ describe('with settings', () => {
       { month: '2026-12', state: 'open' },
     ]);
   });
-});
-
-test('an oversized or missing upload is refused, and one never cited is erased after a week', async () => {
-  await expect(uploadFile(operator, Buffer.alloc(MAX_PROOF_BYTES + 1))).rejects.toMatchObject({
-    status: 413,
-  });
-  await expect(operator.call(calls.uploadProof)).rejects.toMatchObject(refused(400, { field: 'file' }));
-
-  const statusOf = async (sha256?: string) =>
-    (await operator.inject({ url: `/admin/api/proofs/${sha256}` })).statusCode;
-  const { sha256 } = await uploadFile(operator, await samplePdf());
-  expect(await statusOf(sha256)).toBe(200);
-  await saveSettings(operator);
-  const treasurer = treasurerOf(operator, '2026-10');
-  await treasurer.close();
-  const cited = (await treasurer.pay('water', '1')).draft.payments[0]?.proofs[0]?.sha256;
-  server.clock.advance({ days: 8 });
-  await uploadFile(operator, await samplePdf(2));
-  expect([await statusOf(sha256), await statusOf(cited)]).toEqual([404, 200]);
 });

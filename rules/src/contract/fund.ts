@@ -57,7 +57,7 @@ export const saveFundSettings = endpoint({
 });
 
 /** "running" has not ended in UTC; "revising" is published, with a correction or a late payment in draft. */
-export const monthState = z.enum(['running', 'open', 'closed', 'published', 'revising']);
+const monthState = z.enum(['running', 'open', 'closed', 'published', 'revising']);
 export type MonthState = z.infer<typeof monthState>;
 
 export const listFundMonths = endpoint({

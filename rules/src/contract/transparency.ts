@@ -11,18 +11,18 @@ export type TakeDown = z.infer<typeof takeDown>;
 const takenDownProof = takeDown.extend({ sha256: sha256Hex });
 export type TakenDownProof = z.infer<typeof takenDownProof>;
 
-export const publicProof = statedProof.extend({
+const publicProof = statedProof.extend({
   /** A path on the server. It answers 410 once the proof is taken down. */
   url: z.string(),
   takenDown: takeDown.nullable(),
 });
 export type PublicProof = z.infer<typeof publicProof>;
 
-export const publicPayment = statedPayment.extend({ proofs: z.array(publicProof) });
+const publicPayment = statedPayment.extend({ proofs: z.array(publicProof) });
 export type PublicPayment = z.infer<typeof publicPayment>;
 
 /** A month's latest statement, with its hash and the addresses of its proofs. */
-export const publishedMonth = statement.extend({
+const publishedMonth = statement.extend({
   hash: sha256Hex,
   /** What was paid, which is not always what was owed. */
   totalDonated: decimal,
@@ -43,9 +43,7 @@ export const getTransparency = endpoint({
   }),
 });
 
-export const chainLink = statement
-  .pick({ sequence: true, month: true, revision: true })
-  .extend({ hash: sha256Hex });
+const chainLink = statement.pick({ sequence: true, month: true, revision: true }).extend({ hash: sha256Hex });
 
 export const revision = chainLink.extend({
   ...statement.pick({ kind: true, reason: true, publishedAt: true }).shape,
@@ -64,7 +62,7 @@ export const publishedPage = z.object({
 });
 export type PublishedPage = z.infer<typeof publishedPage>;
 
-export const monthPage = z.discriminatedUnion('state', [
+const monthPage = z.discriminatedUnion('state', [
   publishedPage,
   z.object({ state: z.literal('current'), month, houses: z.array(houseTotal) }),
   z.object({ state: z.literal('unpublished'), month }),

@@ -2,7 +2,7 @@ import { HOUSE_IDS, perHouse, type HouseId } from '../houses';
 import { toAmount, toMinor, type Currency } from './money';
 import { toExactAmount } from './pool';
 
-export interface HouseSplit {
+interface HouseSplit {
   points: number;
   /** From 0 to 1, for display only. */
   share: number;

@@ -59,7 +59,6 @@ export const figures = z.object({
 export type Figures = z.infer<typeof figures>;
 
 export const revisionKind = z.enum(['original', 'correction', 'late_payment']);
-export type RevisionKind = z.infer<typeof revisionKind>;
 
 /** Published statements are hashed as they stand: a new field needs a new `format`, beside this one. */
 export const statement = figures.extend({

@@ -3,7 +3,7 @@ import { balancesOf } from '../balances';
 import { EMPTY_DRAFT, figuresOf, type Draft, type DraftPayment, type Terms } from '../draft';
 import { hashOf, type Figures } from '../statement';
 
-export const sampleTerms: Terms = {
+const sampleTerms: Terms = {
   currency: 'EUR',
   baseSharePct: '10',
   solidaireExtraPct: '5',
