@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TYPE } from '../../theme/tokens';
+import { SPACE, TYPE } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Stack';
 
@@ -16,7 +16,12 @@ export function HeroAmount({ label, amount }: { label: string; amount: string })
       <AppText variant="section" tone="faint">
         {label}
       </AppText>
-      <AppText variant="display" allowFontScaling={false} style={{ fontSize }} testID="hero-amount">
+      <AppText
+        variant="display"
+        allowFontScaling={false}
+        style={{ fontSize, letterSpacing: -fontSize / 32 }}
+        testID="hero-amount"
+      >
         {amount}
       </AppText>
     </View>
@@ -33,25 +38,26 @@ interface LineProps {
 /** One line of a sum. */
 export function AmountLine({ label, hint, amount, isTotal }: LineProps) {
   return (
-    <Row accessible gap="md" align="flex-start">
-      <Column fill>
+    <Column accessible>
+      <Row wrap style={styles.line}>
         <AppText variant={isTotal ? 'strong' : 'body'} tone={isTotal ? 'text' : 'muted'} style={styles.label}>
           {label}
         </AppText>
-        {hint && (
-          <AppText variant="small" tone="faint">
-            {hint}
-          </AppText>
-        )}
-      </Column>
-      <AppText variant={isTotal ? 'value' : 'strong'} style={styles.amount}>
-        {amount}
-      </AppText>
-    </Row>
+        <AppText variant={isTotal ? 'value' : 'strong'} style={styles.amount}>
+          {amount}
+        </AppText>
+      </Row>
+      {hint && (
+        <AppText variant="small" tone="faint">
+          {hint}
+        </AppText>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { lineHeight: TYPE.value.lineHeight },
-  amount: { fontVariant: ['tabular-nums'] },
+  line: { columnGap: SPACE.sm },
+  label: { flexShrink: 1 },
+  amount: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
 });

@@ -12,6 +12,7 @@ import { Touchable } from '../common/Touchable';
 import { HouseStack } from './HouseStack';
 
 const BAR_HEIGHT = 120;
+const MIN_BAR_HEIGHT = 7;
 /** Older months are in the list below. */
 const MAX_BARS = 24;
 
@@ -38,7 +39,7 @@ export function DonationChart({ months, onOpen }: Props) {
       {shown.map((entry) => {
         const { houses } = balancesOf(entry);
         const amount = formatMoney(entry.totalDonated, entry.currency, format.language);
-        const height = Math.max(2, (BAR_HEIGHT * Number(entry.totalDonated)) / tallest);
+        const height = Math.max(MIN_BAR_HEIGHT, (BAR_HEIGHT * Number(entry.totalDonated)) / tallest);
         return (
           <Touchable
             key={entry.month}

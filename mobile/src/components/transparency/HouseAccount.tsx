@@ -15,6 +15,9 @@ import { AmountLine } from './Amounts';
 import { PaymentBlock } from './PaymentBlock';
 import { useMoney } from './useMoney';
 
+/** Two longer amounts would wrap on a small phone. */
+const SIDE_BY_SIDE_CHARS = 10;
+
 interface Props {
   entry: PublishedMonth;
   houseId: HouseId;
@@ -32,6 +35,10 @@ export function HouseAccount({ entry, houseId, onOpenProof, onOpenWebsite }: Pro
   const { revenue } = entry;
   const payments = entry.payments.filter((payment) => payment.houseId === houseId);
   const isShort = !isZero(shortfall);
+  const stats = [
+    { label: t('transparency.owed'), value: money(owed), testID: 'owed' },
+    { label: t('transparency.paid'), value: money(paid), testID: 'paid' },
+  ];
   return (
     <Card testID={`account-${houseId}`}>
       <Row gap="md">
@@ -67,12 +74,11 @@ export function HouseAccount({ entry, houseId, onOpenProof, onOpenWebsite }: Pro
         />
       </Column>
       <Divider />
-      <StatRow
-        stats={[
-          { label: t('transparency.owed'), value: money(owed), testID: 'owed' },
-          { label: t('transparency.paid'), value: money(paid), testID: 'paid' },
-        ]}
-      />
+      {stats.every(({ value }) => value.length <= SIDE_BY_SIDE_CHARS) ? (
+        <StatRow stats={stats} />
+      ) : (
+        stats.map(({ label, value }) => <AmountLine key={label} isTotal label={label} amount={value} />)
+      )}
       {owed !== paid && (
         <Notice
           tone={isShort ? 'caution' : 'muted'}

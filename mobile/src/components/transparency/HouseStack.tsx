@@ -8,7 +8,7 @@ export function HouseStack({ amounts, style }: { amounts: Record<HouseId, string
   const { houses } = usePalette();
   const total = HOUSE_IDS.reduce((sum, houseId) => sum + Number(amounts[houseId]), 0);
   return (
-    <View aria-hidden style={[{ gap: 2, overflow: 'hidden' }, style]}>
+    <View aria-hidden style={[{ gap: 1, overflow: 'hidden' }, style]}>
       {HOUSE_IDS.filter((houseId) => !isZero(amounts[houseId])).map((houseId) => (
         <View
           key={houseId}
