@@ -1,0 +1,56 @@
+import { execFileSync } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { beforeAll, expect, it } from 'vitest';
+
+const inRoot = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url));
+let config;
+
+// What the config plugins would write into the native projects, without building either.
+beforeAll(() => {
+  const args = [inRoot('node_modules/expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  config = JSON.parse(execFileSync(process.execPath, args, { cwd: inRoot('mobile'), env, encoding: 'utf8' }));
+});
+
+it('asks Android for what recording, reminders and the story need, and nothing else', () => {
+  const declared = config._internal.modResults.android.manifest.manifest['uses-permission'];
+  const names = (removed: boolean) =>
+    declared
+      .filter(({ $ }) => ($['tools:node'] === 'remove') === removed)
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+      .sort();
+  expect(names(false)).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+  expect(names(true)).toEqual(expect.arrayContaining(['CAMERA', 'RECORD_AUDIO', 'READ_EXTERNAL_STORAGE']));
+});
+
+it('gives iOS its background modes and Apple sign-in, but no push', () => {
+  const { infoPlist, entitlements } = config._internal.modResults.ios;
+  expect(infoPlist.UIBackgroundModes.toSorted()).toEqual(['fetch', 'location', 'processing']);
+  expect(entitlements).toEqual({ 'com.apple.developer.applesignin': ['Default'] });
+  expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+});
+
+it('gives a reason, in English and French, for each thing that iOS will ask', () => {
+  const { infoPlist } = config._internal.modResults.ios;
+  // The development client adds this one, and strips it from release builds.
+  const { NSLocalNetworkUsageDescription, ...shipped } = infoPlist;
+  const reasons = Object.entries(shipped).filter(([key]) => key.endsWith('UsageDescription'));
+  expect(Object.fromEntries(reasons)).toEqual(config.locales.en.ios);
+  expect(Object.keys(config.locales.fr.ios)).toEqual([
+    'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+  ]);
+  expect(reasons).toHaveLength(3);
+});
