@@ -12,17 +12,20 @@ interface Props {
   runner?: Position;
   /** Stands in for the outline while there is no line yet. */
   empty?: ReactNode;
+  /** How much of the top is under labels; the outline keeps clear of it where there is room. */
+  coveredTop?: number;
   /** Gives it its size. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** A route on a street map. Until the tiles load, and wherever they cannot, it is a plain outline. */
-export function RouteMap({ segments, runner, empty, style }: Props) {
+export function RouteMap({ segments, runner, empty, coveredTop = 0, style }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [tiles, setTiles] = useState<'loading' | 'shown' | 'failed'>(HAS_STREET_MAP ? 'loading' : 'failed');
   const hasLine = segments.length > 0;
+  const top = Math.min(coveredTop, size.height / 4);
   return (
     <View style={[styles.frame, style]}>
       {tiles !== 'failed' && (hasLine || runner) && (
@@ -41,7 +44,9 @@ export function RouteMap({ segments, runner, empty, style }: Props) {
           onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
         >
           {hasLine && size.width > 0 && (
-            <RouteOutline marked segments={segments} width={size.width} height={size.height} />
+            <View style={{ marginTop: top }}>
+              <RouteOutline marked segments={segments} width={size.width} height={size.height - top} />
+            </View>
           )}
           {!hasLine && empty}
         </View>

@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { GUTTER } from '../../theme/tokens';
+import { usePalette } from '../../theme/ThemeProvider';
+import { GUTTER, RADIUS, SPACE } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Column } from '../common/Stack';
 
 export function Countdown({ seconds, onCancel }: { seconds: number; onCancel: () => void }) {
   const { t } = useTranslation();
+  const stage = { borderRadius: RADIUS.xl, backgroundColor: usePalette().brand };
   return (
-    <Column fill style={{ padding: GUTTER }}>
-      <Column fill align="center" justify="center">
-        <AppText variant="title">{t('recording.getReady')}</AppText>
-        <AppText variant="countdown" tone="accent" aria-live="assertive">
+    <Column fill gap="lg" style={{ paddingHorizontal: GUTTER, paddingBottom: SPACE.md }}>
+      <Column fill align="center" justify="center" style={stage}>
+        <AppText variant="title" tone="onBrand">
+          {t('recording.getReady')}
+        </AppText>
+        <AppText variant="countdown" tone="onBrand" aria-live="assertive">
           {seconds}
         </AppText>
       </Column>

@@ -1,6 +1,6 @@
 import type { Position, Segments } from '@charity/rules/route';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { tint } from '../../theme/palettes';
 import { themedStyles } from '../../theme/ThemeProvider';
 import { GUTTER, RADIUS, SPACE } from '../../theme/tokens';
@@ -33,12 +33,22 @@ export function RecordLayout({ segments, runner, pills, controls, children }: Pr
   return (
     <>
       <View style={styles.stage}>
-        <RouteMap segments={segments} runner={runner} empty={rings} style={styles.map} />
+        <RouteMap
+          segments={segments}
+          runner={runner}
+          empty={rings}
+          coveredTop={SPACE.huge}
+          style={styles.map}
+        />
         <Row wrap gap="sm" justify="space-between" aria-live="polite" style={styles.pills}>
           {pills}
         </Row>
       </View>
-      <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        style={styles.panel}
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       <View style={styles.controls}>{controls}</View>
@@ -47,7 +57,7 @@ export function RecordLayout({ segments, runner, pills, controls, children }: Pr
 }
 
 const useStyles = themedStyles((palette) => ({
-  stage: { flex: 1, minHeight: 56, marginHorizontal: SPACE.md },
+  stage: { flex: 1, minHeight: 56, marginHorizontal: GUTTER },
   map: { flex: 1, borderRadius: RADIUS.xl },
   ring: {
     position: 'absolute',

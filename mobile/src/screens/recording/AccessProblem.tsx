@@ -5,6 +5,7 @@ import { Row } from '../../components/common/Stack';
 import { showError } from '../../components/common/toast';
 import type { LocationAccess } from '../../services/recording/locationFix';
 import { openLocationSettings } from '../../services/recording/locationSource';
+import { SPACE } from '../../theme/tokens';
 
 interface Props {
   access: Exclude<LocationAccess, 'granted'>;
@@ -22,7 +23,7 @@ export function AccessProblem({ access, onAskAgain }: Props) {
       title={t(`recording.access.${access}.title`)}
       message={`${t(`recording.access.${access}.why`)} ${remedy}`}
     >
-      <Row wrap gap="sm">
+      <Row wrap gap="sm" style={{ marginTop: SPACE.xs }}>
         {openSettings && (
           <Button
             size="small"

@@ -43,6 +43,9 @@ export function BeforeStart({ training }: { training?: Training }) {
     <>
       <Button
         size="large"
+        look={hint === 'ready' ? 'primary' : 'secondary'}
+        // While disabled it is also the status line, which must stay readable.
+        style={hint !== 'ready' && { opacity: 0.75 }}
         icon={hint === 'ready' ? 'play' : 'locate'}
         label={t(hint === 'ready' ? 'recording.start' : 'recording.waitingForGps')}
         disabled={hint !== 'ready' || launch.isPending}

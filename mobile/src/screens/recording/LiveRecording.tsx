@@ -48,9 +48,7 @@ export function LiveRecording({ recording }: { recording: RecordingSnapshot }) {
 
   const secondsToStart = Math.ceil((header.startedAt - now) / 1000);
   if (secondsToStart > 0 && reading.phase === 'recording' && reading.distanceM === 0) {
-    return (
-      <Countdown seconds={Math.min(secondsToStart, 3)} onCancel={withFeedback(discardRecording, tick)} />
-    );
+    return <Countdown seconds={secondsToStart} onCancel={withFeedback(discardRecording, tick)} />;
   }
 
   const pills = (
@@ -60,18 +58,17 @@ export function LiveRecording({ recording }: { recording: RecordingSnapshot }) {
       {state === 'auto_paused' && <PausedPill label={t('recording.autoPaused')} />}
     </>
   );
-  const controls =
-    header.simulated && state !== 'paused' ? (
-      <Notice icon="flask" message={t('recording.simulating')} />
-    ) : (
-      <LiveControls
-        paused={state === 'paused'}
-        onPause={withFeedback(pauseRecording, tick)}
-        onResume={withFeedback(resumeRecording, tick)}
-        onFinish={finish}
-        onAskToFinish={() => setAskingToFinish(true)}
-      />
-    );
+  const controls = header.simulated ? (
+    <Notice icon="flask" message={t('recording.simulating')} />
+  ) : (
+    <LiveControls
+      paused={state === 'paused'}
+      onPause={withFeedback(pauseRecording, tick)}
+      onResume={withFeedback(resumeRecording, tick)}
+      onFinish={finish}
+      onAskToFinish={() => setAskingToFinish(true)}
+    />
+  );
 
   return (
     <RecordLayout
@@ -92,9 +89,7 @@ export function LiveRecording({ recording }: { recording: RecordingSnapshot }) {
         seconds={seconds}
         currentSecPerKm={state === 'moving' ? reading.paceSecPerKm : 0}
       />
-      {(state === 'gps_lost' || (recording.recovered && !header.simulated)) && (
-        <SignalProblem lost={state === 'gps_lost'} />
-      )}
+      {(state === 'gps_lost' || recording.recovered) && <SignalProblem lost={state === 'gps_lost'} />}
       {header.training && (
         <TrainingCard training={header.training} distanceM={reading.distanceM} seconds={seconds} />
       )}

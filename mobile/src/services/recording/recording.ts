@@ -48,7 +48,8 @@ export class Recording {
     const recording = new Recording(accountId, stored.journal, onChange);
     for (const entry of stored.entries) recording.recorder.add(entry);
     const { phase, clockAt } = recording.recorder.reading;
-    if (phase === 'recording') recording.add({ mark: 'interrupt', t: clockAt });
+    const mark = stored.journal.header.simulated ? 'finish' : 'interrupt';
+    if (phase === 'recording') recording.add({ mark, t: clockAt });
     recording.settle();
     recording.recovered = true;
     return recording;
