@@ -12,6 +12,7 @@ import { SwitchRow } from '../../components/common/Settings';
 import { Row } from '../../components/common/Stack';
 import { showError, showSuccess } from '../../components/common/toast';
 import { useActivity, type ActivityView } from '../../hooks/useActivities';
+import { useFinishDraft } from '../../hooks/useFinishDraft';
 import { STORY_ACTIONS } from '../../services/story/actions';
 import { captureStory } from '../../services/story/capture';
 import type { StoryAction } from '../../services/story/storyAction';
@@ -87,9 +88,11 @@ function Story({ view: { activity, segments } }: { view: ActivityView }) {
 export function StoryScreen({ route }: ScreenProps<'Story'>) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const saved = useActivity(id);
+  const unsaved = useFinishDraft()?.view;
+  const isUnsaved = unsaved?.activity.id === id;
+  const saved = useActivity(id, !isUnsaved);
   return (
-    <ActivityGate title={t('activities.story.title')} query={saved}>
+    <ActivityGate title={t('activities.story.title')} query={isUnsaved ? { ...saved, data: unsaved } : saved}>
       {(view) => <Story view={view} />}
     </ActivityGate>
   );

@@ -37,7 +37,8 @@ const digests = new Map<string, { polyline: string; facts: ScoringFacts; thumbna
 /** Decoding a long route is the costly part of drawing a queued run, so it is done once. */
 function digestOf(upload: ActivityUpload) {
   const known = digests.get(upload.id);
-  if (known?.polyline === upload.polyline) return known;
+  if (known?.polyline === upload.polyline && known.facts.endedAtMs === Date.parse(upload.endedAt))
+    return known;
   const route = decodeRoute(upload);
   // The device's clock stamped it, so only the server can tell that it starts in the future.
   const facts = factsOf(upload, Date.parse(upload.endedAt), route);
