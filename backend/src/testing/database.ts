@@ -67,10 +67,14 @@ export async function openTestDatabase(): Promise<OpenDatabase> {
 export async function readAllTables(db: Db): Promise<Record<string, string[]>> {
   return db.transaction(async (tx) => {
     await tx.execute(sql`set local time zone 'UTC'`);
-    const tables = await tx.execute(sql`select tablename from pg_tables where schemaname = 'public'`);
+    const tables = await tx.execute<{ tablename: string }>(
+      sql`select tablename from pg_tables where schemaname = 'public'`,
+    );
     const contents: Record<string, string[]> = {};
     for (const { tablename } of tables.rows) {
-      const { rows } = await tx.execute(sql`select t::text as row from ${sql.identifier(tablename)} t`);
+      const { rows } = await tx.execute<{ row: string }>(
+        sql`select t::text as row from ${sql.identifier(tablename)} t`,
+      );
       contents[tablename] = rows.map(({ row }) => row).sort();
     }
     return contents;
