@@ -14,7 +14,7 @@ const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 const filesIn = (folder: string) => readdirSync(folder, { recursive: true }).sort();
 
 // Vitest sets NODE_ENV, which would give test builds of the web pages.
-const { NODE_ENV, ...env } = process.env;
+const env = { ...process.env, NODE_ENV: undefined };
 const npm = (cwd: string, ...args: string[]) =>
   promisify(execFile)('npm', args, { cwd, env, maxBuffer: 2 ** 26 });
 

@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { DrizzleQueryError } from 'drizzle-orm';
 import manifest from '../../package.json';
 import { readSettings } from '../core/settings';
 import { StartupError } from '../core/startupError';
@@ -59,11 +60,19 @@ program
     process.exitCode = exitCode;
   });
 
+/** What to tell the operator, where a stack trace would not help. */
+function plainReason(error: unknown): string | undefined {
+  if (error instanceof DrizzleQueryError) return `The database refused: ${error.cause?.message}`;
+  // The system's own errors, such as a folder that cannot be written, name their path.
+  if (error instanceof StartupError || (error instanceof Error && 'syscall' in error)) return error.message;
+  return undefined;
+}
+
 try {
   await program.parseAsync();
 } catch (error) {
-  // The system's own errors, such as a folder that cannot be written, name their path and need no stack.
-  if (!(error instanceof StartupError || (error instanceof Error && 'syscall' in error))) throw error;
-  console.error(error.message);
+  const reason = plainReason(error);
+  if (!reason) throw error;
+  console.error(reason);
   process.exitCode = 1;
 }

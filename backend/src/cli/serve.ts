@@ -40,12 +40,8 @@ function greeting(settings: Settings, address: string): string[] {
 
 export async function serve(settings: Settings, database: OpenDatabase): Promise<void> {
   const { port, host } = settings;
-  const app = await buildApp({
-    db: database.db,
-    clock: systemClock,
-    mailer: createMailer(settings),
-    settings,
-  });
+  const ctx = { db: database.db, clock: systemClock, mailer: createMailer(settings), settings };
+  const app = await buildApp(ctx);
   app.addHook('onClose', () => database.close());
   await app.ready();
   const address = await app.listen({ port, host }).catch(async (cause: NodeJS.ErrnoException) => {

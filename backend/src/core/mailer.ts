@@ -9,7 +9,7 @@ export interface Mailer {
 const TIMEOUTS_MS = {
   dnsTimeout: 5000,
   connectionTimeout: 5000,
-  greetingTimeout: 8000,
+  greetingTimeout: 5000,
   socketTimeout: 10_000,
 };
 

@@ -5,7 +5,7 @@ import { getHealth } from '@charity/rules/contract/server';
 import { uploadOf } from '@charity/rules/testing/uploads';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startCluster, type Cluster } from '../testing/cluster';
-import { createScratchDatabase } from '../testing/database';
+import { createScratchDatabase, runStatement } from '../testing/database';
 import { httpClient, launch, startProcess } from '../testing/process';
 import { startSaving, UNLIMITED } from '../testing/saveLoad';
 import { startSmtp } from '../testing/smtp';
@@ -123,5 +123,16 @@ test('a database that cannot be reached stops the start, with the reason and wit
   expect(await launch([], { env: { DATABASE_URL } }).exited).toEqual({
     code: 1,
     output: 'Cannot connect to the PostgreSQL in DATABASE_URL: database "missing" does not exist\n',
+  });
+});
+
+test('a role that may not create tables is told so', async () => {
+  const { DATABASE_URL } = await newDatabase();
+  await runStatement(DATABASE_URL, 'create role reader login');
+  expect(
+    await launch([], { env: { DATABASE_URL: DATABASE_URL.replace('postgres@', 'reader@') } }).exited,
+  ).toEqual({
+    code: 1,
+    output: expect.stringMatching(/^The database refused: permission denied .*\n$/),
   });
 });

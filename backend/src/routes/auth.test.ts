@@ -31,7 +31,7 @@ test('a new address gets an account with no House and a username that does not r
 test('an address and a code may be typed loosely', async () => {
   const member = await server.signUp({ email: 'loose@example.com' });
   await ask('  Loose@Example.COM ');
-  const code = server.codes.get('loose@example.com');
+  const code = server.codes.get('loose@example.com').replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
   const { user } = await verify('LOOSE@example.com', ` ${code.slice(0, 3)} ${code.slice(3)}`);
   expect(user.id).toBe(member.id);
 });

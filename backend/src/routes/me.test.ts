@@ -48,7 +48,9 @@ test('of several House changes at once, one is made', async () => {
 
 test('names are kept in any script, and a username is tidied', async () => {
   const member = await server.signUp();
-  const changed = await member.call(updateMe, { body: { displayName: ' يوسف 🏃 ', username: ' Yusuf_9 ' } });
+  const changed = await member.call(updateMe, {
+    body: { displayName: ' يوسف\n 🏃 ', username: ' @Yusuf_9 ' },
+  });
   expect(changed).toMatchObject({ displayName: 'يوسف 🏃', username: 'yusuf_9' });
 });
 
@@ -56,6 +58,7 @@ test.each([
   [{ username: 'a b' }, 'username'],
   [{ username: 'x'.repeat(21) }, 'username'],
   [{ displayName: '  ' }, 'displayName'],
+  [{ displayName: '\u200b' }, 'displayName'],
   [{ houseId: 'fire' }, 'houseId'],
 ])('%j is refused by name', async (body, field) => {
   const member = await server.signUp();

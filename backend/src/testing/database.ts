@@ -32,7 +32,7 @@ async function emptyCluster(): Promise<Blob> {
   return new Blob([await readFile(EMPTY_CLUSTER)]);
 }
 
-async function runStatement(url: string, statement: string): Promise<void> {
+export async function runStatement(url: string, statement: string): Promise<void> {
   const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { toLatinDigits } from '../digits';
 import { endpoint } from './endpoint';
 import { done, email, instant, text } from './fields';
 import { me } from './me';
@@ -7,7 +8,7 @@ import { me } from './me';
 export const signInCode = z
   .string()
   .max(40)
-  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .overwrite((typed) => toLatinDigits(typed).replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the six digits from the email.');
 
 const session = z.object({ token: z.string(), user: me });
