@@ -1,10 +1,11 @@
 import { encodeRoute } from '@charity/rules/route';
 import sharp from 'sharp';
-import { DARK } from '../mobile/src/theme/palettes';
 import { expectAccessible } from './support/access';
 import { part, saved } from './support/activities';
 import { installGps, recordTrack, straightCourse } from './support/gps';
 import { button, expect, test } from './support/test';
+
+const INK = { route: '#FF7A33', figures: '#F5F5F5', water: '#5CBDF7', nature: '#5BD68A', sick: '#FB8DB8' };
 
 async function exportStory(page, label = 'Download image') {
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
@@ -24,9 +25,9 @@ async function exportStory(page, label = 'Download image') {
   }
   return {
     size: [info.width, info.height],
-    route: inked(DARK.brand, 0, 1100),
-    distance: inked(DARK.text, 1110, 1310),
-    badge: (houseId) => inked(DARK.houses[houseId], 1450, 1750),
+    route: inked(INK.route, 0, 1100),
+    distance: inked(INK.figures, 1110, 1310),
+    badge: (houseId) => inked(INK[houseId], 1450, 1750),
   };
 }
 
