@@ -6,7 +6,7 @@ import { count, cursor, id, idParams, instant, publicUser } from './fields';
 const cheers = z.object({ cheerCount: count, cheered: z.boolean() });
 
 /** No route and no title: either could tell where someone lives. */
-export const feedItem = cheers.extend({
+const feedItem = cheers.extend({
   id,
   user: publicUser,
   type: activityType,

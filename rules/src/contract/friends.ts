@@ -6,10 +6,10 @@ import { idParams, publicUser } from './fields';
 export const MAX_FRIENDS = 1000;
 
 /** How another runner stands to the caller. A declined request still reads "sent" to its sender. */
-export const relation = z.enum(['none', 'sent', 'received', 'friend']);
+const relation = z.enum(['none', 'sent', 'received', 'friend']);
 export type Relation = z.infer<typeof relation>;
 
-export const runner = z.object({ user: publicUser, relation });
+const runner = z.object({ user: publicUser, relation });
 export type Runner = z.infer<typeof runner>;
 
 /** As people type or paste a username: " @Amina " finds amina. */

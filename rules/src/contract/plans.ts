@@ -4,18 +4,18 @@ import { endpoint } from './endpoint';
 import { done, id, idParams, instant, planId, text } from './fields';
 
 export const MAX_SANDBOX_DAYS = 35;
-export const MAX_PAID_DAYS = 400;
+const MAX_PAID_DAYS = 400;
 
 export const supportPlanId = planId.exclude(['free']);
 export type SupportPlanId = z.infer<typeof supportPlanId>;
 
 /** A sandbox period unlocks what its plan offers, but only a paid one counts as money. */
-export const planSource = z.enum(['sandbox', 'paid']);
+const planSource = z.enum(['sandbox', 'paid']);
 
 export const entitlement = z.object({ plan: supportPlanId, expiresAt: instant });
 export type Entitlement = z.infer<typeof entitlement>;
 
-export const planStatus = z.object({
+const planStatus = z.object({
   plan: planId,
   planExpiresAt: instant.nullable(),
   source: planSource.nullable(),
@@ -51,7 +51,7 @@ export const cancelPlan = endpoint({
   response: planStatus,
 });
 
-export const planPeriod = z.object({
+const planPeriod = z.object({
   id,
   plan: supportPlanId,
   source: planSource,

@@ -17,7 +17,7 @@ export const sessionKind = z.enum(['easy', 'interval', 'long', 'rest']);
 export type SessionKind = z.infer<typeof sessionKind>;
 
 /** Each repeat is an effort and then its recovery. */
-export const intervals = z.object({
+const intervals = z.object({
   repeats: z.int().min(1).max(40),
   workSeconds: z.int().min(10).max(3600),
   recoverySeconds: z.int().min(10).max(1800),
@@ -37,7 +37,7 @@ const sessionContent = z.object({
 });
 export type SessionContent = z.infer<typeof sessionContent>;
 
-export const trainingSession = sessionContent.extend({ id: slug, programId: slug });
+const trainingSession = sessionContent.extend({ id: slug, programId: slug });
 export type TrainingSession = z.infer<typeof trainingSession>;
 
 const sessionEdit = sessionContent
@@ -81,17 +81,16 @@ export type ProgramEdit = z.output<typeof programEdit>;
 /** All that is shown without Solidaire. `weeks` is the last session's week. */
 const programTitle = z.object({ id: slug, title: translated(1, 60), level: programLevel, weeks: count });
 
-export const program = programTitle.extend({
+const program = programTitle.extend({
   description: translated(1, 1500),
   /** By week, then day. */
   sessions: z.array(trainingSession),
 });
 export type Program = z.infer<typeof program>;
 
-export const enrollment = z.object({ startedAt: instant, completedSessionIds: z.array(slug) });
-export type Enrollment = z.infer<typeof enrollment>;
+const enrollment = z.object({ startedAt: instant, completedSessionIds: z.array(slug) });
 
-export const programSummary = programTitle.extend({
+const programSummary = programTitle.extend({
   locked: z.boolean(),
   /** Set once enrolled, and kept when the plan lapses. Rest days are not counted. */
   progress: z.object({ completed: count, total: count }).nullable(),
@@ -126,7 +125,7 @@ export const enrollInProgram = endpoint({
   response: followedProgram,
 });
 
-export const editableProgram = program.extend({ version: count, enrolledCount: count });
+const editableProgram = program.extend({ version: count, enrolledCount: count });
 export type EditableProgram = z.infer<typeof editableProgram>;
 
 export const listEditablePrograms = endpoint({
