@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import './src/services/reminders/topUpTask';
 import { App } from './App';
 import './src/services/recording/locationTask';
 

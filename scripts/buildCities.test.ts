@@ -1,9 +1,10 @@
 import { cityAt } from '@charity/rules/prayer/cities';
 import { createCitySearch } from '@charity/rules/prayer/citySearch';
-import { dayAt, dayOfDate, zoneNamed } from '@charity/rules/prayer/clock';
+import { dayAt, dayOfDate, instantAt, zoneNamed } from '@charity/rules/prayer/clock';
 import { prayerDay } from '@charity/rules/prayer/prayerDay';
+import { MID_MORNING } from '@charity/rules/prayer/reminders';
 import { DEFAULT_REMINDER_SETTINGS } from '@charity/rules/prayer/settings';
-import { isKnownZone } from '@charity/rules/zones';
+import { isKnownZone, MINUTE_MS } from '@charity/rules/zones';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
@@ -57,3 +58,18 @@ test('prayer report 6: in every bundled city Dhuhr falls on the date asked for',
   expect(table.names.length).toBeGreaterThan(25_000);
   expect(wrong).toEqual([]);
 });
+
+test.each(['2027-01-01', '2027-11-03'])(
+  'on %s mid-morning is 45 minutes clear of prayers in every city',
+  (date) => {
+    const tooNear = table.names
+      .map((_, id) => cityAt(table, id))
+      .filter((city) => {
+        const [day, zone] = [dayOfDate(date), zoneNamed(city.timeZone)];
+        const { fajr, dhuhr } = prayerDay(day, city, zone, DEFAULT_REMINDER_SETTINGS).times;
+        const at = instantAt(day, MID_MORNING, zone);
+        return Math.min(at - fajr, dhuhr - at) < 45 * MINUTE_MS;
+      });
+    expect(tooNear).toEqual([]);
+  },
+);

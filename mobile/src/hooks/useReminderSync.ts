@@ -1,1 +1,44 @@
-export function useReminderSync(): void {}
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { showError } from '../components/common/toast';
+import { notifier } from '../services/reminders/notifier';
+import { phoneClockKey } from '../services/reminders/phoneZone';
+import { reschedule, topUp } from '../services/reminders/reschedule';
+import { setBackgroundTopUp } from '../services/reminders/topUpTask';
+import { onAccountChange } from '../services/session';
+import { loadReminders, useReminderStore } from '../stores/reminderStore';
+import { useAccountId } from './useAccountId';
+import { useNow } from './useNow';
+
+/** Keeps the pending notifications true to the account, its language, the phone's clock and its place. */
+export function useReminderSync(): void {
+  const accountId = useAccountId();
+  const navigation = useNavigation();
+  const { language } = useTranslation().i18n;
+  const clockKey = phoneClockKey(useNow(60_000));
+  const dayCount = useReminderStore((state) => state.byAccount[accountId]?.settings.weekdays.length);
+  const isOn = dayCount === undefined ? null : dayCount > 0;
+
+  useEffect(() => {
+    const refresh = () => void Promise.all([loadReminders(accountId), topUp('quietly')]).catch(showError);
+    refresh();
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && refresh());
+    return () => subscription.remove();
+  }, [accountId, language, clockKey]);
+
+  useEffect(() => {
+    if (isOn !== null) setBackgroundTopUp(isOn).catch(showError);
+  }, [isOn]);
+
+  useEffect(
+    () => onAccountChange(() => void Promise.all([reschedule(), setBackgroundTopUp(false)]).catch(showError)),
+    [],
+  );
+
+  useEffect(
+    () => notifier.onTap(() => navigation.navigate('Record', undefined, { pop: true })),
+    [navigation],
+  );
+}

@@ -20,6 +20,9 @@ jest.mock('react-native-webview', () => require('./mocks/webView'));
 jest.mock('expo-location', () => require('./mocks/location'));
 jest.mock('expo-task-manager', () => require('./mocks/taskManager'));
 jest.mock('@rnmapbox/maps', () => require('./mocks/mapbox'));
+jest.mock('expo-notifications', () => require('./mocks/notifications'));
+jest.mock('expo-intent-launcher', () => require('./mocks/intentLauncher'));
+jest.mock('expo-background-task', () => require('./mocks/backgroundTask'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

@@ -11,6 +11,9 @@ export const MAX_PENDING = 60;
 /** The run that "finish before iftar" allows for until the user gives their own length. */
 export const IFTAR_RUN_MIN = 45;
 
+/** Between Fajr's window and Dhuhr's in every city, for when the place is not known. */
+export const MID_MORNING = '09:30';
+
 export interface Planner {
   settings: ReminderSettings;
   zone: Zone;
@@ -58,7 +61,7 @@ export function reminderOn(day: Day, { settings, zone, timetable }: Planner): Re
 }
 
 /** The next `count` reminders after `now`: one for each chosen day, except a day already reminded. */
-export function planReminders(planner: Planner, now: number, count: number, remindedDay: Day | null = null) {
+export function planReminders(planner: Planner, now: number, count: number, remindedDay?: Day) {
   const { weekdays } = planner.settings;
   const reminders: Reminder[] = [];
   // Yesterday's may have been pushed past midnight and still be to come.

@@ -1,3 +1,46 @@
+import { clockAt } from '@charity/rules/prayer/clock';
+import { nearPrayer } from '@charity/rules/prayer/timetable';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
+import { Row } from '../../components/common/Stack';
+import { useReminders } from '../../hooks/useReminders';
+import { themedStyles } from '../../theme/ThemeProvider';
+import { RADIUS, SPACE } from '../../theme/tokens';
+
+/** "Maghrib in 25 min", for a runner about to start. Opaque, so that it can lie over the map. */
 export function PrayerSoonNotice() {
-  return null;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const reminders = useReminders();
+  // A city in another time zone says nothing about the prayers where this run starts.
+  if (!reminders?.timetable || !reminders.settings.avoidPrayer || reminders.farCity) return null;
+  const { timetable, zone, now, settings } = reminders;
+  const near = nearPrayer(timetable, zone, now, settings.runLengthMin);
+  if (!near) return null;
+
+  const prayer = t(`reminders.prayers.${near.name}`);
+  return (
+    <Row role="status" gap="sm" style={styles.pill}>
+      <Icon name="moon" size={16} tone="good" />
+      <AppText variant="label" style={styles.text}>
+        {near.inMin > 0
+          ? t('reminders.soon.before', { prayer, minutes: near.inMin })
+          : t('reminders.soon.begun', { prayer, time: clockAt(near.at, zone) })}
+      </AppText>
+    </Row>
+  );
 }
+
+const useStyles = themedStyles((palette) => ({
+  pill: {
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: palette.good,
+    backgroundColor: palette.card,
+  },
+  text: { flexShrink: 1 },
+}));

@@ -4,12 +4,16 @@ export const { LocationAccuracy: Accuracy, LocationActivityType: ActivityType } 
   'expo-location/src/Location.types',
 );
 
+export const PermissionStatus = { GRANTED: 'granted', UNDETERMINED: 'undetermined', DENIED: 'denied' };
+
 const fresh = () => ({
   servicesEnabled: true,
   permission: { granted: true, status: 'granted', canAskAgain: true },
   /** The options of each running background task, by name. */
   updates: new Map(),
   watchers: new Set(),
+  /** What a one-off request finds. */
+  fix: null,
 });
 
 /** The phone's location system, for tests to set and inspect. */
@@ -32,6 +36,12 @@ export const hasServicesEnabledAsync = async () => gps.servicesEnabled;
 export const getForegroundPermissionsAsync = async () => gps.permission;
 export const requestForegroundPermissionsAsync = async () => gps.permission;
 export const hasStartedLocationUpdatesAsync = async (name) => gps.updates.has(name);
+export const getLastKnownPositionAsync = async () => gps.fix && locationOf(gps.fix);
+
+export async function getCurrentPositionAsync() {
+  if (!gps.fix) throw new Error('Current location is unavailable');
+  return locationOf(gps.fix);
+}
 
 export async function watchPositionAsync(_options, watcher) {
   gps.watchers.add(watcher);

@@ -1,0 +1,15 @@
+import { AppText } from '../common/AppText';
+
+const CLOCK_LENGTH = 'HH:mm'.length;
+
+/** "13:30, moved from 13:00 for Dhuhr (13:10)" as one sentence, with its time made large. */
+export function ReminderLine({ text }: { text: string }) {
+  return (
+    <AppText variant="body" tone="muted" style={{ flexShrink: 1 }}>
+      <AppText variant="stat">{text.slice(0, CLOCK_LENGTH)}</AppText>
+      <AppText variant="small" tone="muted">
+        {text.slice(CLOCK_LENGTH)}
+      </AppText>
+    </AppText>
+  );
+}

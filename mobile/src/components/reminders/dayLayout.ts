@@ -1,0 +1,63 @@
+import type { Reminder } from '@charity/rules/prayer/reminders';
+import { PRAYERS } from '@charity/rules/prayer/settings';
+import type { TimetableDay } from '@charity/rules/prayer/timetable';
+import { DAY_MS, MINUTE_MS } from '@charity/rules/zones';
+
+export const HEIGHT = 140;
+export const HORIZON_Y = 88;
+export const WINDOW_HEIGHT = 44;
+export const WINDOW_Y = HORIZON_Y - WINDOW_HEIGHT / 2;
+
+const NOON_HEIGHT = 52;
+const MARGIN_MS = 35 * MINUTE_MS;
+/** A buffer of 0 still leaves a line to see. */
+const LEAST_BAND = 2;
+const CURVE_STEPS = 48;
+
+/** Where everything in the picture of a day goes. The scale fits the day's windows and its reminder. */
+export function layOutDay(
+  { times, windows }: TimetableDay,
+  reminder: Reminder,
+  runLengthMin: number,
+  width: number,
+) {
+  // Last night's Isha, or tomorrow's Fajr, is drawn when it is what moved the reminder.
+  const shown = [...new Set([...windows, ...reminder.movedBy])];
+  const runEnd = reminder.at + runLengthMin * MINUTE_MS;
+  const instants = [reminder.wanted, reminder.at, runEnd, ...shown.flatMap(({ start, end }) => [start, end])];
+  const [first, last] = [Math.min(...instants) - MARGIN_MS, Math.max(...instants) + MARGIN_MS];
+  const x = (at: number) => ((at - first) / (last - first)) * width;
+
+  const noon = (times.sunrise + times.maghrib) / 2;
+  const wave = (at: number) => Math.cos((2 * Math.PI * (at - noon)) / DAY_MS);
+  const horizon = wave(times.sunrise);
+  function sunY(at: number): number {
+    const height = wave(at) - horizon;
+    // Flattened under the horizon, so that a long winter night stays inside the picture.
+    const scaled = (NOON_HEIGHT * height) / (1 - horizon);
+    return HORIZON_Y - (height > 0 ? scaled : (WINDOW_HEIGHT / 2) * Math.tanh(scaled / (WINDOW_HEIGHT / 2)));
+  }
+  const curve = (from: number, to: number) =>
+    Array.from({ length: CURVE_STEPS + 1 }, (_, step) => from + ((to - from) * step) / CURVE_STEPS)
+      .map((at, step) => `${step === 0 ? 'M' : 'L'}${x(at).toFixed(1)} ${sunY(at).toFixed(1)}`)
+      .join('');
+
+  const threadTop = WINDOW_Y + WINDOW_HEIGHT;
+  const threadBend = (threadTop + HEIGHT) / 2;
+  return {
+    sunPath: curve(first, last),
+    daylightPath: `${curve(times.sunrise, times.maghrib)}Z`,
+    bands: shown.map(({ name, start, end }) => ({
+      key: `${name} ${start}`,
+      x: x(start),
+      width: Math.max(LEAST_BAND, x(end) - x(start)),
+    })),
+    threads: PRAYERS.map((prayer, column) => {
+      const [from, to] = [x(times[prayer]), ((column + 0.5) / PRAYERS.length) * width];
+      return `M${from} ${threadTop}C${from} ${threadBend} ${to} ${threadBend} ${to} ${HEIGHT}`;
+    }),
+    wantedX: x(reminder.wanted),
+    reminderX: x(reminder.at),
+    runEndX: x(runEnd),
+  };
+}

@@ -1,0 +1,24 @@
+import type { Day } from '@charity/rules/prayer/clock';
+import { DAY_MS } from '@charity/rules/zones';
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/useFormat';
+
+/** Names days of the place's calendar, which need not be the phone's. */
+export function useDayNames() {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const format = (day: Day, pattern: string) =>
+    moment
+      .utc(day * DAY_MS)
+      .locale(language)
+      .format(pattern);
+  return {
+    format,
+    relative(day: Day, today: Day): string {
+      if (day === today || day === today + 1)
+        return t(day === today ? 'reminders.today' : 'reminders.tomorrow');
+      return format(day, 'dddd D MMMM').replace(/^./, (letter) => letter.toUpperCase());
+    },
+  };
+}

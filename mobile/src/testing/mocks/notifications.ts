@@ -1,0 +1,45 @@
+// expo-notifications as its source describes it: date triggers only, and iOS's 64 places.
+const { AndroidImportance } = jest.requireActual('expo-notifications/build/NotificationChannelManager.types');
+const { SchedulableTriggerInputTypes } = jest.requireActual('expo-notifications/build/Notifications.types');
+
+export { AndroidImportance, SchedulableTriggerInputTypes };
+
+const GRANTED = { granted: true, canAskAgain: true };
+const UNASKED = { granted: false, canAskAgain: true };
+const DENIED = { granted: false, canAskAgain: false };
+
+const fresh = () => ({ pending: [], permission: UNASKED, answer: GRANTED, channel: null, lastTap: null });
+const tapListeners = new Set();
+
+export const tray = {
+  ...fresh(),
+  reset: () => Object.assign(tray, fresh()),
+  allow: () => Object.assign(tray, { permission: GRANTED }),
+  refuse: () => Object.assign(tray, { answer: DENIED }),
+  tap() {
+    tray.lastTap = { actionIdentifier: 'expo.modules.notifications.actions.DEFAULT' };
+    for (const listener of tapListeners) listener(tray.lastTap);
+  },
+};
+
+export async function scheduleNotificationAsync(request) {
+  await Promise.resolve();
+  const { type, date } = request.trigger;
+  if (type !== 'date' || !(date.getTime() > Date.now())) throw new Error('The trigger must be a future date');
+  tray.pending = [...tray.pending, request].slice(0, 64);
+  return String(tray.pending.length);
+}
+
+export const cancelAllScheduledNotificationsAsync = async () => void (tray.pending = []);
+export const getPermissionsAsync = async () => tray.permission;
+export const requestPermissionsAsync = async () =>
+  (tray.permission = tray.permission === UNASKED ? tray.answer : tray.permission);
+export const setNotificationChannelAsync = async (id, channel) => (tray.channel ??= { id, ...channel });
+export const setNotificationHandler = () => {};
+export const getLastNotificationResponse = () => tray.lastTap;
+export const clearLastNotificationResponse = () => void (tray.lastTap = null);
+
+export function addNotificationResponseReceivedListener(listener) {
+  tapListeners.add(listener);
+  return { remove: () => tapListeners.delete(listener) };
+}
