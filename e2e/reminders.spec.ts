@@ -109,6 +109,19 @@ test('the location gives prayer times, and Record says when one is near', async 
   await expect(shown(page, 'Maghrib in 25 min')).toBeVisible();
 });
 
+test('Record names a near prayer from its own fix, for someone who never opened Reminders', async ({
+  page,
+  context,
+  openAs,
+  travelTo,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 52.4814, longitude: -1.8998 });
+  await travelTo('2027-04-10T20:00+01:00');
+  await openAs(undefined, 'record');
+  await expect(shown(page, 'Maghrib began at 19:57')).toBeVisible();
+});
+
 test('the city list loads only with the picker, and every part of the screen is accessible at 320', async ({
   page,
   openAs,

@@ -21,7 +21,7 @@ export const useReminderStore = create<ReminderState>(() => ({
 }));
 
 onSaved((accountId, saved) => useReminderStore.setState({ byAccount: { [accountId]: saved } }));
-onAccountChange(() => useReminderStore.setState(useReminderStore.getInitialState()));
+onAccountChange(() => useReminderStore.setState({ byAccount: {}, loadError: null }));
 
 export async function loadReminders(accountId: string): Promise<void> {
   try {

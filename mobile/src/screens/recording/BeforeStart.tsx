@@ -79,7 +79,7 @@ export function BeforeStart({ training }: { training?: Training }) {
         </AppText>
       )}
       {training && <TrainingCard training={training} />}
-      <PrayerSoonNotice />
+      <PrayerSoonNotice position={fix} />
       <Segmented
         label={t('recording.type')}
         options={activityType.options.map((value) => ({ value, label: t(`common.types.${value}`) }))}

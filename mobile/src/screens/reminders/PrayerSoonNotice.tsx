@@ -1,22 +1,28 @@
 import { clockAt } from '@charity/rules/prayer/clock';
-import { nearPrayer } from '@charity/rules/prayer/timetable';
+import type { Coordinates } from '@charity/rules/prayer/settings';
+import { createTimetable, nearPrayer } from '@charity/rules/prayer/timetable';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { Row } from '../../components/common/Stack';
 import { useReminders } from '../../hooks/useReminders';
+import { phoneZoneName, zoneFor } from '../../services/reminders/phoneZone';
 import { themedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACE } from '../../theme/tokens';
 
-/** "Maghrib in 25 min", for a runner about to start. Opaque, so that it can lie over the map. */
-export function PrayerSoonNotice() {
+/** "Maghrib in 25 min", for a runner about to start from `position`. */
+export function PrayerSoonNotice({ position }: { position?: Coordinates | null }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const reminders = useReminders();
-  // A city in another time zone says nothing about the prayers where this run starts.
-  if (!reminders?.timetable || !reminders.settings.avoidPrayer || reminders.farCity) return null;
-  const { timetable, zone, now, settings } = reminders;
-  const near = nearPrayer(timetable, zone, now, settings.runLengthMin);
+  if (!reminders?.settings.avoidPrayer) return null;
+  const { settings, now, farCity } = reminders;
+
+  // The saved place agrees with the Reminders screen, but a city in another time zone says nothing about here.
+  const saved = farCity ? null : reminders.timetable;
+  const zone = zoneFor(phoneZoneName());
+  const timetable = saved ?? (position && createTimetable(position, zone, settings));
+  const near = timetable && nearPrayer(timetable, zone, now, settings.runLengthMin);
   if (!near) return null;
 
   const prayer = t(`reminders.prayers.${near.name}`);
