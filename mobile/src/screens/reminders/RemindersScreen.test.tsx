@@ -63,7 +63,7 @@ const returnToApp = () =>
 
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
-// First, because the query cache's throttle waits out a clock that is set back.
+// The tests run in the order of their dates, because the query cache's throttle waits out a clock set back.
 test('prayer report 5, prayer report 17: a far city names its zone, and the screen says why Isha is later in Ramadan', async () => {
   setClock('2027-02-20T08:00Z');
   await launchWith({ place: MAKKAH });
@@ -152,21 +152,6 @@ test('prayer report 20: launch rebuilds a lost schedule; a language rewrites it;
   await waitFor(() => expect([tray.pending, [...registered]]).toEqual([[], []]));
 });
 
-test('a tap opens Record, from a cold start too, and Record says when a prayer is near', async () => {
-  setClock('2027-04-10T19:32+01:00');
-  allowLocation();
-  tray.tap();
-  await launchWith({}, '');
-  expect(await screen.findByText('Maghrib in 25 min')).toBeOnTheScreen();
-  expect(tray.lastTap).toBeNull();
-  screen.unmount();
-  launchApp();
-  await screen.findByTestId('next-reminder');
-  expect(screen.queryByText(/^Maghrib in/)).toBeNull();
-  act(() => tray.tap());
-  expect(await screen.findByText(/^Maghrib in/)).toBeOnTheScreen();
-});
-
 test('prayer report 9: returning to the app after a flight follows the new place', async () => {
   allowLocation();
   await launchWith({ place: null });
@@ -189,4 +174,19 @@ test('prayer report 10, prayer report 15: the angles are shown, and Hanafi Asr a
   fireEvent.changeText(screen.getByLabelText('Dhuhr offset, in minutes'), '90');
   expect(screen.getByText('Enter a whole number from -45 to 45.')).toBeOnTheScreen();
   expect(screen.getByTestId('time-dhuhr')).toHaveTextContent('Dhuhr13:15');
+});
+
+test('a tap opens Record, from a cold start too, and Record says when a prayer is near', async () => {
+  setClock('2027-04-10T19:32+01:00');
+  allowLocation();
+  tray.tap();
+  await launchWith({}, '');
+  expect(await screen.findByText('Maghrib in 25 min')).toBeOnTheScreen();
+  expect(tray.lastTap).toBeNull();
+  screen.unmount();
+  launchApp();
+  await screen.findByTestId('next-reminder');
+  expect(screen.queryByText(/^Maghrib in/)).toBeNull();
+  act(() => tray.tap());
+  expect(await screen.findByText(/^Maghrib in/)).toBeOnTheScreen();
 });
