@@ -31,7 +31,7 @@ const notified = (page) => page.evaluate(() => window.notified.map(({ clock, bod
 
 async function chooseCity(page, typed, name) {
   await page.getByRole('button', { name: /^\W*Place/ }).click();
-  await page.getByLabel('City').fill(typed);
+  await page.getByRole('textbox', { name: 'City' }).fill(typed);
   await button(page, name).click();
 }
 
@@ -142,7 +142,7 @@ test('the city list loads only with the picker, and every part of the screen is 
 
   await button(page, 'Choose a city').click();
   await expect(page.getByText('GeoNames')).toBeVisible();
-  await page.getByLabel('City').fill('st denis');
+  await page.getByRole('textbox', { name: 'City' }).fill('st denis');
   await expect(button(page, 'Saint-Denis, Reunion, Réunion')).toBeVisible();
   await expectAccessible(page, 'city picker');
   expect(chunks).toHaveLength(1);

@@ -1,6 +1,5 @@
 import { clockAt, type Zone } from '@charity/rules/prayer/clock';
 import type { Reminder } from '@charity/rules/prayer/reminders';
-import { PRAYERS } from '@charity/rules/prayer/settings';
 import type { TimetableDay } from '@charity/rules/prayer/timetable';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,8 +28,8 @@ interface Props {
 export function DayTimeline({ day, zone, reminder, runLengthMin, fires }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const [width, setWidth] = useState(300);
-  const { sunPath, daylightPath, bands, threads, wantedX, reminderX, runEndX } = layOutDay(
+  const [width, setWidth] = useState(240);
+  const { sunPath, daylightPath, bands, labels, wantedX, reminderX, runEndX } = layOutDay(
     day,
     reminder,
     runLengthMin,
@@ -65,8 +64,8 @@ export function DayTimeline({ day, zone, reminder, runLengthMin, fires }: Props)
               stroke={palette.good}
             />
           ))}
-          {threads.map((d, index) => (
-            <Path key={index} d={d} fill="none" stroke={tint(palette.good, 0.45)} />
+          {labels.map(({ prayer, thread }) => (
+            <Path key={prayer} d={thread} fill="none" stroke={tint(palette.good, 0.45)} />
           ))}
           <Line x1={reminderX} x2={reminderX} y1={FLAG.height} y2={HORIZON_Y} stroke={ink} strokeWidth={2} />
           <Line
@@ -97,12 +96,12 @@ export function DayTimeline({ day, zone, reminder, runLengthMin, fires }: Props)
         </Row>
       </View>
       <Row>
-        {PRAYERS.map((prayer) => (
-          <Column key={prayer} fill accessible testID={`time-${prayer}`}>
-            <AppText variant="caption" tone="good" centered maxFontSizeMultiplier={1.2}>
+        {labels.map(({ prayer, box }) => (
+          <Column key={prayer} style={box} accessible testID={`time-${prayer}`}>
+            <AppText variant="caption" tone="good" centered maxFontSizeMultiplier={1.1}>
               {t(`reminders.prayers.${prayer}`)}
             </AppText>
-            <AppText variant="value" centered maxFontSizeMultiplier={1.2}>
+            <AppText variant="value" centered maxFontSizeMultiplier={1.1}>
               {clockAt(day.times[prayer], zone)}
             </AppText>
           </Column>

@@ -28,13 +28,15 @@ export function Stepper({ label, minutes, range: { min, max }, step, onChange }:
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const [draft, setDraft] = useState<string | null>(null);
+  const [draft, setDraft] = useState<{ typed: string; before: number } | null>(null);
   const fits = (typed: string) => readMinutes(typed) >= min && readMinutes(typed) <= max;
-  const isWrong = draft !== null && !/^[+-]?$/.test(draft) && !fits(draft);
+  const isWrong = draft !== null && !/^[+-]?$/.test(draft.typed) && !fits(draft.typed);
 
   function type(typed: string) {
-    setDraft(typed);
-    if (fits(typed)) onChange(readMinutes(typed));
+    const before = draft?.before ?? minutes;
+    setDraft({ typed, before });
+    // On the way to a refused "90" came a valid "9", which must not be what stays.
+    onChange(fits(typed) ? readMinutes(typed) : before);
   }
   function move(by: number) {
     setDraft(null);
@@ -53,7 +55,7 @@ export function Stepper({ label, minutes, range: { min, max }, step, onChange }:
         <Row fill gap="xs" justify="center">
           <TextInput
             aria-label={t('reminders.stepper.field', { label })}
-            value={draft ?? `${min < 0 && minutes > 0 ? '+' : ''}${minutes}`}
+            value={draft?.typed ?? `${min < 0 && minutes > 0 ? '+' : ''}${minutes}`}
             onChangeText={type}
             onBlur={() => setDraft(null)}
             keyboardType={min < 0 ? SIGNED_KEYPAD : 'number-pad'}

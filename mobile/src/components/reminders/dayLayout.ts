@@ -12,7 +12,17 @@ const NOON_HEIGHT = 52;
 const MARGIN_MS = 35 * MINUTE_MS;
 /** A buffer of 0 still leaves a line to see. */
 const LEAST_BAND = 2;
-const CURVE_STEPS = 48;
+const CURVE_STEPS = 96;
+const LABEL_WIDTH = 54;
+
+/** Each label's centre, as near its prayer as the others and the edges allow. */
+function spread(wanted: number[], labelWidth: number, width: number): number[] {
+  let previous = -labelWidth / 2;
+  return wanted.map((x, index) => {
+    const furthest = width - (wanted.length - index - 0.5) * labelWidth;
+    return (previous = Math.min(furthest, Math.max(x, previous + labelWidth)));
+  });
+}
 
 /** Where everything in the picture of a day goes. The scale fits the day's windows and its reminder. */
 export function layOutDay(
@@ -42,6 +52,12 @@ export function layOutDay(
       .map((at, step) => `${step === 0 ? 'M' : 'L'}${x(at).toFixed(1)} ${sunY(at).toFixed(1)}`)
       .join('');
 
+  const labelWidth = Math.min(LABEL_WIDTH, width / PRAYERS.length);
+  const centres = spread(
+    PRAYERS.map((prayer) => x(times[prayer])),
+    labelWidth,
+    width,
+  );
   const threadTop = WINDOW_Y + WINDOW_HEIGHT;
   const threadBend = (threadTop + HEIGHT) / 2;
   return {
@@ -52,9 +68,13 @@ export function layOutDay(
       x: x(start),
       width: Math.max(LEAST_BAND, x(end) - x(start)),
     })),
-    threads: PRAYERS.map((prayer, column) => {
-      const [from, to] = [x(times[prayer]), ((column + 0.5) / PRAYERS.length) * width];
-      return `M${from} ${threadTop}C${from} ${threadBend} ${to} ${threadBend} ${to} ${HEIGHT}`;
+    labels: PRAYERS.map((prayer, index) => {
+      const [from, to = 0] = [x(times[prayer]), centres[index]];
+      return {
+        prayer,
+        box: { width: labelWidth, marginLeft: to - labelWidth - (centres[index - 1] ?? -labelWidth / 2) },
+        thread: `M${from} ${threadTop}C${from} ${threadBend} ${to} ${threadBend} ${to} ${HEIGHT}`,
+      };
     }),
     wantedX: x(reminder.wanted),
     reminderX: x(reminder.at),

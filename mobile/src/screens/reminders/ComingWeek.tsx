@@ -47,7 +47,7 @@ export function ComingWeek({ reminders: { coming, settings, zone, today } }: { r
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm + 2 },
+  row: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingVertical: SPACE.sm + 2 },
   date: { minWidth: 36 },
   weekday: { textTransform: 'uppercase' },
 });

@@ -62,7 +62,7 @@ export function DayCard({ reminders }: { reminders: Reminders }) {
         runLengthMin={settings.avoidPrayer ? settings.runLengthMin : 0}
       />
       <Divider />
-      <AppText variant="small" tone="muted" centered>
+      <AppText variant="small" tone="muted" centered style={{ maxWidth: 260, alignSelf: 'center' }}>
         {t(fires ? 'reminders.day.fires' : 'reminders.day.would', { when: describeReminder(reminder, zone) })}
       </AppText>
       {prayers.estimated && (

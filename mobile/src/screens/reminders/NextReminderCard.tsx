@@ -32,7 +32,7 @@ function NextReminder({ reminders }: { reminders: Reminders }) {
       <AppText variant="label" tone="muted">
         {names.relative(dayAt(next.at, zone), today)}
       </AppText>
-      <ReminderLine text={describeReminder(next, zone)} />
+      <ReminderLine large text={describeReminder(next, zone)} />
       {warnings.length > 0 && (
         <Row wrap gap="xs">
           {warnings.map((warning) => (

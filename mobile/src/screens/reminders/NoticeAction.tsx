@@ -1,9 +1,10 @@
 import type { ComponentProps } from 'react';
 import { Button } from '../../components/common/Button';
+import { SPACE } from '../../theme/tokens';
 
-/** A button under a notice's text, no wider than its label. */
+/** A button under a notice's text. */
 export function NoticeAction(props: ComponentProps<typeof Button>) {
   return (
-    <Button look="outline" size="small" style={{ alignSelf: 'flex-start', maxWidth: '100%' }} {...props} />
+    <Button look="outline" size="small" style={{ marginTop: SPACE.sm, marginRight: SPACE.sm }} {...props} />
   );
 }

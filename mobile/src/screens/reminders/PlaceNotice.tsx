@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Notice } from '../../components/common/Notice';
-import { Row } from '../../components/common/Stack';
+import { Column } from '../../components/common/Stack';
 import type { Reminders } from '../../hooks/useReminders';
 import { NoticeAction } from './NoticeAction';
 import { useMyLocation } from './useMyLocation';
@@ -36,14 +36,14 @@ export function PlaceNotice({ reminders }: { reminders: Reminders }) {
   if (!words) return null;
   return (
     <Notice tone="caution" icon={settings.place ? 'airplane' : 'location'} {...words}>
-      <Row wrap gap="sm">
-        <NoticeAction {...myLocation.button} />
+      <Column>
+        <NoticeAction look="primary" {...myLocation.button} />
         <NoticeAction
           label={t('reminders.place.chooseCity')}
           icon="search"
           onPress={() => navigation.navigate('CityPicker')}
         />
-      </Row>
+      </Column>
       {myLocation.failure && (
         <AppText role="alert" variant="label" tone="bad">
           {myLocation.failure}

@@ -171,7 +171,11 @@ test('prayer report 10, prayer report 15: the angles are shown, and Hanafi Asr a
   await waitFor(() => expect(screen.getByTestId('time-asr')).toHaveTextContent('Asr17:49'));
   fireEvent.changeText(screen.getByLabelText('Dhuhr offset, in minutes'), '+5');
   await firstPendingIs('2027-04-10 13:35');
+  fireEvent(screen.getByLabelText('Dhuhr offset, in minutes'), 'blur');
+  fireEvent.changeText(screen.getByLabelText('Dhuhr offset, in minutes'), '9');
+  await firstPendingIs('2027-04-10 13:39');
   fireEvent.changeText(screen.getByLabelText('Dhuhr offset, in minutes'), '90');
+  await firstPendingIs('2027-04-10 13:35');
   expect(screen.getByText('Enter a whole number from -45 to 45.')).toBeOnTheScreen();
   expect(screen.getByTestId('time-dhuhr')).toHaveTextContent('Dhuhr13:15');
 });

@@ -52,7 +52,7 @@ export function WhenPicker({ reminders: { settings, exactAlarms, change } }: { r
         <Row gap="sm" justify="center">
           <View style={styles.balance} />
           <AppText variant="hero">{settings.time}</AppText>
-          <IconDisc name="pencil" size={PENCIL} />
+          <IconDisc name="create-outline" size={PENCIL} />
         </Row>
       </Touchable>
       <WeekdayPicker chosen={settings.weekdays} onToggle={toggle} />

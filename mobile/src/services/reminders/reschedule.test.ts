@@ -9,6 +9,7 @@ import {
   phone,
   setClock,
 } from './testing/phone';
+import { AppState } from 'react-native';
 import { i18n } from '../../i18n/i18n';
 import { changeSettings } from '../../stores/reminderStore';
 import { rows } from '../../testing/mocks/androidStorage';
@@ -146,6 +147,10 @@ describe('travel', () => {
     expect(bodies()[0]).toMatch(/^You have changed time zone/);
 
     const warned = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    AppState.currentState = 'background';
+    await topUp('quietly');
+    expect(bodies()[0]).toMatch(/^You have changed time zone/);
+    AppState.currentState = 'active';
     await topUp('quietly');
     warned.mockRestore();
     expect([pendingTimes()[0], bodies()[0]]).toEqual([

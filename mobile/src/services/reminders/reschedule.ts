@@ -1,4 +1,5 @@
 import { MAX_PENDING, MID_MORNING, planReminders, type Reminder } from '@charity/rules/prayer/reminders';
+import { AppState } from 'react-native';
 import { i18n } from '../../i18n/i18n';
 import { readStoredAccountId } from '../session';
 import { notifier } from './notifier';
@@ -81,7 +82,9 @@ export async function followPhone(accountId: string, effort: Exclude<Effort, 'as
   await updateSaved(accountId, ({ settings }) => {
     if (settings.place?.source === 'city') return {};
     if (typeof found !== 'string') return { settings: { ...settings, place: found }, unlocatedIn: null };
-    return effort === 'quietly' && settings.place ? { unlocatedIn: phoneZoneName() } : {};
+    // iOS also mounts the app for a background task, where having no fix proves nothing.
+    const reallyTried = effort === 'quietly' && AppState.currentState !== 'background';
+    return reallyTried && settings.place ? { unlocatedIn: phoneZoneName() } : {};
   });
   await reschedule();
 }
