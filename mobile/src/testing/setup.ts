@@ -22,6 +22,7 @@ jest.mock('expo-task-manager', () => require('./mocks/taskManager'));
 jest.mock('@rnmapbox/maps', () => require('./mocks/mapbox'));
 jest.mock('expo-notifications', () => require('./mocks/notifications'));
 jest.mock('expo-intent-launcher', () => require('./mocks/intentLauncher'));
+jest.mock('@react-native-community/datetimepicker', () => require('./mocks/dateTimePicker'));
 jest.mock('expo-background-task', () => require('./mocks/backgroundTask'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-haptics', () => ({

@@ -21,10 +21,9 @@ import { registered } from '../../testing/mocks/backgroundTask';
 import { tray } from '../../testing/mocks/notifications';
 
 jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'org.example.run' } } }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: require('react-native').View,
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+// The real one's throttle would wait out every jump of these tests' clock.
+jest.mock('@tanstack/query-async-storage-persister', () => ({
+  createAsyncStoragePersister: () => ({ persistClient() {}, restoreClient() {}, removeClient() {} }),
 }));
 // Jest has no dynamic import.
 jest.mock('../../services/reminders/cityList', () => ({
@@ -63,7 +62,6 @@ const returnToApp = () =>
 
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
-// The tests run in the order of their dates, because the query cache's throttle waits out a clock set back.
 test('prayer report 5, prayer report 17: a far city names its zone, and the screen says why Isha is later in Ramadan', async () => {
   setClock('2027-02-20T08:00Z');
   await launchWith({ place: MAKKAH });

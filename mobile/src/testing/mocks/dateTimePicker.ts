@@ -1,0 +1,3 @@
+export { View as default } from 'react-native';
+
+export const DateTimePickerAndroid = { open: jest.fn(), dismiss: jest.fn() };
