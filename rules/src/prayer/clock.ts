@@ -1,3 +1,4 @@
+import { toLatinDigits } from '../digits';
 import { DAY_MS, MINUTE_MS, utcOffsetMinutes } from '../zones';
 
 /** A calendar date as days since 1 January 1970, so that "tomorrow" is + 1 whatever the clocks do. */
@@ -45,7 +46,9 @@ export function instantAt(day: Day, time: string, zone: Zone): number {
 
 /** Reads a time as people type it: "7", "730", "7h30", "19.30", "7:30 pm". Null if it is no time of day. */
 export function parseTime(typed: string): string | null {
-  const match = /^(\d{1,2})\s*[:.h]?\s*(\d{2})?\s*(?:([ap])\.?m?\.?)?$/.exec(typed.trim().toLowerCase());
+  const match = /^(\d{1,2})\s*[:.h]?\s*(\d{2})?\s*(?:([ap])\.?m?\.?)?$/.exec(
+    toLatinDigits(typed).trim().toLowerCase(),
+  );
   if (!match) return null;
   const [, hourText, minutes = '00', half] = match;
   const hour = Number(hourText);

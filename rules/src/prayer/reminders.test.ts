@@ -134,5 +134,6 @@ test.each([
 test('reads a time as people type it', () => {
   const typed = ['7', '730', ' 07:30 ', '7h30', '19h', '19.30', '7:30 PM', '12am', '1930'];
   expect(typed.map(parseTime).join(' ')).toBe('07:00 07:30 07:30 07:30 19:00 19:30 19:30 00:00 19:30');
+  expect(parseTime('١٩:٣٠')).toBe('19:30');
   for (const bad of ['', '24:00', '7:60', '7:3', '13pm', 'noon']) expect(parseTime(bad)).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { toLatinDigits } from '@charity/rules/digits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput } from 'react-native';
@@ -19,7 +20,9 @@ interface Props {
 const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 function readMinutes(typed: string): number {
-  const plain = typed.replace(/\s|min$/g, '').replace(/[−–]/, '-');
+  const plain = toLatinDigits(typed)
+    .replace(/\s|min$/g, '')
+    .replace(/[−–]/, '-');
   return /^[+-]?\d+$/.test(plain) ? Number(plain) : NaN;
 }
 
