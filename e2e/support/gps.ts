@@ -1,28 +1,11 @@
+import { fileURLToPath } from 'node:url';
 import { course } from '../../rules/src/recording/testing/courses';
 import { button, expect, shown } from './test';
 
-/**
- * Replaces the browser's location with one that tests feed. Playwright's own cannot choose a fix's time, and
- * loses fixes that come quickly. Call it before opening the app.
- */
+/** Replaces the browser's location with one that tests feed. Call it before opening the app. */
 export async function installGps(page) {
   await page.context().grantPermissions(['geolocation']);
-  await page.addInitScript(() => {
-    const watches = new Map();
-    let lastId = 0;
-    const geolocation = {
-      watchPosition: (onPosition) => (watches.set(++lastId, onPosition), lastId),
-      clearWatch: (id) => watches.delete(id),
-      getCurrentPosition: () => {},
-    };
-    Object.defineProperty(navigator, 'geolocation', { value: geolocation });
-    window.emitFixes = (fixes) => {
-      for (const { t, lat, lon, accuracyM = 5, altitudeM = null } of fixes) {
-        const coords = { latitude: lat, longitude: lon, accuracy: accuracyM, altitude: altitudeM };
-        for (const onPosition of watches.values()) onPosition({ timestamp: t, coords });
-      }
-    };
-  });
+  await page.addInitScript({ path: fileURLToPath(new URL('fakeGeolocation.js', import.meta.url)) });
 }
 
 /** Exactly this many metres due north, one fix a second. */

@@ -6,8 +6,8 @@ const SLOW_MS = 10_000;
 /** Multiples of the jitter: how much of a move may be noise, and how far a standing phone may wander. */
 const NOISE_PER_JITTER = 3;
 const WANDER_PER_JITTER = 30;
-/** A fix's accuracy is the radius that holds it two times in three; this multiple, 19 times in 20. */
-const WANDER_PER_ACCURACY = 1.6;
+/** A fix's accuracy is the radius that holds it two times in three; twice that, 99 times in 100. */
+const WANDER_PER_ACCURACY = 2;
 const MIN_WANDER_M = 4;
 const MAX_WANDER_M = 25;
 /** A stop left within this time was slow going, not standing, so all of its way counts. */
