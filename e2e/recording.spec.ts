@@ -2,8 +2,8 @@ import { listActivities } from '@charity/rules/contract/activities';
 import { formatKm, formatShare } from '@charity/rules/format';
 import { existsSync, readFileSync } from 'node:fs';
 import { course } from '../rules/src/recording/testing/courses';
-import { uploadOf } from '../rules/src/testing/uploads';
 import { expectAccessible } from './support/access';
+import { part, saveAndSync, saved } from './support/activities';
 import {
   finishRecording,
   installGps,
@@ -16,13 +16,10 @@ import { button, expect, shown, test } from './support/test';
 
 const IPHONE_RUN = new URL('../../shared/tracks/run-iphone4s-10k.json', import.meta.url);
 
-const figure = (page, testId) => page.getByTestId(testId).filter({ visible: true });
-const saved = async (member) => (await member.call(listActivities, { query: {} })).activities;
-
-async function save(page, member, count = 1) {
-  await page.getByRole('button', { name: /^Save/ }).click();
-  await expect.poll(() => saved(member)).toHaveLength(count);
-  return saved(member);
+/** Saves, and gives all the member's activities as the server holds them. */
+async function save(page, member) {
+  await saveAndSync(page);
+  return (await member.call(listActivities, { query: {} })).activities;
 }
 
 test('a refused permission is explained, and Start stays off', async ({ page, openAs }) => {
@@ -51,20 +48,20 @@ test('track report 9: GPS lost, auto-pause and pause each say what they are', as
   await openAs(undefined, 'record');
   await startRecording(page, fixes[0]);
   await playFixes(page, fixes.slice(0, 101));
-  await expect(figure(page, 'live-distance')).toHaveText('0.30');
+  await expect(part(page, 'live-distance')).toHaveText('0.30');
 
   await page.clock.fastForward(60_000);
   await expect(shown(page, 'GPS lost')).toBeVisible();
   await expectAccessible(page);
   await playFixes(page, fixes.slice(160));
   await expect(shown(page, 'Auto-paused')).toBeVisible();
-  await expect(figure(page, 'live-distance')).toHaveText('0.60');
+  await expect(part(page, 'live-distance')).toHaveText('0.60');
 
   await button(page, 'Pause').click();
   await expect(shown(page, 'Paused')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Finish').click({ delay: 2500 });
-  await expect(figure(page, 'activity-distance')).toHaveText('0.60');
+  await expect(part(page, 'activity-distance')).toHaveText('0.60 km');
 });
 
 test('a run killed twice is recovered as one activity, without the dead time', async ({ page, openAs }) => {
@@ -93,11 +90,11 @@ test('a run killed twice is recovered as one activity, without the dead time', a
   await page.goto('/app/');
   await button(page, 'Later').click();
   await button(page, 'Save your last activity').click();
-  await expect(figure(page, 'activity-distance')).toHaveText('3.20');
-  const [activity] = await save(page, member);
-  expect(activity).toMatchObject({ distanceM: 3200, points: 32 });
+  await expect(part(page, 'activity-distance')).toHaveText('3.20 km');
+  const activities = await save(page, member);
+  expect(activities).toMatchObject([{ distanceM: 3200, points: 32 }]);
   // 1,280 s of running, and up to 10 s at each of the four button presses.
-  expect(activity.movingSeconds).toBeLessThanOrEqual(1320);
+  expect(activities[0].movingSeconds).toBeLessThanOrEqual(1320);
 });
 
 test('a simulated run earns points each time it is tried', async ({ page, openAs, server }) => {
@@ -106,7 +103,8 @@ test('a simulated run earns points each time it is tried', async ({ page, openAs
     await openAs(member, 'record');
     await button(page, 'Try a simulated run').click();
     await expect(page).toHaveURL(/\/finish$/, { timeout: 60_000 });
-    for (const { points } of await save(page, member, count)) expect(points).toBeGreaterThan(20);
+    const activities = await save(page, member);
+    expect(activities.filter(({ points }) => points > 20)).toHaveLength(count);
   }
 });
 
@@ -117,25 +115,24 @@ if (existsSync(IPHONE_RUN)) {
     server,
   }) => {
     const rival = await server.signUp({ houseId: 'nature' });
-    const body = uploadOf({ startedAt: '2027-01-10T08:00:00Z', distanceM: 30_000 });
-    await rival.inject({ method: 'POST', url: '/activities', payload: body });
+    await saved(rival, { startedAt: '2027-01-10T08:00:00Z', distanceM: 30_000 });
     await installGps(page);
     const member = await openAs();
     await recordTrack(page, JSON.parse(readFileSync(IPHONE_RUN, 'utf8')).points);
-    const km = await figure(page, 'activity-distance').innerText();
-    await expect(figure(page, 'share-change')).toBeVisible();
-    const shareOnFinish = await figure(page, 'share-change').innerText();
+    const km = await part(page, 'activity-distance').innerText();
+    await expect(part(page, 'share-change')).toBeVisible();
+    const shareOnFinish = await part(page, 'share-change').innerText();
 
     const [{ distanceM, points }] = await save(page, member);
     expect(Math.abs(distanceM / 10_010 - 1)).toBeLessThan(0.02);
-    expect([km, points]).toEqual([formatKm(distanceM, 'en'), Math.floor(distanceM / 100)]);
+    expect([km, points]).toEqual([`${formatKm(distanceM, 'en')} km`, Math.floor(distanceM / 100)]);
     expect(shareOnFinish).toContain(formatShare(points / (points + 300), 'en'));
     await expect(page).toHaveURL(/\/activities\//);
-    await expect(figure(page, 'activity-distance')).toHaveText(km);
+    await expect(part(page, 'activity-distance')).toHaveText(km);
     await page.goto('/app/history');
-    await expect(figure(page, 'activity-row')).toContainText(km);
+    await expect(part(page, 'activity-row')).toContainText(km);
     await page.goto('/app/points');
-    await expect(figure(page, 'points-row')).toContainText(km);
-    await expect(figure(page, 'month-total')).toHaveText(String(points));
+    await expect(part(page, 'points-row')).toContainText(km);
+    await expect(part(page, 'month-total')).toHaveText(String(points));
   });
 }
