@@ -133,6 +133,6 @@ if (existsSync(IPHONE_RUN)) {
     await expect(part(page, 'activity-row')).toContainText(km);
     await page.goto('/app/points');
     await expect(part(page, 'points-row')).toContainText(km);
-    await expect(part(page, 'month-total')).toHaveText(String(points));
+    await expect(part(page, 'month-total')).toHaveText(`${points} pts`);
   });
 }

@@ -69,8 +69,7 @@ it('track report 5: a training run shows its target and a failed write, and surv
   await tap('Back');
   await tap('Save your last activity');
   await tap('Save');
-  await waitFor(async () => {
-    const { activities } = await member.call(listActivities, { query: {} });
-    expect(activities).toMatchObject([{ distanceM: 1000, sessionId: 'beginner-1-1' }]);
-  });
+  await screen.findByText('Points earned');
+  const { activities } = await act(() => member.call(listActivities, { query: {} }));
+  expect(activities).toMatchObject([{ distanceM: 1000, sessionId: 'beginner-1-1' }]);
 });
