@@ -8,6 +8,13 @@ import { ROOT } from '../setup/steps.mjs';
 const project = process.env.npm_config_local_prefix ?? ROOT;
 const isForAnotherProject = realpathSync(project) !== realpathSync(ROOT);
 
+// Installing globally from git, npm links its own temporary clone, deletes it, and reports success.
+const isGlobalFromGit = process.env._PACOTE_NO_PREPARE_ && process.env.npm_config_global === 'true';
+if (isGlobalFromGit && process.env.npm_config_install_links !== 'true') {
+  console.error('To install globally from git, npm needs the flag --install-links. Add it and try again.');
+  process.exit(1);
+}
+
 if (process.argv[2] === 'pack' || isForAnotherProject) {
   // The flags of the npm that called must not steer the install of the build tools.
   const OUTER_FLAGS = /^npm_config_(global|location|prefix|local_prefix|dry_run|json)$/i;
