@@ -158,10 +158,27 @@ test('a title that is too long is explained beside its field, and nothing is los
   const title = page.getByRole('textbox', { name: 'Title' });
   await title.fill('x'.repeat(61));
   await button(page, 'Save').click();
-  await expect(shown(page, 'Use at most 60 characters. This has 61.')).toBeInViewport();
+  await expect(shown(page, 'Use at most 60 characters. This has 61.').last()).toBeInViewport();
   await expect(title).toHaveValue('x'.repeat(61));
 
   await title.fill('  جري الصباح 🌅 ');
   await saveAndSync(page);
   expect(await onServer(member)).toMatchObject([{ title: 'جري الصباح 🌅' }]);
+});
+
+test('a save that the device cannot store says so, and works when tried again', async ({ page, openAs }) => {
+  const member = await openAs();
+  await recordTrack(page, RUN);
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (!key.includes('/queue/')) return setItem.call(this, key, value);
+      Storage.prototype.setItem = setItem;
+      throw new Error('The disk is full.');
+    };
+  });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText(/Not saved yet.*The disk is full/);
+  await saveAndSync(page);
+  expect(await onServer(member)).toMatchObject([{ points: 32 }]);
 });

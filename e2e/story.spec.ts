@@ -56,6 +56,7 @@ test('check 12: the exported story holds the route, the distance and the House b
   // The figures in the image are this activity's own: another distance draws other pixels.
   const { id } = await saved(member, { startedAt: '2027-01-10T08:00:00Z', distanceM: 1110 });
   await page.goto(`/app/activities/${id}/story`);
+  await button(page, 'Later').click();
   expect((await exportStory(page)).distance.length).toBeLessThan(story.distance.length * 0.85);
 });
 

@@ -20,6 +20,15 @@ export function checkedDraft({ title, type }: ActivityDraft): ActivityDraft | nu
   return checked.success ? { title: checked.data, type } : null;
 }
 
+export function useTitleProblem(draft: ActivityDraft): string | undefined {
+  const { t } = useTranslation();
+  if (checkedDraft(draft)) return undefined;
+  const length = [...draft.title.trim().normalize()].length;
+  return length > MAX_TITLE_LENGTH
+    ? t('activities.form.titleTooLong', { max: MAX_TITLE_LENGTH, length })
+    : t('activities.form.titleUnreadable');
+}
+
 interface Props {
   draft: ActivityDraft;
   defaultTitle: string;
@@ -29,11 +38,6 @@ interface Props {
 
 export function ActivityFields({ draft, defaultTitle, titleRef, onChange }: Props) {
   const { t } = useTranslation();
-  const length = [...draft.title.trim().normalize()].length;
-  const problem =
-    length > MAX_TITLE_LENGTH
-      ? t('activities.form.titleTooLong', { max: MAX_TITLE_LENGTH, length })
-      : t('activities.form.titleUnreadable');
   return (
     <Column gap="md">
       <TextField
@@ -41,7 +45,7 @@ export function ActivityFields({ draft, defaultTitle, titleRef, onChange }: Prop
         label={t('activities.form.title')}
         placeholder={defaultTitle}
         value={draft.title}
-        error={checkedDraft(draft) ? undefined : problem}
+        error={useTitleProblem(draft)}
         returnKeyType="done"
         onChangeText={(title) => onChange({ ...draft, title })}
       />

@@ -6,6 +6,7 @@ import { usePalette } from '../../theme/ThemeProvider';
 import type { Split } from './splits';
 
 const HEIGHT = 120;
+const WIDEST_SLOT = 56;
 const SHORTEST_BAR = 0.3;
 /** So that a few seconds between kilometres do not look like a collapse. */
 const LEAST_SPREAD_SECONDS = 90;
@@ -23,14 +24,15 @@ export function SplitsChart({ splits }: { splits: Split[] }) {
   const paces = splits.filter(({ distanceM }) => distanceM >= 1000).map(({ secPerKm }) => secPerKm);
   const fastest = Math.min(...paces);
   const spread = Math.max(Math.max(...paces) - fastest, LEAST_SPREAD_SECONDS);
-  const slot = width / splits.length;
+  const slot = Math.min(width / splits.length, WIDEST_SLOT);
+  const left = (width - slot * splits.length) / 2;
   const gap = Math.min(8, slot / 4);
   const bars = (isFastest: boolean) =>
     splits
       .map((split, index) => {
         if (split.isFastest !== isFastest) return '';
         const slowness = Math.min(1, Math.max(0, (split.secPerKm - fastest) / spread));
-        return bar(index * slot + gap / 2, slot - gap, HEIGHT * (1 - slowness * (1 - SHORTEST_BAR)));
+        return bar(left + index * slot + gap / 2, slot - gap, HEIGHT * (1 - slowness * (1 - SHORTEST_BAR)));
       })
       .join('');
   return (

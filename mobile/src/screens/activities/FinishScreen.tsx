@@ -3,7 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { ActivityFields, checkedDraft } from '../../components/activities/ActivityFields';
+import { ActivityFields, checkedDraft, useTitleProblem } from '../../components/activities/ActivityFields';
 import { SummaryCard } from '../../components/activities/SummaryCard';
 import { useActivityText } from '../../components/activities/useActivityText';
 import { Button, IconButton } from '../../components/common/Button';
@@ -20,6 +20,7 @@ import { errorMessage } from '../../i18n/errorMessage';
 import { scoringBasisQuery } from '../../queries/points';
 import { buzzSuccess } from '../../services/haptics';
 import { discardRecording, saveRecording, useRecordingStore } from '../../stores/recordingStore';
+import { SPACE } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/navigation';
 import { Outcome } from './Outcome';
 
@@ -27,7 +28,13 @@ function Suggestion({ type, onAccept }: { type: Exclude<ActivityType, 'run'>; on
   const { t } = useTranslation();
   return (
     <Notice icon="bulb-outline" message={t(`activities.finish.suggest.${type}`)}>
-      <Button label={t(`activities.finish.accept.${type}`)} look="outline" size="small" onPress={onAccept} />
+      <Button
+        label={t(`activities.finish.accept.${type}`)}
+        look="outline"
+        size="small"
+        style={{ marginTop: SPACE.xs }}
+        onPress={onAccept}
+      />
     </Notice>
   );
 }
@@ -46,18 +53,25 @@ function Summary({ finished, onSaved, onDiscarded, onStory }: SummaryProps) {
   const text = useActivityText(activity);
   const titleRef = useRef<TextInput>(null);
   const [confirming, setConfirming] = useState(false);
+  const [hasTried, setHasTried] = useState(false);
+  const titleProblem = useTitleProblem(draft);
   const save = useMutation({ mutationFn: saveRecording, onSuccess: ({ id }) => onSaved(id) });
   const discard = useMutation({ mutationFn: discardRecording, onSuccess: onDiscarded });
   const editTitle = () => titleRef.current?.focus();
 
   function submit() {
     const checked = checkedDraft(draft);
+    setHasTried(!checked);
     if (checked) save.mutate(checked);
     else editTitle();
   }
 
   const footer = (
     <>
+      {/* The field and its own message may have been scrolled away. */}
+      {hasTried && titleProblem && (
+        <Notice tone="bad" title={t('activities.form.title')} message={titleProblem} />
+      )}
       {save.error && (
         <Notice tone="bad" title={t('activities.finish.saveFailed')} message={errorMessage(save.error)} />
       )}

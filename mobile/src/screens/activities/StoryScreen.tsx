@@ -64,8 +64,10 @@ function Story({ view: { activity, segments } }: { view: ActivityView }) {
   return (
     <View style={styles.stage}>
       {/* The copy that is captured lies behind the screen, at one point of the image to each device pixel. */}
-      <View aria-hidden ref={fullSize} collapsable={false} style={styles.behind}>
-        <StoryCard {...card} width={STORY_PIXELS.width / PixelRatio.get()} />
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.behind]}>
+        <View ref={fullSize} collapsable={false} style={styles.fullSize}>
+          <StoryCard {...card} width={STORY_PIXELS.width / PixelRatio.get()} />
+        </View>
       </View>
       <Screen title={t('activities.story.title')} footer={footer}>
         <View testID="story-preview" style={styles.preview}>
@@ -99,7 +101,8 @@ export function StoryScreen({ route }: ScreenProps<'Story'>) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden' },
-  behind: { position: 'absolute', top: 0, left: 0 },
+  stage: { flex: 1 },
+  behind: { overflow: 'hidden' },
+  fullSize: { position: 'absolute' },
   preview: { alignSelf: 'center', overflow: 'hidden', borderRadius: RADIUS.xl },
 });
