@@ -1,3 +1,4 @@
+import { toLatinDigits } from '../digits';
 import { CURRENCY_SIGNS, digitsOf, fromDecimal, toDecimal, type Currency } from './money';
 import { RATE_DIGITS, WHOLE_RATE } from './pool';
 
@@ -11,10 +12,9 @@ const refuse = (message: string): Parsed => ({ ok: false, message });
 const GROUPED = /^[1-9]\d{0,2}([ .,'])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 
 function tidy(typed: string): string {
-  return typed
+  return toLatinDigits(typed)
     .normalize('NFKC')
     .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069\u061c]/g, '')
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/٫/g, '.')
     .replace(/[٬’]/g, "'")
     .replace(/\s+/g, ' ')
