@@ -8,13 +8,19 @@ interface Entry {
   kind: 'name' | 'alias' | 'laterWord';
 }
 
-/** Everything a city can be found by, filed under its first letter in order of population. */
+/** Everything a city can be found by, filed under its first two letters in order of population. */
 function buildIndex({ names, aliases }: CityTable): Map<string, Entry[]> {
   const index = new Map<string, Entry[]>();
+  function file(under: string, entry: Entry) {
+    const entries = index.get(under);
+    if (entries) entries.push(entry);
+    else index.set(under, [entry]);
+  }
   function add(key: string, id: number, kind: Entry['kind']) {
-    const entries = index.get(key.charAt(0));
-    if (entries) entries.push({ key, id, kind });
-    else index.set(key.charAt(0), [{ key, id, kind }]);
+    const entry = { key, id, kind };
+    if (key.length > 1) file(key.slice(0, 2), entry);
+    // One letter says too little to search other spellings by.
+    if (kind === 'name') file(key.charAt(0), entry);
   }
   names.forEach((name, id) => {
     const words = foldedWords(name);
@@ -44,7 +50,7 @@ export function createCitySearch(table: CityTable): (typed: string) => City[] {
   /** Whole names in any spelling first, then names that begin so, then other spellings and later words. */
   function find(name: string, area: string): number[] {
     const [whole, begun, other]: [number[], number[], number[]] = [[], [], []];
-    for (const { key, id, kind } of index.get(name.charAt(0)) ?? []) {
+    for (const { key, id, kind } of index.get(name.slice(0, 2)) ?? []) {
       if (!key.startsWith(name) || (area && !liesIn(id, area))) continue;
       if (key === name && kind !== 'laterWord') whole.push(id);
       else if (kind !== 'name') other.push(id);

@@ -43,7 +43,7 @@ export function windowsOfDays(timetable: Timetable, first: Day, last: Day): Pray
   return windows;
 }
 
-export interface NearPrayer {
+interface NearPrayer {
   name: PrayerWindow['name'];
   at: number;
   /** Whole minutes to go, rounded up. 0 or less once it has begun. */
