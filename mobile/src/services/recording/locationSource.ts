@@ -17,9 +17,11 @@ const EVERY_SECOND = {
 /** `ask` lets the system show its permission dialog, if it still will. */
 export async function locationAccess(ask: boolean): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return 'off';
-  const { granted, ios, android } = await (ask
-    ? Location.requestForegroundPermissionsAsync()
-    : Location.getForegroundPermissionsAsync());
+  const known = await Location.getForegroundPermissionsAsync();
+  // Not asked yet, because location was off when the screen opened.
+  const unasked = known.status === Location.PermissionStatus.UNDETERMINED;
+  const { granted, ios, android } =
+    ask || unasked ? await Location.requestForegroundPermissionsAsync() : known;
   if (!granted) return 'denied';
   return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
 }

@@ -1,7 +1,7 @@
 import type { ActivityType, ActivityUpload } from '@charity/rules/contract/activities';
 import type { Fix } from '@charity/rules/recording/fix';
 import { randomUUID } from 'expo-crypto';
-import { getCalendars } from 'expo-localization';
+import { phoneZoneName } from '../reminders/phoneZone';
 import { eraseJournal, type Header, type Training } from './journal';
 import { startUpdates, stopUpdates } from './locationSource';
 import { canResume, Recording, type RecordingSnapshot, type SaveEdit } from './recording';
@@ -136,7 +136,7 @@ export class Tracker {
   }
 
   private begin(details: Omit<Header, 'id' | 'timeZone'>): Recording {
-    const header = { id: randomUUID(), timeZone: getCalendars()[0].timeZone ?? 'UTC', ...details };
+    const header = { id: randomUUID(), timeZone: phoneZoneName(), ...details };
     return (this.recording = Recording.begin(this.accountId, header, this.onChange));
   }
 
