@@ -32,7 +32,7 @@ function Refusal({ id, refusal }: { id: string; refusal: ErrorReply }) {
       <AppText variant="small">{t('activities.sync.refusedHint')}</AppText>
       <Button
         label={t('common.retry')}
-        look="secondary"
+        look="outline"
         size="small"
         onPress={() => void retryRefused(accountId, id).catch(showError)}
       />

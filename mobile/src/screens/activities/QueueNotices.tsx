@@ -18,7 +18,7 @@ export function QueueNotices() {
         <Notice tone="caution" message={t('activities.sync.refusedCount', { count: refused.length })}>
           <Button
             label={t('activities.sync.seeWhy')}
-            look="secondary"
+            look="outline"
             size="small"
             onPress={() => open(first.id)}
           />
