@@ -10,7 +10,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import type { TestMember } from './server';
 
-const TEST_SETTINGS = {
+export const TEST_SETTINGS = {
   currency: 'EUR',
   baseSharePct: '12,37 %',
   solidaireExtraPct: '7.19',
