@@ -24,18 +24,12 @@ export type ZeroReason = z.infer<typeof zeroReason>;
 // Each number of a polyline ends on a character below "_", and no coordinate needs more than seven.
 const BROKEN_POLYLINE = /[^?-~]|[_-~]{7}|[_-~]$/;
 
-/** An offset can carry a date out of the years that a month may be in. */
-const recordedInstant = instant.refine(
-  (value) => String(new Date(value).getUTCFullYear()).startsWith('2'),
-  'Use a date from the year 2000 on.',
-);
-
 const recording = z.object({
   id,
   type: activityType,
   title: activityTitle.default(''),
-  startedAt: recordedInstant,
-  endedAt: recordedInstant,
+  startedAt: instant,
+  endedAt: instant,
   /** The IANA zone where it was recorded. A name that the server does not know is kept, and counts as UTC. */
   timeZone: z.string().regex(/^[ -~]{0,64}$/, 'Use a time zone such as Europe/Paris.'),
   movingSeconds: count.max(30 * 86_400),
