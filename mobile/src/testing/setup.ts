@@ -25,6 +25,12 @@ jest.mock('expo-intent-launcher', () => require('./mocks/intentLauncher'));
 jest.mock('@react-native-community/datetimepicker', () => require('./mocks/dateTimePicker'));
 jest.mock('expo-background-task', () => require('./mocks/backgroundTask'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual('expo-apple-authentication'),
+  isAvailableAsync: async () => require('react-native').Platform.OS === 'ios',
+  signInAsync: jest.fn(),
+  AppleAuthenticationButton: require('react-native').Pressable,
+}));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => {}),

@@ -13,13 +13,6 @@ import { codeSentTo, cutNetwork, newEmail, signIn } from '../../testing/backend'
 import { rows } from '../../testing/mocks/androidStorage';
 import { keychain } from '../../testing/mocks/secureStore';
 
-jest.mock('expo-apple-authentication', () => ({
-  ...jest.requireActual('expo-apple-authentication'),
-  isAvailableAsync: async () => require('react-native').Platform.OS === 'ios',
-  signInAsync: jest.fn(),
-  AppleAuthenticationButton: require('react-native').Pressable,
-}));
-
 afterEach(() => jest.restoreAllMocks());
 
 test('a new runner signs in, picks a House and sees 0 points; the token is in the keychain alone', async () => {
