@@ -9,7 +9,12 @@ export type PlanId = z.infer<typeof planId>;
 
 export const month = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'Use a month such as 2027-01.');
 /** Judged in UTC, since an offset can carry a date out of the years that a month may be in. */
-export const instant = z.iso.datetime({ offset: true }).refine((value) => Math.floor(new Date(value).getUTCFullYear() / 1000) === 2, 'Use a date from the year 2000 on.');
+export const instant = z.iso
+  .datetime({ offset: true })
+  .refine(
+    (value) => Math.floor(new Date(value).getUTCFullYear() / 1000) === 2,
+    'Use a date from the year 2000 on.',
+  );
 export const count = z.int().min(0);
 export const share = z.number().min(0).max(1);
 export const cursor = z.string().max(200);
