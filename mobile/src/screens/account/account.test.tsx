@@ -7,6 +7,7 @@ import { createHash } from 'node:crypto';
 import { Platform } from 'react-native';
 import { api, apiAs } from '../../services/api';
 import { askApple } from '../../services/appleSignIn';
+import released from '../../services/fixtures/launch-v1.json';
 import { currentAccountId, restoreSession } from '../../services/session';
 import { launchApp, tap } from '../../testing/app';
 import { codeSentTo, cutNetwork, newEmail, signIn } from '../../testing/backend';
@@ -81,4 +82,13 @@ test("Apple's button shows on iOS alone, where the server takes Apple's tokens",
   launchApp();
   await screen.findByText(/sample community/);
   expect(screen.queryAllByTestId('apple-sign-in')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+});
+
+test('a session, preferences and cache stored by release 1.0 open offline', async () => {
+  for (const [key, value] of Object.entries(released)) rows.set(key, value);
+  keychain.set('session-token', 'token');
+  cutNetwork();
+  launchApp();
+  expect(await screen.findByTestId('month-points')).toHaveTextContent('851');
+  expect(screen.getByTestId('share-water')).toHaveTextContent('33,34 %');
 });
