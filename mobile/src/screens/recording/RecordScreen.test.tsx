@@ -68,7 +68,7 @@ it('track report 5: a training run shows its target and a failed write, and surv
   await screen.findByTestId('activity-distance');
   await tap('Back');
   await tap('Save your last activity');
-  await tap('Save');
+  fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
   await screen.findByText('Points earned');
   const { activities } = await act(() => member.call(listActivities, { query: {} }));
   expect(activities).toMatchObject([{ distanceM: 1000, sessionId: 'beginner-1-1' }]);
