@@ -8,7 +8,7 @@ export interface Position {
 /** Stretches of a route. No line joins one to the next: a pause lies between them. */
 export type Segments = readonly (readonly Position[])[];
 
-export interface EncodedRoute {
+interface EncodedRoute {
   polyline: string;
   segmentBreaks: number[];
 }

@@ -2,7 +2,7 @@ import { id } from '@charity/rules/contract/fields';
 import { invalid } from './refusals';
 
 /** A place in a list that runs downward by a number (an instant, or points) and then by id. */
-export interface Place {
+interface Place {
   key: number;
   id: string;
 }

@@ -13,7 +13,7 @@ import { onTestFinished } from 'vitest';
 
 const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
 
-export interface Launch {
+interface Launch {
   /** Settings. None is inherited, so a developer's own DATABASE_URL is never reached. */
   env?: Record<string, string>;
   /** The checkout's own command by default. */

@@ -20,7 +20,7 @@ export function useMe(): Me {
 }
 
 /** A mutation that answers with the account, which then shows everywhere. */
-export function useMeMutation<Input>(change: (input: Input) => Promise<Me>) {
+function useMeMutation<Input>(change: (input: Input) => Promise<Me>) {
   const client = useQueryClient();
   return useMutation({
     mutationFn: change,

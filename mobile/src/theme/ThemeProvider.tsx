@@ -3,7 +3,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { DARK, LIGHT, type Palette } from './palettes';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
-export type ThemeChoice = (typeof THEME_CHOICES)[number];
+type ThemeChoice = (typeof THEME_CHOICES)[number];
 
 const PaletteContext = createContext(LIGHT);
 

@@ -6,7 +6,7 @@ export const RADIUS = { sm: 10, md: 14, lg: 18, xl: 24, pill: 999 } as const;
 /** The least width and height of anything that can be tapped. */
 export const TARGET = 44;
 
-export type Weight = 400 | 600 | 700 | 800 | 900;
+type Weight = 400 | 600 | 700 | 800 | 900;
 
 /** Android cannot pick a weight within a bundled family, so each weight is a family of its own. */
 export const fontFamily = (weight: Weight) => `Inter${weight}`;

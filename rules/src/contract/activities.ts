@@ -75,8 +75,7 @@ const scoredActivity = recording.extend({
   voidNote: z.string().nullable(),
 });
 
-export const activity = scoredActivity.extend({ userId: id, status: z.literal('saved') });
-export type Activity = z.output<typeof activity>;
+const activity = scoredActivity.extend({ userId: id, status: z.literal('saved') });
 
 export const activitySummary = scoredActivity
   .omit({ splitSeconds: true, polyline: true, segmentBreaks: true })

@@ -14,7 +14,7 @@ interface HouseSplit {
   amount: string;
 }
 
-export interface Split {
+interface Split {
   totalPoints: number;
   /** Nobody scored, so each House gets a quarter. */
   isEqual: boolean;

@@ -31,10 +31,9 @@ export const statedPayment = z.object({
 export type StatedPayment = z.infer<typeof statedPayment>;
 
 export const partner = z.object({ name: z.string(), website: z.string().nullable() });
-export type Partner = z.infer<typeof partner>;
 
 /** The operator's own figures. Unless shown they are absent, so that not even a hash can be guessed against. */
-export const revenue = z.object({
+const revenue = z.object({
   revenueAmount: decimal,
   solidaireRevenueAmount: decimal,
   baseSharePct: decimal,
@@ -42,7 +41,6 @@ export const revenue = z.object({
   directAmount: decimal,
   subscribers: byHouse(count),
 });
-export type Revenue = z.infer<typeof revenue>;
 
 export const figures = z.object({
   currency,

@@ -3,7 +3,7 @@ import type { Blocker } from '@charity/rules/fund/draft';
 import type { HouseId } from '@charity/rules/houses';
 
 export const STEP_NAMES = { revenue: 'Revenue', split: 'Split', payments: 'Payments', publish: 'Publish' };
-export type Step = keyof typeof STEP_NAMES;
+type Step = keyof typeof STEP_NAMES;
 
 /** Where each blocker is dealt with. */
 const BLOCKED_STEPS: Record<Blocker['code'], Step> = {

@@ -7,7 +7,7 @@ import { userColumn } from './users';
 // All three tables are written by services/scoring/commit.ts alone, together with the scores that they sum.
 
 /** All of a runner's points, or those earned for one House. */
-export type Board = 'community' | HouseId;
+type Board = 'community' | HouseId;
 
 export const runnerTotals = pgTable(
   'runner_totals',

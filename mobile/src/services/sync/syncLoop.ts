@@ -17,7 +17,7 @@ function waitMs(failures: number): number {
   return Math.min(FIRST_WAIT_MS * 2 ** (failures - 1), LONGEST_WAIT_MS) * (1 + Math.random() / 4);
 }
 
-export interface SyncListener {
+interface SyncListener {
   onAnswer: OnAnswer;
   /** The server's totals have moved. Resolves once the screens have caught up. */
   onSynced: () => Promise<unknown>;
