@@ -64,7 +64,7 @@ test('point parameters are checked, refused from a stale tab, saved and logged',
   await field(page, 'Points per kilometre run').fill('5000');
   await expect(field(page, 'Points per kilometre run')).toHaveAccessibleDescription('Use at most 1000.');
   await field(page, 'Points per kilometre run').fill('12');
-  await operator.call(setPointConfig, { body: { ...DEFAULT_POINT_CONFIG, paceBonusPts: 7 } });
+  await operator.call(setPointConfig, { body: { ...DEFAULT_POINT_CONFIG, paceBonusPts: 7, version: 0 } });
   await button(page, 'Save the point parameters').click();
   await button(page, 'Load the latest').click();
   await expect(field(page, 'Pace bonus')).toHaveValue('7');
@@ -74,7 +74,7 @@ test('point parameters are checked, refused from a stale tab, saved and logged',
   expect((await operator.call(getPointSettings)).config).toMatchObject({ ptsPerKmRun: 12, walkFactor: 0.6 });
 
   await link(page, 'Log').click();
-  const entry = page.getByRole('listitem').filter({ hasText: 'Point config changed' }).first();
+  const entry = page.getByRole('listitem').filter({ hasText: 'Point parameters changed' }).first();
   await expect(entry).toContainText('admin@example.com');
   await expect(entry).toContainText('Points per kilometre: 10 → 12');
 });

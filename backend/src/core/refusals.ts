@@ -15,3 +15,12 @@ export const notFound = (what: string) => refusal(404, 'not_found', `This ${what
 export const invalid = (field: string, message: string) => refusal(400, 'invalid', message, { field });
 
 export const signedOut = () => refusal(401, 'signed_out', 'Sign in to continue.');
+
+export function requireVersion(stored: number, sent: number): void {
+  if (stored === sent) return;
+  throw refusal(
+    409,
+    'stale_version',
+    'This was changed in another tab or by another operator. Reload to see the latest version.',
+  );
+}

@@ -4,7 +4,12 @@ import { getLeaderboard } from '@charity/rules/contract/leaderboards';
 import { deleteMe, updateMe } from '@charity/rules/contract/me';
 import { recordPaidPeriod } from '@charity/rules/contract/plans';
 import { getMyPoints } from '@charity/rules/contract/points';
-import { restoreActivity, setPointConfig, voidActivity } from '@charity/rules/contract/pointsAdmin';
+import {
+  getPointSettings,
+  restoreActivity,
+  setPointConfig,
+  voidActivity,
+} from '@charity/rules/contract/pointsAdmin';
 import { HOUSE_IDS } from '@charity/rules/houses';
 import { monthOf } from '@charity/rules/months';
 import { DEFAULT_POINT_CONFIG } from '@charity/rules/scoring/config';
@@ -116,10 +121,11 @@ test('whatever is done, in any order and at once, every total equals a recomputa
               endsAt: iso(choice % 35),
             },
           }),
-        config: () =>
+        config: async () =>
           operator.call(setPointConfig, {
             body: {
               ...DEFAULT_POINT_CONFIG,
+              version: (await operator.call(getPointSettings)).version,
               walkFactor: choice / 100,
               bonusActivitiesPerDay: 1 + (choice % 3),
             },

@@ -117,12 +117,20 @@ test("an operator sees a user's activities, but nothing of their routes", async 
 test('new parameters hold from now on: an earlier run keeps the old, even uploaded or edited later', async () => {
   const member = await server.signUp();
   const config = { ...DEFAULT_POINT_CONFIG, ptsPerKmRun: 20 };
-  expect(await operator.call(getPointSettings)).toEqual({ config: DEFAULT_POINT_CONFIG, history: [] });
+  expect(await operator.call(getPointSettings)).toEqual({
+    version: 0,
+    config: DEFAULT_POINT_CONFIG,
+    history: [],
+  });
   const clockAhead = await save(member, uploadOf({ startedAt: '2027-01-15T12:10:00Z' }));
   server.clock.advance({ minutes: 1 });
-  await operator.call(setPointConfig, { body: config });
-  const settings = await operator.call(setPointConfig, { body: config });
-  expect(settings).toEqual({ config, history: [{ effectiveAt: '2027-01-15T12:01:00.000Z', config }] });
+  await operator.call(setPointConfig, { body: { ...config, version: 0 } });
+  const settings = await operator.call(setPointConfig, { body: { ...config, version: 0 } });
+  expect(settings).toEqual({
+    version: 1,
+    config,
+    history: [{ effectiveAt: '2027-01-15T12:01:00.000Z', config }],
+  });
   expect((await lastAuditEntry())?.details).toEqual({ before: DEFAULT_POINT_CONFIG, after: config });
 
   server.clock.advance({ days: 100 });
@@ -136,9 +144,21 @@ test('new parameters hold from now on: an earlier run keeps the old, even upload
 });
 
 test('a walk factor with three decimals is refused by name', async () => {
-  const body = { ...DEFAULT_POINT_CONFIG, walkFactor: 0.333 };
+  const body = { ...DEFAULT_POINT_CONFIG, walkFactor: 0.333, version: 0 };
   await expect(operator.call(setPointConfig, { body })).rejects.toMatchObject({
     status: 400,
     reply: { field: 'walkFactor' },
   });
+});
+
+test('of two operators who change the parameters from one version, the second is refused', async () => {
+  const { config, version } = await operator.call(getPointSettings);
+  const change = (changes: object) =>
+    operator.call(setPointConfig, { body: { ...config, ...changes, version } });
+  const first = await change({ paceBonusPts: 7 });
+  await expect(change({ streakBonusPts: 3 })).rejects.toMatchObject({
+    status: 409,
+    reply: { code: 'stale_version' },
+  });
+  expect(await operator.call(getPointSettings)).toEqual(first);
 });

@@ -88,8 +88,8 @@ test('late syncs, deletions and new settings leave a published month byte for by
   await runners[1].call(saveActivity, { body: uploadOf({ startedAt: '2026-12-20T08:00:00Z' }) });
   await runners[0].call(deleteActivity, { params: { id: firstRun.id } });
   await runners[1].call(deleteMe);
-  const { config } = await operator.call(getPointSettings);
-  await operator.call(setPointConfig, { body: { ...config, ptsPerKmRun: 20 } });
+  const { config, version } = await operator.call(getPointSettings);
+  await operator.call(setPointConfig, { body: { ...config, ptsPerKmRun: 20, version } });
   await saveSettings(operator, { baseSharePct: '50', directAmount: '9', currency: 'GBP' });
   expect(await publicTexts('2026-12')).toEqual(before);
   await saveSettings(operator);

@@ -47,7 +47,7 @@ export async function buildCommunity(server: TestServer) {
   });
   const [friend, asker, other] = [await server.signUp(), await server.signUp(), await server.signUp()];
   const operator = await server.signUp({ email: server.ctx.settings.operatorEmails[0] });
-  await operator.call(setPointConfig, { body: { ...DEFAULT_POINT_CONFIG, paceBonusPts: 6 } });
+  await operator.call(setPointConfig, { body: { ...DEFAULT_POINT_CONFIG, paceBonusPts: 6, version: 0 } });
   server.clock.set(TEST_NOW);
 
   const period = await operator.call(recordPaidPeriod, {

@@ -115,7 +115,7 @@ export const EVERY_ROUTE: [route: string, statuses: Statuses, input?: (community
     (c) => withId(c.voided, { reason: 'A run after all' }),
   ],
   ['GET /admin/api/point-config', OPERATOR],
-  ['PUT /admin/api/point-config', OPERATOR, () => ({ body: DEFAULT_POINT_CONFIG })],
+  ['PUT /admin/api/point-config', OPERATOR, () => ({ body: { ...DEFAULT_POINT_CONFIG, version: 1 } })],
   ['GET /admin/api/users/:id/plan-periods', OPERATOR, (c) => withId(c.owner)],
   ['POST /admin/api/users/:id/plan-periods', OPERATOR, (c) => withId(c.friend, c.period)],
   ['DELETE /admin/api/plan-periods/:id', OPERATOR, (c) => withId(c.period)],

@@ -18,6 +18,8 @@ export const instant = z.iso
 export const count = z.int().min(0);
 export const share = z.number().min(0).max(1);
 export const cursor = z.string().max(200);
+/** The version last read. A call with an older one is refused with 409 `stale_version`. */
+export const versioned = z.object({ version: count });
 export const done = z.object({ ok: z.literal(true) });
 
 // PostgreSQL refuses NUL and half a surrogate pair; other control characters are only ever pasted by accident.

@@ -3,7 +3,7 @@ import { change } from '../fund/changes';
 import { blocker, draft, terms } from '../fund/draft';
 import { byHouse, currency, decimal, figures, partner, sha256Hex, statedProof } from '../fund/statement';
 import { endpoint } from './endpoint';
-import { count, houseId, id, month, text } from './fields';
+import { count, houseId, id, month, text, versioned } from './fields';
 import { proofQuery, publishedPage, takeDown } from './transparency';
 
 export const MAX_PROOFS_PER_PAYMENT = 10;
@@ -20,8 +20,6 @@ const website = z
     z.union([z.literal(''), z.httpUrl({ normalize: true })], 'Enter a web address, such as example.org.'),
   );
 
-/** The version last read. A call with an older one is refused with 409 `stale_version`. */
-const versioned = z.object({ version: count });
 const params = z.object({ month });
 
 export const fundSettings = versioned.extend({

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { pointConfig } from '../scoring/config';
 import { activityLine } from './activities';
 import { endpoint } from './endpoint';
-import { cursor, idParams, instant, text } from './fields';
+import { cursor, idParams, instant, text, versioned } from './fields';
 
-const pointSettings = z.object({
+const pointSettings = versioned.extend({
   config: pointConfig,
   /** Newest first. Before the oldest, the defaults stood. */
   history: z.array(z.object({ effectiveAt: instant, config: pointConfig })),
@@ -24,7 +24,7 @@ export const setPointConfig = endpoint({
   path: '/admin/api/point-config',
   access: 'operator',
   summary: 'Set the point parameters for activities that start from now on',
-  body: pointConfig,
+  body: versioned.extend(pointConfig.shape),
   response: pointSettings,
 });
 

@@ -61,7 +61,7 @@ export function describeEntry(entry: AuditEntry) {
     ? [...new Set([...old.keys(), ...now.keys()])].filter((label) => old.get(label) !== now.get(label))
     : [];
   return {
-    title: capitalized(entry.action.replaceAll('_', ' ')),
+    title: capitalized(entry.action.replace('point_config', 'point_parameters').replaceAll('_', ' ')),
     subject: subjectOf(entry),
     changes: changedLabels.map((label) => ({
       label,

@@ -1,7 +1,5 @@
-import { ApiError } from '@charity/rules/contract/errors';
 import { getPointSettings, setPointConfig, type PointSettings } from '@charity/rules/contract/pointsAdmin';
 import { pointConfig } from '@charity/rules/scoring/config';
-import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { Card } from '../../components/Card';
 import { TextField } from '../../components/form/fields';
@@ -52,7 +50,7 @@ const FIELDS = [
   },
 ] as const;
 
-export function PointSettingsForm({ settings: { config, history } }: { settings: PointSettings }) {
+export function PointSettingsForm({ settings: { config, history, version } }: { settings: PointSettings }) {
   const { control, status } = useKeptForm({
     key: 'settings/points',
     label: 'The point parameters',
@@ -68,13 +66,8 @@ export function PointSettingsForm({ settings: { config, history } }: { settings:
       },
     },
     schema,
-    async save(body) {
-      // These carry no version, so a stale tab is found by reading them again.
-      if (!isEqual((await call(getPointSettings)).config, config)) {
-        throw new ApiError(409, { code: 'stale_version', message: 'The point parameters have changed.' });
-      }
-      setReply(await call(setPointConfig, { body }), getPointSettings);
-    },
+    save: async (body) =>
+      setReply(await call(setPointConfig, { body: { ...body, version } }), getPointSettings),
   });
   const since = history[0] ? `Last changed on ${formatInstant(history[0].effectiveAt)}.` : '';
 

@@ -5,11 +5,11 @@ import { parseAmount, parsePercent, type Parsed } from '@charity/rules/fund/type
 import { perHouse } from '@charity/rules/houses';
 import { desc } from 'drizzle-orm';
 import type { Context, Operator } from '../../core/context';
-import { invalid } from '../../core/refusals';
+import { invalid, requireVersion } from '../../core/refusals';
 import { fundSettings } from '../../db/schema/fund';
 import type { Db } from '../../db/types';
 import { recordAudit } from '../audit';
-import { inFundTransaction, requireVersion } from './lock';
+import { inFundTransaction } from './lock';
 
 const UNSET: FundSettings = {
   version: 0,

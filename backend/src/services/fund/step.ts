@@ -2,12 +2,12 @@ import type { Endpoint } from '@charity/rules/contract/endpoint';
 import type { FundMonth, MonthState } from '@charity/rules/contract/fund';
 import type { z } from 'zod';
 import type { Context, Operator } from '../../core/context';
-import { refusal } from '../../core/refusals';
+import { refusal, requireVersion } from '../../core/refusals';
 import { fundMonths, type FundMonthRow } from '../../db/schema/fund';
 import type { Tx } from '../../db/types';
 import { recordAudit } from '../audit';
 import { deskOf, readMonthRow } from './desk';
-import { inFundTransaction, requireVersion } from './lock';
+import { inFundTransaction } from './lock';
 
 /** Who is changing which month, from which version of it. */
 export interface MonthCall {
