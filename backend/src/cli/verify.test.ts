@@ -119,6 +119,11 @@ test('cutting off the end of the chain shows only against a hash noted earlier',
   expect(await verifyCommand(address, seen)).toEqual(failing(/has been rewritten/));
 });
 
+test('a hash is understood as the app shows it, in groups', async () => {
+  const [first] = (await server.call(getChain)).statements;
+  expect((await verifyCommand(address, first?.hash.replace(/.{8}/g, '$& '))).exitCode).toBe(0);
+});
+
 test('a proof that was taken down is noted, not failed', async () => {
   await operator.call(fund.takeDownProof, {
     params: { sha256: novemberProof },

@@ -33,7 +33,8 @@ export async function verifyCommand(
   seen?: string,
 ): Promise<{ exitCode: number; output: string }> {
   try {
-    const seenHash = seen?.trim().toLowerCase();
+    // The app shows a hash in groups of eight.
+    const seenHash = seen?.replace(/\s/g, '').toLowerCase();
     if (!sha256Hex.optional().safeParse(seenHash).success) {
       throw new CannotVerify("--seen takes a statement's SHA-256: 64 hexadecimal digits.");
     }
