@@ -72,10 +72,9 @@ test('a proof is taken down with a public note', async ({ page, server, december
     ({ houseId }) => houseId === 'water',
   ).proofs;
   await page.goto(DECEMBER);
-  await button(
-    card(page, 'Proofs').getByRole('listitem').filter({ hasText: 'Water House' }),
-    'Take down',
-  ).click();
+  const row = card(page, 'Proofs').getByRole('listitem').filter({ hasText: 'Water House' });
+  await expect(row).toContainText(/€[\d.]+ to Sample water charity · 1 Jan 2027/);
+  await button(row, 'Take down').click();
   await button(page, 'Erase for good').click();
   await expect(field(page, 'Public note')).toHaveAccessibleDescription(/cannot be empty/);
   await field(page, 'Public note').fill('It showed an account number.');

@@ -161,7 +161,8 @@
   text-transform: uppercase;
 }
 
-@media (max-width: 1199px) {
+/* Any narrower, and the aside would fold the split's tables into their phone layout. */
+@media (max-width: 1239px) {
   .with-aside {
     grid-template-columns: minmax(0, 1fr);
   }

@@ -1,3 +1,4 @@
+import { toLatinDigits } from '@charity/rules/digits';
 import type { Parsed } from '@charity/rules/fund/typedNumbers';
 import { z } from 'zod';
 
@@ -21,13 +22,13 @@ export const orEmpty = <Output, const Empty>(field: z.ZodType<Output, string>, e
 
 export const wholeNumber = z
   .string()
-  .overwrite((typed) => typed.replace(/\s|%\s*$/g, ''))
+  .overwrite((typed) => toLatinDigits(typed).replace(/\s|%\s*$/g, ''))
   .regex(/^\d{1,9}$/, 'Enter a whole number, in digits only.')
   .transform(Number);
 
 /** With a point or a comma before its decimals. */
 export const decimalNumber = z
   .string()
-  .trim()
+  .overwrite((typed) => toLatinDigits(typed).replace('٫', '.').trim())
   .regex(/^(\d{1,9}([.,]\d*)?|[.,]\d+)$/, 'Enter a number, such as 0.5.')
   .transform((typed) => Number(typed.replace(',', '.')));

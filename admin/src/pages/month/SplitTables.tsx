@@ -54,7 +54,7 @@ export function OwedCard({ figures, terms }: { figures: Figures; terms: Terms })
   return (
     <Card
       title="What each House is owed"
-      intro={`On top of the pool, each paid Solidaire subscriber adds ${money(terms.directAmount)} to their House.`}
+      intro={`On top of the pool, each paid Solidaire subscriber adds ${money(terms.directAmount)} to their House. That is anyone with a paid period on any day of the month, counted once, in the House they were in when it ended.`}
     >
       <Table
         caption="Owed, by House"

@@ -1,4 +1,5 @@
 import { getFundMonth, takeDownProof, type FundMonth } from '@charity/rules/contract/fund';
+import { HOUSE_IDS } from '@charity/rules/houses';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ProofButton } from '../../components/fund/ProofButton';
@@ -7,6 +8,7 @@ import { ReasonButton } from '../../components/ReasonButton';
 import { reread } from '../../queries/client';
 import { call } from '../../services/api';
 import { formatDay } from '../../utils/dates';
+import { moneyIn } from '../../utils/words';
 
 const NOTE = {
   label: 'Public note',
@@ -15,21 +17,30 @@ const NOTE = {
 };
 
 export function PublishedProofs({ desk }: { desk: FundMonth }) {
-  const cited = desk.draft.payments.flatMap(({ proofs }) => proofs);
+  const money = moneyIn(desk.currency);
+  const cited = desk.draft.payments.flatMap((payment) =>
+    payment.proofs.map((proof) => ({ ...proof, payment })),
+  );
+  const byHouse = HOUSE_IDS.flatMap((id) => desk.publishedProofs.filter(({ houseId }) => houseId === id));
   return (
     <Card
       title="Proofs"
       intro="Take one down only if it exposes personal data. Then add a clean copy in a correction."
     >
       <ul className="rows">
-        {desk.publishedProofs.map((proof) => {
+        {byHouse.map((proof) => {
           const { sha256, houseId, takenDown } = proof;
-          const name =
-            cited.find((other) => other.sha256 === sha256)?.fileName ?? 'Proof of an earlier revision';
+          const uses = cited.filter((other) => other.sha256 === sha256);
+          const name = uses[0]?.fileName ?? 'Proof of an earlier revision';
           return (
             <li key={`${houseId}/${sha256}`} className="row">
               <div className="grow">
                 <House houseId={houseId} />
+                {uses.map(({ payment: { id, amount, partner, paidOn, reference } }) => (
+                  <p key={id} className="second small">
+                    {money(amount)} to <bdi>{partner}</bdi> · {formatDay(paidOn)} · <bdi>{reference}</bdi>
+                  </p>
+                ))}
               </div>
               {takenDown ? (
                 <>

@@ -84,7 +84,7 @@ export function PlanPeriods({ runner: { id, username } }: { runner: Me }) {
   return (
     <Card
       title="Plan periods"
-      intro="Record a period once its money has arrived. Only paid Solidaire periods count toward direct donations; sandbox ones never do."
+      intro="Record a period once its money has arrived. A paid Solidaire runner brings one direct donation for each calendar month that their periods touch: 15 March to 14 April counts in both months, and renewing does not count April twice. Sandbox periods never count."
     >
       <Loaded query={query}>
         {({ periods }) => (
