@@ -57,6 +57,16 @@ test("a stranger follows a month's link from the points to the receipt", async (
   await expect(shown(page, '€417.65')).toBeVisible();
 });
 
+test("a month's link is copied, and opens that month", async ({ page, context, server }) => {
+  await publishDecember(server);
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/app/transparency/2026-12');
+  await button(page, 'Share a link to this month').click();
+  await expect(shown(page, 'Link copied')).toBeVisible();
+  await page.goto(await page.evaluate(() => navigator.clipboard.readText()));
+  await expect(page.getByTestId('hero-amount')).toHaveText('€1,252.94');
+});
+
 test('the list has this month without money, and says which months are not published', async ({
   page,
   server,

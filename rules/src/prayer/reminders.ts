@@ -11,7 +11,7 @@ export const MAX_PENDING = 60;
 /** The run that "finish before iftar" allows for until the user gives their own length. */
 export const IFTAR_RUN_MIN = 45;
 
-/** Between Fajr's window and Dhuhr's in every city, for when the place is not known. */
+/** Between Fajr and Dhuhr, for when the place is not known. In the far north either can be under an hour away. */
 export const MID_MORNING = '09:30';
 
 export interface Planner {

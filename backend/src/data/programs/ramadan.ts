@@ -8,13 +8,13 @@ const beforeIftar = byTime('easy', {
 const effortsAfterIftar = byRepeats(
   {
     en: '2 to 3 hours after iftar, once you have drunk and digested, clear of Isha and Tarawih. Jog for 10 minutes first and 5 last; keep the efforts brisk, never all-out.',
-    fr: '2 à 3 heures après l’iftar, après avoir bu et digéré, en dehors d’Icha et des Tarawih. Trottinez 10 minutes au début et 5 à la fin ; accélérez sans jamais vous donner à fond.',
+    fr: '2 à 3 heures après l’iftar, après avoir bu et digéré, en dehors d’Isha et des Tarawih. Trottinez 10 minutes au début et 5 à la fin ; accélérez sans jamais vous donner à fond.',
   },
   15,
 );
 const longAfterIftar = byTime('long', {
   en: '2 to 3 hours after iftar, clear of Isha and Tarawih. Stay relaxed, carry water, and cut it short if it would cost you sleep.',
-  fr: '2 à 3 heures après l’iftar, en dehors d’Icha et des Tarawih. Restez à l’aise, emportez de l’eau, et écourtez plutôt que de perdre du sommeil.',
+  fr: '2 à 3 heures après l’iftar, en dehors d’Isha et des Tarawih. Restez à l’aise, emportez de l’eau, et écourtez plutôt que de perdre du sommeil.',
 });
 const afterEid = byTime('easy', NOTES.easy);
 

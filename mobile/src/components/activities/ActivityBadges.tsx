@@ -1,16 +1,10 @@
-import type { ActivityType } from '@charity/rules/contract/activities';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ShownActivity } from '../../services/sync/localView';
 import { Badge } from '../common/Badge';
 import { Row } from '../common/Stack';
+import { TypeBadge } from './TypeBadge';
 import { useActivityText } from './useActivityText';
-
-const TYPE_LOOKS = {
-  run: { icon: 'flash', tone: 'accent' },
-  walk: { icon: 'footsteps', tone: 'muted' },
-  hike: { icon: 'trail-sign', tone: 'good' },
-} as const satisfies Record<ActivityType, unknown>;
 
 interface Props {
   activity: ShownActivity;
@@ -23,7 +17,7 @@ export function ActivityBadges({ activity, centered, children }: Props) {
   const { countsToward } = useActivityText(activity);
   return (
     <Row wrap gap="xs" justify={centered ? 'center' : undefined}>
-      <Badge label={t(`common.types.${activity.type}`)} {...TYPE_LOOKS[activity.type]} />
+      <TypeBadge type={activity.type} />
       {children}
       {activity.refusal ? (
         <Badge label={t('activities.sync.refused')} icon="alert-circle" tone="bad" />

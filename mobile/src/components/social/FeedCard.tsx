@@ -2,11 +2,13 @@ import type { FeedItem } from '@charity/rules/contract/feed';
 import { formatDuration, formatPace, paceSecPerKm } from '@charity/rules/format';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
+import { tint } from '../../theme/palettes';
 import { themedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACE } from '../../theme/tokens';
+import { TypeBadge } from '../activities/TypeBadge';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
-import { Badge } from '../common/Badge';
+import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
 import { StatRow } from '../common/StatRow';
@@ -18,7 +20,7 @@ export function FeedCard({ item, onCheer }: { item: FeedItem; onCheer: () => voi
   const styles = useStyles();
   const { user, cheered, distanceM, movingSeconds } = item;
   return (
-    <Column gap="md" style={styles.card} testID="feed-item">
+    <Card style={styles.card} testID="feed-item">
       <Row gap="md">
         <Avatar user={user} size={44} />
         <Column fill>
@@ -29,7 +31,7 @@ export function FeedCard({ item, onCheer }: { item: FeedItem; onCheer: () => voi
             {format.ago(item.startedAt)}
           </AppText>
         </Column>
-        <Badge tone="muted" label={t(`common.types.${item.type}`)} />
+        <TypeBadge type={item.type} />
       </Row>
       <StatRow
         stats={[
@@ -57,17 +59,12 @@ export function FeedCard({ item, onCheer }: { item: FeedItem; onCheer: () => voi
           {t('social.cheers', { count: item.cheerCount })}
         </AppText>
       </Row>
-    </Column>
+    </Card>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: {
-    marginBottom: SPACE.sm,
-    padding: SPACE.lg,
-    borderRadius: RADIUS.lg,
-    backgroundColor: palette.inset,
-  },
+  card: { marginBottom: SPACE.sm, padding: SPACE.lg },
   cheer: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -76,5 +73,5 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: palette.insetStrong,
   },
-  cheered: { backgroundColor: palette.card },
+  cheered: { backgroundColor: tint(palette.accent) },
 }));

@@ -17,7 +17,7 @@ interface Props {
 export function HouseLine({ houseId, value, detail, children }: Props) {
   const { t } = useTranslation();
   return (
-    <Row gap="md">
+    <Row gap={children ? 'sm' : 'md'}>
       <HouseEmblem houseId={houseId} size={32} />
       <Column fill accessible>
         <Row wrap justify="space-between" style={{ columnGap: SPACE.sm }}>

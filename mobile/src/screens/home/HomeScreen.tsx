@@ -2,16 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/Button';
-import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { SettingsGroup, SettingsRow } from '../../components/common/Settings';
 import { useNow } from '../../hooks/useNow';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useFormat } from '../../i18n/useFormat';
-import { useFeatures } from '../../queries/features';
 import { RecentActivities } from '../activities/RecentActivities';
 import { StartButton } from '../recording/StartButton';
 import { NextReminderCard } from '../reminders/NextReminderCard';
+import { SampleNotice } from '../shell/SampleNotice';
 import { MonthPoints, OwnHouseShare } from './MonthFigures';
 
 export function HomeScreen() {
@@ -33,7 +32,7 @@ export function HomeScreen() {
       }
       onRefresh={() => client.refetchQueries({ type: 'active' })}
     >
-      {useFeatures()?.sampleData && <Notice icon="flask" message={t('home.sample')} />}
+      <SampleNotice />
       <MonthPoints />
       <StartButton />
       <OwnHouseShare />

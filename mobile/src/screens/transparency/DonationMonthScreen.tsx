@@ -16,6 +16,7 @@ import { serverUrl } from '../../services/api';
 import { isPreview } from '../../services/preview';
 import { shareLink } from '../../services/shareLink';
 import type { ScreenProps } from '../../types/navigation';
+import { SampleNotice } from '../shell/SampleNotice';
 import { PublishedMonthView } from './PublishedMonthView';
 
 export function DonationMonthScreen({ route, navigation }: ScreenProps<'DonationMonth'>) {
@@ -73,6 +74,7 @@ export function DonationMonthScreen({ route, navigation }: ScreenProps<'Donation
       }
       onRefresh={isDraft ? undefined : query.refetch}
     >
+      <SampleNotice />
       {isUnknown ? (
         <EmptyState icon="calendar-outline" tone="muted" title={t('transparency.noSuchMonth')} />
       ) : (

@@ -18,6 +18,7 @@ import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useMonthPage, useTransparency } from '../../queries/transparency';
 import { SPACE } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/navigation';
+import { SampleNotice } from '../shell/SampleNotice';
 import { CheckItYourself } from './CheckItYourself';
 
 function CurrentMonth({ month }: { month: string }) {
@@ -35,6 +36,7 @@ function Overview({ months, currentMonth, onOpen }: OverviewProps) {
   const { t } = useTranslation();
   return (
     <Column gap="md">
+      <SampleNotice />
       {totalsByCurrency(months).map((totals) => (
         <AllTimeCard key={totals.currency} totals={totals} months={months} onOpen={onOpen} />
       ))}
