@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppFrame } from './src/components/common/AppFrame';
 import { useLaunch } from './src/hooks/useLaunch';
+import { expectLaunchLink } from './src/navigation/requestedLink';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { AccountCacheProvider } from './src/queries/AccountCacheProvider';
 import { usePreferencesStore } from './src/stores/preferencesStore';
@@ -22,6 +23,7 @@ export function App() {
   // Without its fonts the app still works, in the system's.
   const ready = launched && (fontsLoaded || fontError !== null);
 
+  useEffect(() => expectLaunchLink(), []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

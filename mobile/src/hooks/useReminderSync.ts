@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { showError } from '../components/common/toast';
+import { onForeground } from '../services/foreground';
 import { notifier } from '../services/reminders/notifier';
 import { phoneClockKey } from '../services/reminders/phoneZone';
 import { reschedule, topUp } from '../services/reminders/reschedule';
@@ -24,8 +24,7 @@ export function useReminderSync(): void {
   useEffect(() => {
     const refresh = () => void Promise.all([loadReminders(accountId), topUp('quietly')]).catch(showError);
     refresh();
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && refresh());
-    return () => subscription.remove();
+    return onForeground(refresh);
   }, [accountId, language, clockKey]);
 
   useEffect(() => {

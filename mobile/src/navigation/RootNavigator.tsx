@@ -15,9 +15,8 @@ import { usePalette } from '../theme/ThemeProvider';
 import { fontFamily } from '../theme/tokens';
 import type { StackParams } from '../types/navigation';
 import { AppStack, type Standing } from './AppStack';
-import { linking } from './linking';
 import { MemberServices } from './MemberServices';
-import { followRequestedLink } from './requestedLink';
+import { currentLinking, followRequestedLink } from './requestedLink';
 
 const FONT = { fontFamily: fontFamily(600), fontWeight: 'normal' } as const;
 const GUEST_BANNER = <ConnectionBanner />;
@@ -54,7 +53,7 @@ function Navigation({ standing }: { standing: Standing }) {
   return (
     <NavigationContainer
       ref={container}
-      linking={linking}
+      linking={currentLinking()}
       theme={useNavigationTheme()}
       documentTitle={{ formatter: () => t('common.appName') }}
       onReady={onReady}

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { SERVER_URL } from '../config/server';
+import { isInBackground } from './foreground';
 
 const PROBE_EVERY_MS = 5000;
 
@@ -25,6 +26,8 @@ export function watchConnection(): () => void {
   const stopNetInfo = NetInfo.addEventListener(({ isConnected }) =>
     onlineManager.setOnline(isConnected !== false),
   );
+  // Android can reopen the screens in a process that last heard it was in the background.
+  focusManager.setFocused(!isInBackground());
   const appState = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );

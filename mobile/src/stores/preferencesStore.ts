@@ -1,3 +1,4 @@
+import { Appearance, Platform } from 'react-native';
 import { create } from 'zustand';
 import { setLanguage } from '../i18n/i18n';
 import {
@@ -11,7 +12,10 @@ export const usePreferencesStore = create(() => DEFAULT_PREFERENCES);
 
 async function apply(preferences: Partial<Preferences>): Promise<void> {
   usePreferencesStore.setState(preferences);
-  await setLanguage(usePreferencesStore.getState().language);
+  const { theme, language } = usePreferencesStore.getState();
+  // What the system draws, such as its time picker and share sheet, then matches the app.
+  if (Platform.OS !== 'web') Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  await setLanguage(language);
 }
 
 export async function restorePreferences(): Promise<void> {

@@ -34,6 +34,7 @@ export function Skeleton({ heights = [72, 72, 72, 72], label }: { heights?: numb
   const backgroundColor = usePalette().outline;
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={label ?? t('common.loading')}
       style={{ opacity: usePulse(), gap: SPACE.md }}

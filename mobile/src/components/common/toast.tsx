@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { errorMessage } from '../../i18n/errorMessage';
@@ -7,9 +8,12 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 
-// A long message stays for as long as it takes to read.
-const show = (type: string, text1: string) =>
+function show(type: string, text1: string): void {
+  // A long message stays for as long as it takes to read.
   Toast.show({ type, text1, visibilityTime: Math.max(3000, text1.length * 70) });
+  // Only a browser reads out an alert by itself.
+  AccessibilityInfo.announceForAccessibility(text1);
+}
 
 export const showSuccess = (message: string) => show('success', message);
 export const showError = (error: unknown) => show('error', errorMessage(error));

@@ -12,7 +12,11 @@ import { useMe } from '../../queries/me';
 
 function SignOutDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const signOut = useSignOut(showError);
+  const signOut = useSignOut((error) => {
+    // A toast is drawn under an open dialog.
+    onClose();
+    showError(error);
+  });
   const count = usePendingCount();
   return (
     <ConfirmDialog

@@ -1,6 +1,7 @@
 import { signInCode } from '@charity/rules/contract/auth';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
@@ -18,6 +19,16 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
   const [typed, setTyped] = useState('');
   const [malformed, setMalformed] = useState(false);
   const resendProblem = signInProblem(resend.error);
+
+  // Both steps are one screen, so Android's back button would otherwise leave the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onChangeEmail();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onChangeEmail]);
 
   const submit = () => {
     const code = signInCode.safeParse(typed).data;

@@ -1,14 +1,15 @@
 import { signInWithApple, signOut } from '@charity/rules/contract/auth';
 import { getMe } from '@charity/rules/contract/me';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Apple from 'expo-apple-authentication';
 import * as SecureStore from 'expo-secure-store';
 import { createHash } from 'node:crypto';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, BackHandler, Platform } from 'react-native';
+import { showSuccess } from '../../components/common/toast';
 import { api, apiAs } from '../../services/api';
 import { askApple } from '../../services/appleSignIn';
 import released from '../../services/fixtures/launch-v1.json';
-import { currentAccountId, restoreSession } from '../../services/session';
+import { currentAccountId, endSession, restoreSession } from '../../services/session';
 import { launchApp, tap } from '../../testing/app';
 import { codeSentTo, cutNetwork, newEmail, signIn } from '../../testing/backend';
 import { rows } from '../../testing/mocks/androidStorage';
@@ -83,6 +84,49 @@ test("Apple's button shows on iOS alone, where the server takes Apple's tokens",
   await screen.findByText(/sample community/);
   expect(screen.queryAllByTestId('apple-sign-in')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
 });
+
+test('the link that launched the app opens once, and not again on signing out', async () => {
+  await signIn();
+  launchApp('transparency');
+  await screen.findByRole('heading', { name: 'Transparency' });
+  await act(endSession);
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('a link that needs an account waits for the sign-in', async () => {
+  launchApp('friends');
+  await screen.findByLabelText('Email');
+  await act(signIn);
+  expect(await screen.findByRole('heading', { name: 'Friends' })).toBeOnTheScreen();
+});
+
+test("the chosen theme is also the one of the system's own dialogs", async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await signIn();
+  launchApp('profile');
+  await tap('Dark', 'radio');
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+  fireEvent.press(screen.getAllByRole('radio', { name: 'Device' })[0]);
+  expect(setColorScheme).toHaveBeenLastCalledWith('unspecified');
+});
+
+test('a screen reader is told of a toast', () => {
+  showSuccess('Saved');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Saved');
+});
+
+if (Platform.OS === 'android') {
+  test('the back button leads from the code to the address that was typed', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    const email = newEmail();
+    launchApp();
+    fireEvent.changeText(await screen.findByLabelText('Email'), email);
+    await tap('Send me a code');
+    await screen.findByLabelText('Code');
+    act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
+  });
+}
 
 test('a session, preferences and cache stored by release 1.0 open offline', async () => {
   for (const [key, value] of Object.entries(released)) rows.set(key, value);

@@ -16,6 +16,7 @@ import { updateSaved } from '../../services/reminders/savedReminders';
 import { endSession } from '../../services/session';
 import { changePreferences } from '../../stores/preferencesStore';
 import { launchApp, tap } from '../../testing/app';
+import { moveApp } from '../../testing/appState';
 import { signIn } from '../../testing/backend';
 import { registered } from '../../testing/mocks/backgroundTask';
 import { tray } from '../../testing/mocks/notifications';
@@ -53,12 +54,7 @@ async function pickTime(time) {
 }
 
 const firstPendingIs = (time) => waitFor(() => expect(pendingTimes()[0]).toBe(time));
-const returnToApp = () =>
-  act(() =>
-    jest
-      .mocked(AppState.addEventListener)
-      .mock.calls.forEach(([event, listener]) => event === 'change' && listener('active')),
-  );
+const returnToApp = () => act(() => moveApp('active'));
 
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 

@@ -1,6 +1,6 @@
 import { MAX_PENDING, MID_MORNING, planReminders, type Reminder } from '@charity/rules/prayer/reminders';
-import { AppState } from 'react-native';
 import { i18n } from '../../i18n/i18n';
+import { isInBackground } from '../foreground';
 import { readStoredAccountId } from '../session';
 import { notifier } from './notifier';
 import { comingReminders, lastDelivered, outlookOf, type Outlook } from './outlook';
@@ -83,7 +83,7 @@ export async function followPhone(accountId: string, effort: Exclude<Effort, 'as
     if (settings.place?.source === 'city') return {};
     if (typeof found !== 'string') return { settings: { ...settings, place: found }, unlocatedIn: null };
     // iOS also mounts the app for a background task, where having no fix proves nothing.
-    const reallyTried = effort === 'quietly' && AppState.currentState !== 'background';
+    const reallyTried = effort === 'quietly' && !isInBackground();
     return reallyTried && settings.place ? { unlocatedIn: phoneZoneName() } : {};
   });
   await reschedule();

@@ -1,6 +1,6 @@
 import { ApiError } from '@charity/rules/contract/errors';
-import { AppState } from 'react-native';
 import { isOnline, onOnlineChange } from '../connection';
+import { onForeground } from '../foreground';
 import { onOtherTabWrite } from './otherTabs';
 import type { QueuedChange } from './queuedChange';
 import { isQueueKey, loadQueue } from './queueStorage';
@@ -81,9 +81,8 @@ export function startSync(accountId: string, { onAnswer, onSynced, onError }: Sy
     void drain().catch(backOff).finally(rest);
   }
 
-  const foreground = AppState.addEventListener('change', (next) => next === 'active' && wake());
   const stops = [
-    () => foreground.remove(),
+    onForeground(wake),
     onQueued(wake),
     onOnlineChange((online) => {
       if (!online) offlineSinceMs = Date.now();
