@@ -87,7 +87,8 @@ const config: ExpoConfig = {
     ['expo-media-library', { granularPermissions: [] }],
     ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-localization', { supportedLocales: Object.keys(REASONS) }],
+    // Both languages read left to right, also on a phone that is set to Arabic.
+    ['expo-localization', { supportedLocales: Object.keys(REASONS), supportsRTL: false }],
     'expo-apple-authentication',
     'expo-background-task',
     '@react-native-community/datetimepicker',

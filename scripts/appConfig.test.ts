@@ -41,6 +41,12 @@ it('gives iOS its background modes and Apple sign-in, but no push', () => {
   expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
 });
 
+it('lays the app out left to right on any phone', () => {
+  const { android, ios } = config._internal.modResults;
+  const setting = android.strings.resources.string.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL');
+  expect([setting._, ios.infoPlist.ExpoLocalization_supportsRTL]).toEqual(['false', false]);
+});
+
 it('gives a reason, in English and French, for each thing that iOS will ask', () => {
   const { infoPlist } = config._internal.modResults.ios;
   // The development client adds this one, and strips it from release builds.

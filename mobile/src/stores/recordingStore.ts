@@ -1,5 +1,6 @@
 import type { ActivityType } from '@charity/rules/contract/activities';
 import { create } from 'zustand';
+import { isInBackground, onForeground } from '../services/foreground';
 import { currentTracker, onTrackerChange, trackerState } from '../services/recording/currentTracker';
 import type { Training } from '../services/recording/journal';
 import type { SaveEdit } from '../services/recording/recording';
@@ -8,7 +9,12 @@ import { playSimulatedRun } from '../services/recording/simulate';
 /** It changes with every fix, so select only what a component draws. */
 export const useRecordingStore = create(trackerState);
 
-onTrackerChange((state) => useRecordingStore.setState(state));
+// Android holds back every redraw made while the phone is locked, and would play a whole run's on unlocking.
+function show(): void {
+  if (!isInBackground()) useRecordingStore.setState(trackerState());
+}
+onTrackerChange(show);
+onForeground(show);
 
 /** Null unless an activity is finished and waits to be saved. */
 export const useFinishedRecording = () => useRecordingStore(({ recording }) => recording?.finished ?? null);

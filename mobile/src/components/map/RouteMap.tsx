@@ -38,6 +38,7 @@ export function RouteMap({ segments, runner, empty, coveredTop = 0, style }: Pro
       )}
       {tiles !== 'shown' && (
         <View
+          accessible
           role="img"
           aria-label={t('common.routeOutline')}
           style={[StyleSheet.absoluteFill, styles.outline]}

@@ -25,7 +25,10 @@ export function UnreadableRecording() {
           title={t('recording.unreadable.discard')}
           message={t('recording.unreadable.warning')}
           confirmLabel={t('common.delete')}
-          onConfirm={() => void discardRecording().catch(showError)}
+          onConfirm={() => {
+            setConfirming(false);
+            discardRecording().catch(showError);
+          }}
           onClose={() => setConfirming(false)}
         />
       )}

@@ -3,20 +3,19 @@ import { currentAccountId, onAccountChange, readStoredAccountId } from '../sessi
 import { stopUpdates } from './locationSource';
 import { Tracker, type TrackerState } from './tracker';
 
-const listeners = new Set<(state: TrackerState) => void>();
+const listeners = new Set<() => void>();
 let tracker: Tracker | null = null;
 
 export function trackerState(): TrackerState {
   return tracker?.state ?? { status: 'loading', recording: null };
 }
 
-export function onTrackerChange(listener: (state: TrackerState) => void): void {
+export function onTrackerChange(listener: () => void): void {
   listeners.add(listener);
 }
 
 function announce(): void {
-  const state = trackerState();
-  for (const listener of listeners) listener(state);
+  for (const listener of listeners) listener();
 }
 
 /** The screens and the background task share one tracker, whichever of them asks first. */

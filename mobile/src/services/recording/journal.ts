@@ -5,8 +5,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { accountKey, keysUnder, readStored, removeUnder } from '../storage';
 
-/** A minute of fixes is about a kilobyte: cheap to rewrite each second, and far below Android's row limit. */
-const ENTRIES_PER_CHUNK = 60;
+/**
+ * Under two kilobytes, so cheap to rewrite each second. No smaller: iOS keeps all values of up to 1,024
+ * characters in one file, and would rewrite the whole run with every fix.
+ */
+const ENTRIES_PER_CHUNK = 120;
 
 const training = z.object({
   sessionId: z.string(),

@@ -14,16 +14,20 @@ const EVERY_SECOND = {
   distanceInterval: 0,
 };
 
+function accessOf({ granted, ios, android }: Location.LocationPermissionResponse): LocationAccess {
+  if (!granted) return 'denied';
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
+}
+
 /** `ask` lets the system show its permission dialog, if it still will. */
 export async function locationAccess(ask: boolean): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return 'off';
   const known = await Location.getForegroundPermissionsAsync();
+  // Android pauses the app for each request, even one with nothing to ask.
+  if (accessOf(known) === 'granted') return 'granted';
   // Not asked yet, because location was off when the screen opened.
   const unasked = known.status === Location.PermissionStatus.UNDETERMINED;
-  const { granted, ios, android } =
-    ask || unasked ? await Location.requestForegroundPermissionsAsync() : known;
-  if (!granted) return 'denied';
-  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'granted';
+  return accessOf(ask || unasked ? await Location.requestForegroundPermissionsAsync() : known);
 }
 
 /** Null in a browser, which lets no page open its settings. */
@@ -34,7 +38,9 @@ export const openLocationSettings: ((access: LocationAccess) => Promise<void>) |
 
 /** Before Start, while the screen is open. Resolves to the function that stops it. */
 export async function watchSignal(onFix: (fix: Fix) => void): Promise<() => void> {
-  const watch = await Location.watchPositionAsync(EVERY_SECOND, (location) => onFix(fixOf(location)));
+  // Android would otherwise ask for Google's network location, and give no GPS fix to whoever says no.
+  const options = { ...EVERY_SECOND, mayShowUserSettingsDialog: false };
+  const watch = await Location.watchPositionAsync(options, (location) => onFix(fixOf(location)));
   return () => watch.remove();
 }
 

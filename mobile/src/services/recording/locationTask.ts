@@ -1,5 +1,5 @@
 import { defineTask } from 'expo-task-manager';
-import { AppState } from 'react-native';
+import { isInBackground } from '../foreground';
 import { receiveFixes } from './currentTracker';
 import { fixOf, type DeviceLocation } from './locationFix';
 import { LOCATION_TASK } from './locationSource';
@@ -8,5 +8,5 @@ import { LOCATION_TASK } from './locationSource';
 // soon as the task resolves, so it waits for storage, and for nothing else.
 defineTask<{ locations: DeviceLocation[] }>(LOCATION_TASK, async ({ data, error }) => {
   if (error) return console.warn('The location task got no fix', error.message);
-  await receiveFixes(data.locations.map(fixOf), AppState.currentState === 'background');
+  await receiveFixes(data.locations.map(fixOf), isInBackground());
 });

@@ -145,6 +145,13 @@ it("fits a six-hour run beside 30 marathons that wait to upload, within Android'
   expect(storedBytes()).toBeLessThan(2_000_000);
 });
 
+it("keeps a run's full chunks out of the one file that iOS rewrites with every small value", async () => {
+  await play(await started(), course([1200, 0, 0]));
+  const inlined = recordingRows().filter(([, text]) => text.length <= 1024);
+  // The header, and the chunk being filled.
+  expect(inlined).toHaveLength(2);
+});
+
 it('shows a failed write, records on, and catches up once storage works again', async () => {
   const fixes = course([300, 0, 3]);
   const tracker = await started();

@@ -12,6 +12,9 @@ const fresh = () => ({
   /** The options of each running background task, by name. */
   updates: new Map(),
   watchers: new Set(),
+  requestCount: 0,
+  /** Android's "Location Accuracy" setting, which the runner declines to switch on. */
+  networkLocation: true,
   /** What a one-off request finds. */
   fix: null,
 });
@@ -34,16 +37,21 @@ export async function deliver(fixes) {
 
 export const hasServicesEnabledAsync = async () => gps.servicesEnabled;
 export const getForegroundPermissionsAsync = async () => gps.permission;
-export const requestForegroundPermissionsAsync = async () => gps.permission;
 export const hasStartedLocationUpdatesAsync = async (name) => gps.updates.has(name);
 export const getLastKnownPositionAsync = async () => gps.fix && locationOf(gps.fix);
+
+export async function requestForegroundPermissionsAsync() {
+  gps.requestCount++;
+  return gps.permission;
+}
 
 export async function getCurrentPositionAsync() {
   if (!gps.fix) throw new Error('Current location is unavailable');
   return locationOf(gps.fix);
 }
 
-export async function watchPositionAsync(_options, watcher) {
+export async function watchPositionAsync({ mayShowUserSettingsDialog = true }, watcher) {
+  if (mayShowUserSettingsDialog && !gps.networkLocation) throw new Error('Unsatisfied device settings');
   gps.watchers.add(watcher);
   return { remove: () => gps.watchers.delete(watcher) };
 }
