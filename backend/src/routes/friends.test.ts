@@ -102,6 +102,7 @@ test('search takes a username as people type it, keeps wildcards as text and sho
     },
   ]);
   expect((await search('sara')).map(({ relation }) => relation)).toEqual(['sent', 'none']);
+  expect(await search('Sára K')).toMatchObject([{ user: { id: sara.id } }]);
   for (const typed of ['', '%', 's%', '____', 'sara\\', '\0', "' or 1=1", sara.email]) {
     expect(await search(typed)).toEqual([]);
   }

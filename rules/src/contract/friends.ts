@@ -12,11 +12,19 @@ export type Relation = z.infer<typeof relation>;
 const runner = z.object({ user: publicUser, relation });
 export type Runner = z.infer<typeof runner>;
 
-/** As people type or paste a username: " @Amina " finds amina. */
+/** As people type or paste a username: " @Amina " finds amina, and "Inès K" ines_k. */
 export const usernameSearch = z
   .string()
   .max(100)
-  .overwrite((typed) => typed.normalize('NFKC').trim().replace(/^@/, '').toLowerCase());
+  .overwrite((typed) =>
+    typed
+      .normalize('NFKD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .trim()
+      .replace(/^@\s*/, '')
+      .replace(/\s+/g, '_')
+      .toLowerCase(),
+  );
 
 export const searchRunners = endpoint({
   method: 'GET',
