@@ -97,6 +97,31 @@ test('a run killed twice is recovered as one activity, without the dead time', a
   expect(activities[0].movingSeconds).toBeLessThanOrEqual(1320);
 });
 
+test('a second tab cannot touch a run under way, and takes it over when the first closes', async ({
+  page,
+  context,
+  openAs,
+}) => {
+  const fixes = straightCourse(1000, 2.5);
+  await installGps(page);
+  await openAs(undefined, 'record');
+  const second = await context.newPage();
+  await second.goto('/app/record');
+  await expect(button(second, 'Try a simulated run')).toBeVisible();
+  await startRecording(page, fixes[0]);
+  await playFixes(page, fixes);
+  await expect(page.getByTestId('live-distance')).toContainText('1.00');
+
+  await button(second, 'Try a simulated run').click();
+  await expect(shown(second, 'An activity is open in another tab')).toBeVisible();
+  await second.reload();
+  await expect(shown(second, 'An activity is open in another tab')).toBeVisible();
+  await expect(second.getByRole('dialog')).toBeHidden();
+
+  await page.close();
+  await expect(second.getByRole('dialog')).toContainText('1.00 km');
+});
+
 test('a simulated run earns points each time it is tried', async ({ page, openAs, server }) => {
   const member = await server.signUp();
   for (const count of [1, 2]) {

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { useRecordingStore } from '../../stores/recordingStore';
 import type { ScreenProps, TrainingTarget } from '../../types/navigation';
@@ -28,6 +29,15 @@ function Body({ params }: { params: TrainingTarget | undefined }) {
   const { status, recording } = useRecordingStore();
   if (status === 'loading') return <ActivityIndicator aria-label={t('common.loading')} style={{ flex: 1 }} />;
   if (status === 'unreadable') return <UnreadableRecording />;
+  if (status === 'elsewhere') {
+    return (
+      <EmptyState
+        icon="browsers-outline"
+        title={t('recording.elsewhere.title')}
+        message={t('recording.elsewhere.message')}
+      />
+    );
+  }
   return recording ? (
     <LiveRecording recording={recording} />
   ) : (

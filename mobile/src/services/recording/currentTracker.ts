@@ -42,7 +42,7 @@ export async function receiveFixes(fixes: readonly Fix[], unattended: boolean): 
 
 onAccountChange((accountId) => {
   if (tracker && tracker.accountId !== accountId) {
-    // What was stored stays, and is offered at that account's next sign-in.
+    tracker.close();
     tracker = null;
     stopUpdates().catch((error: unknown) => console.warn('Location updates did not stop', error));
     announce();

@@ -1,17 +1,20 @@
 import type { ActivityType, ActivityUpload } from '@charity/rules/contract/activities';
+import { ApiError } from '@charity/rules/contract/errors';
 import type { Fix } from '@charity/rules/recording/fix';
 import { randomUUID } from 'expo-crypto';
 import { phoneZoneName } from '../reminders/phoneZone';
 import { eraseJournal, type Header, type Training } from './journal';
 import { startUpdates, stopUpdates } from './locationSource';
 import { canResume, Recording, type RecordingSnapshot, type SaveEdit } from './recording';
+import { recordingLock } from './recordingLock';
 
 const COUNTDOWN_MS = 3000;
 /** Android restarts a killed app within seconds to keep its location service going. */
 const RESTART_MS = 60_000;
 
 export interface TrackerState {
-  status: 'loading' | 'ready' | 'unreadable';
+  /** "elsewhere": another browser tab has the recording open. */
+  status: 'loading' | 'ready' | 'unreadable' | 'elsewhere';
   recording: RecordingSnapshot | null;
 }
 
@@ -21,26 +24,28 @@ export class Tracker {
   private recording: Recording | null = null;
   private lastAction: Promise<unknown> = Promise.resolve();
   private loading: Promise<void> = Promise.resolve();
+  private readonly lock;
+  private closed = false;
 
   constructor(
     readonly accountId: string,
     private readonly onChange: () => void,
-  ) {}
+  ) {
+    this.lock = recordingLock(accountId);
+  }
 
   get state(): TrackerState {
     return { status: this.status, recording: this.recording?.snapshot ?? null };
   }
 
   load(): Promise<void> {
-    return (this.loading = this.inTurn(async () => {
-      try {
-        this.recording ??= await Recording.recover(this.accountId, this.onChange);
-        this.status = 'ready';
-      } catch (error) {
-        console.warn('The stored recording could not be read', error);
-        this.status = 'unreadable';
-      }
-    }));
+    return (this.loading = this.inTurn(() => this.read()));
+  }
+
+  /** At sign-out. What was stored stays, and is offered at the account's next sign-in. */
+  close(): void {
+    this.closed = true;
+    this.lock.release();
   }
 
   /**
@@ -49,7 +54,7 @@ export class Tracker {
    */
   start(type: ActivityType, training?: Training): Promise<void> {
     return this.inTurn(async () => {
-      this.expectFree();
+      await this.expectFree();
       await startUpdates((fixes) => void this.receive(fixes));
       await this.begin({ type, training, startedAt: Date.now() + COUNTDOWN_MS }).flush();
     });
@@ -57,8 +62,8 @@ export class Tracker {
 
   /** The caller feeds it, and finishes it. */
   startSimulated(startedAt: number): Promise<Recording> {
-    return this.inTurn(() => {
-      this.expectFree();
+    return this.inTurn(async () => {
+      await this.expectFree();
       return this.begin({ type: 'run', startedAt, simulated: true });
     });
   }
@@ -131,8 +136,27 @@ export class Tracker {
     return Math.abs(t - recording.reading.signalAt) < RESTART_MS;
   }
 
-  private expectFree(): void {
-    if (this.recording || this.status !== 'ready') throw new Error('Another activity is not saved yet.');
+  private async read(): Promise<void> {
+    try {
+      if (await this.lock.claim()) {
+        this.recording ??= await Recording.recover(this.accountId, this.onChange);
+        this.status = 'ready';
+      } else {
+        this.status = 'elsewhere';
+        void this.lock.whenFree().then(() => this.load());
+      }
+    } catch (error) {
+      console.warn('The stored recording could not be read', error);
+      this.status = 'unreadable';
+    }
+  }
+
+  /** Reads again, since another tab may have begun an activity after this one was opened. */
+  private async expectFree(): Promise<void> {
+    await this.read();
+    if (this.recording || this.status !== 'ready') {
+      throw new ApiError(409, { code: 'recording_unsaved', message: 'Another activity is not saved yet.' });
+    }
   }
 
   private begin(details: Omit<Header, 'id' | 'timeZone'>): Recording {
@@ -142,7 +166,10 @@ export class Tracker {
 
   /** One action at a time, so that a double tap or a late batch finds the state that the last one left. */
   private inTurn<Result>(action: () => Result | Promise<Result>): Promise<Result> {
-    const result = this.lastAction.then(action, action).finally(this.onChange);
+    const result = this.lastAction.then(action, action).finally(() => {
+      if (this.closed || (!this.recording && this.status !== 'unreadable')) this.lock.release();
+      this.onChange();
+    });
     this.lastAction = result;
     return result;
   }
