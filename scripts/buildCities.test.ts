@@ -1,6 +1,6 @@
 import { cityAt } from '@charity/rules/prayer/cities';
 import { createCitySearch } from '@charity/rules/prayer/citySearch';
-import { dayAt, dayOfDate, instantAt, zoneNamed } from '@charity/rules/prayer/clock';
+import { dayAt, dayOfDate, instantAt, zoneNamed } from '@charity/rules/clock';
 import { prayerDay } from '@charity/rules/prayer/prayerDay';
 import { MID_MORNING } from '@charity/rules/prayer/reminders';
 import { DEFAULT_REMINDER_SETTINGS } from '@charity/rules/prayer/settings';

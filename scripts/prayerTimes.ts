@@ -1,5 +1,5 @@
 // Reads one JSON question a line and prints one JSON answer a line. docs/reminders.md gives the format.
-import { clockAt, dateOfDay, dayAt, dayOfDate, zoneNamed } from '@charity/rules/prayer/clock';
+import { clockAt, dateOfDay, dayAt, dayOfDate, zoneNamed } from '@charity/rules/clock';
 import { reminderOn } from '@charity/rules/prayer/reminders';
 import { coordinatesSchema, reminderSettingsSchema } from '@charity/rules/prayer/settings';
 import { createTimetable } from '@charity/rules/prayer/timetable';

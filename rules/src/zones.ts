@@ -25,19 +25,6 @@ export function utcOffsetMinutes(instantMs: number, zone: string): number {
   return known ? 0 - known.utcOffset(instantMs) : fixedOffsetMinutes(zone);
 }
 
-const wallClockMs = (instantMs: number, zone: string) =>
-  instantMs + utcOffsetMinutes(instantMs, zone) * MINUTE_MS;
-
-/** The local calendar day, counted from 1970, so that the day before is one less. */
-export function localDayNumber(instantMs: number, zone: string): number {
-  return Math.floor(wallClockMs(instantMs, zone) / DAY_MS);
-}
-
-/** "YYYY-MM-DD" */
-export function localDate(instantMs: number, zone: string): string {
-  return new Date(wallClockMs(instantMs, zone)).toISOString().slice(0, 10);
-}
-
 /** ISO codes of the countries that keep a zone's time. */
 export function countriesOfZone(zone: string): string[] {
   return moment.tz.zone(zone)?.countries() ?? [];

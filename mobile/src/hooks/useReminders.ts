@@ -1,4 +1,4 @@
-import { dayAt } from '@charity/rules/prayer/clock';
+import { dayAt } from '@charity/rules/clock';
 import { showError } from '../components/common/toast';
 import { comingReminders, outlookOf } from '../services/reminders/outlook';
 import { phoneZoneName, zoneFor } from '../services/reminders/phoneZone';

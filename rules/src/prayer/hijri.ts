@@ -1,5 +1,5 @@
 import { gregorianToHijri } from '@tabby_ai/hijri-converter';
-import { calendarOf, type Day } from './clock';
+import { calendarOf, type Day } from '../clock';
 
 const RAMADAN = 9;
 

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { MINUTE_MS } from '../zones';
-import { dayAt, dayOfDate, zoneNamed } from './clock';
+import { dayAt, dayOfDate, zoneNamed } from '../clock';
 import { isRamadan } from './hijri';
 import { usualMethod } from './methods';
 import { prayerDay } from './prayerDay';

@@ -1,6 +1,6 @@
 import { Coordinates as AdhanCoordinates, Madhab, PolarCircleResolution, PrayerTimes } from 'adhan';
 import { DAY_MS, MINUTE_MS } from '../zones';
-import { calendarOf, type Day, type Zone } from './clock';
+import { calendarOf, type Day, type Zone } from '../clock';
 import { isRamadan } from './hijri';
 import { parametersOf } from './methods';
 import type { Coordinates, Prayer, ReminderSettings } from './settings';

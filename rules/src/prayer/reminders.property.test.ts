@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../zones';
-import { dayAt, weekdayOf } from './clock';
+import { dayAt, weekdayOf } from '../clock';
 import { planReminders, reminderOn } from './reminders';
 import { HIGH_LATITUDE_RULES, METHODS, PRAYERS, RAMADAN_TIMINGS, RANGES } from './settings';
 import { EVERY_DAY, PLACES, runnerIn } from './testing/places';

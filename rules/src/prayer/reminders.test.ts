@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { clockAt, dayOfDate, parseTime } from './clock';
+import { clockAt, dayOfDate, parseTime } from '../clock';
 import { planReminders } from './reminders';
 import { runnerIn } from './testing/places';
 import { nearPrayer } from './timetable';

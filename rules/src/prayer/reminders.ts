@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../zones';
-import { dayAt, instantAt, weekdayOf, type Day, type Zone } from './clock';
+import { dayAt, instantAt, weekdayOf, type Day, type Zone } from '../clock';
 import { isRamadan } from './hijri';
 import type { ReminderSettings } from './settings';
 import { windowsOfDays, type Timetable } from './timetable';

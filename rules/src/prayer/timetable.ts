@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../zones';
-import { dayAt, instantAt, weekdayOf, type Day, type Zone } from './clock';
+import { dayAt, instantAt, weekdayOf, type Day, type Zone } from '../clock';
 import { prayerDay, type PrayerDay } from './prayerDay';
 import { PRAYERS, type Coordinates, type ReminderSettings } from './settings';
 import type { PrayerWindow } from './windows';

@@ -1,4 +1,5 @@
-import { DAY_MS, localDayNumber } from '../zones';
+import { dayAt, zoneNamed } from '../clock';
+import { DAY_MS } from '../zones';
 import { earnedScore, zeroScore, type Scorable, type Score } from './formula';
 
 const PACE_WINDOW_MS = 30 * DAY_MS;
@@ -63,7 +64,8 @@ export function scoreActivities(activities: readonly Scorable[]): Map<string, Sc
   const faster = fasterThanUsual(scoring);
   scoring.forEach((activity, index) => {
     const allowance = activity.config.bonusActivitiesPerDay;
-    const dayOf = ({ startedAtMs }: Scorable) => localDayNumber(startedAtMs, activity.timeZone);
+    const zone = zoneNamed(activity.timeZone);
+    const dayOf = ({ startedAtMs }: Scorable) => dayAt(startedAtMs, zone);
     const today = dayOf(activity);
     // While today's allowance lasts, this many reach back to the last activity before today.
     const latestDays = scoring.slice(Math.max(0, index - allowance), index).map(dayOf);

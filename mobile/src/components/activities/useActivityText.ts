@@ -1,6 +1,5 @@
 import type { ActivityLine } from '@charity/rules/contract/activities';
-import { clockAt, zoneNamed } from '@charity/rules/prayer/clock';
-import { localDate } from '@charity/rules/zones';
+import { clockAt, dateAt, zoneNamed } from '@charity/rules/clock';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 
@@ -14,7 +13,7 @@ function partOfDay(time: string) {
 export function useActivityText({ title, type, startedAt, timeZone, month }: ActivityLine) {
   const { t } = useTranslation();
   const format = useFormat();
-  const day = localDate(Date.parse(startedAt), timeZone);
+  const day = dateAt(Date.parse(startedAt), zoneNamed(timeZone));
   const time = clockAt(Date.parse(startedAt), zoneNamed(timeZone));
   const defaultTitle = t(`activities.untitled.${partOfDay(time)}`, { type: t(`common.types.${type}`) });
   return {

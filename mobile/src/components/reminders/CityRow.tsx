@@ -1,5 +1,5 @@
 import type { City } from '@charity/rules/prayer/cities';
-import { clockAt, zoneNamed } from '@charity/rules/prayer/clock';
+import { clockAt, zoneNamed } from '@charity/rules/clock';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
 import { SPACE } from '../../theme/tokens';

@@ -1,4 +1,4 @@
-import { clockAt, type Zone } from '@charity/rules/prayer/clock';
+import { clockAt, type Zone } from '@charity/rules/clock';
 import type { Reminder } from '@charity/rules/prayer/reminders';
 import type { TimetableDay } from '@charity/rules/prayer/timetable';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import { parseTime } from '@charity/rules/prayer/clock';
+import { parseTime } from '@charity/rules/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../common/Dialog';

@@ -1,4 +1,4 @@
-import { localDate } from '@charity/rules/zones';
+import { dateAt, zoneNamed } from '@charity/rules/clock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityRow } from '../../components/activities/ActivityRow';
@@ -20,7 +20,7 @@ import { QueueNotices } from './QueueNotices';
 import { useOpenActivity } from './useOpenActivity';
 
 const dayOf = (activity: ShownActivity | undefined) =>
-  activity && localDate(Date.parse(activity.startedAt), activity.timeZone);
+  activity && dateAt(Date.parse(activity.startedAt), zoneNamed(activity.timeZone));
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { dayAt } from '@charity/rules/prayer/clock';
+import { dayAt } from '@charity/rules/clock';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Section } from '../../components/common/Section';

@@ -1,4 +1,4 @@
-import { weekdayOf } from '@charity/rules/prayer/clock';
+import { weekdayOf } from '@charity/rules/clock';
 import { hijriDate } from '@charity/rules/prayer/hijri';
 import { reminderOn } from '@charity/rules/prayer/reminders';
 import { useState } from 'react';

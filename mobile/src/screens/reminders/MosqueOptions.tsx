@@ -1,4 +1,4 @@
-import { clockAt } from '@charity/rules/prayer/clock';
+import { clockAt } from '@charity/rules/clock';
 import { HIGH_LATITUDE_RULES, PRAYERS, RANGES, type ReminderSettings } from '@charity/rules/prayer/settings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { dayAt } from '@charity/rules/prayer/clock';
+import { dayAt } from '@charity/rules/clock';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';

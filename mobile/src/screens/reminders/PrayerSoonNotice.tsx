@@ -1,4 +1,4 @@
-import { clockAt } from '@charity/rules/prayer/clock';
+import { clockAt } from '@charity/rules/clock';
 import type { Coordinates } from '@charity/rules/prayer/settings';
 import { createTimetable, nearPrayer } from '@charity/rules/prayer/timetable';
 import { useTranslation } from 'react-i18next';

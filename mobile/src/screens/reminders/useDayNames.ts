@@ -1,4 +1,4 @@
-import type { Day } from '@charity/rules/prayer/clock';
+import type { Day } from '@charity/rules/clock';
 import { DAY_MS } from '@charity/rules/zones';
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';

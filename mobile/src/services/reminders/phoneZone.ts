@@ -1,4 +1,4 @@
-import { zoneNamed, type Zone } from '@charity/rules/prayer/clock';
+import { zoneNamed, type Zone } from '@charity/rules/clock';
 import { getCalendars } from 'expo-localization';
 
 export const phoneZoneName = () => getCalendars()[0].timeZone ?? 'UTC';

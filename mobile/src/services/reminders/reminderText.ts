@@ -1,4 +1,4 @@
-import { clockAt, type Zone } from '@charity/rules/prayer/clock';
+import { clockAt, type Zone } from '@charity/rules/clock';
 import type { hijriDate } from '@charity/rules/prayer/hijri';
 import type { Reminder } from '@charity/rules/prayer/reminders';
 import { i18n } from '../../i18n/i18n';

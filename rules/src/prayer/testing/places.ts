@@ -1,4 +1,4 @@
-import { clockAt, dateOfDay, dayAt, dayOfDate, zoneNamed } from '../clock';
+import { clockAt, dateOfDay, dayAt, dayOfDate, zoneNamed } from '../../clock';
 import { reminderOn } from '../reminders';
 import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from '../settings';
 import { createTimetable } from '../timetable';

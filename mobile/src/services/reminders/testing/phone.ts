@@ -1,5 +1,5 @@
 // A phone whose clock, zone and position a test can set. Import it before the app.
-import { clockAt, dateOfDay, dayAt, zoneNamed } from '@charity/rules/prayer/clock';
+import { clockAt, dateOfDay, dayAt, zoneNamed } from '@charity/rules/clock';
 import { gps, resetGps } from '../../../testing/mocks/location';
 import { tray } from '../../../testing/mocks/notifications';
 

@@ -1,5 +1,5 @@
-import { toLatinDigits } from '../digits';
-import { DAY_MS, MINUTE_MS, utcOffsetMinutes } from '../zones';
+import { toLatinDigits } from './digits';
+import { DAY_MS, MINUTE_MS, utcOffsetMinutes } from './zones';
 
 /** A calendar date as days since 1 January 1970, so that "tomorrow" is + 1 whatever the clocks do. */
 export type Day = number;
@@ -26,6 +26,8 @@ export const dayOfDate = (date: string): Day => Date.parse(`${date}T00:00:00Z`) 
 
 /** "YYYY-MM-DD". */
 export const dateOfDay = (day: Day) => new Date(day * DAY_MS).toISOString().slice(0, 10);
+
+export const dateAt = (at: number, zone: Zone) => dateOfDay(dayAt(at, zone));
 
 export function calendarOf(day: Day) {
   const date = new Date(day * DAY_MS);
