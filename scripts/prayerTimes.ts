@@ -1,5 +1,5 @@
 // Reads one JSON question a line and prints one JSON answer a line. docs/reminders.md gives the format.
-import { clockAt, dateOfDay, dayAt, dayOfDate, zoneNamed } from '@charity/rules/clock';
+import { clockAt, dateAt, dayOfDate, zoneNamed } from '@charity/rules/clock';
 import { reminderOn } from '@charity/rules/prayer/reminders';
 import { coordinatesSchema, reminderSettingsSchema } from '@charity/rules/prayer/settings';
 import { createTimetable } from '@charity/rules/prayer/timetable';
@@ -23,7 +23,7 @@ function answer(line: string) {
   const clocks = Object.fromEntries(Object.entries(times).map(([name, at]) => [name, clockAt(at, zone)]));
   if (!time) return { ...clocks, estimated };
   const { at } = reminderOn(day, { settings, zone, timetable });
-  return { ...clocks, estimated, reminderLocal: `${dateOfDay(dayAt(at, zone))}T${clockAt(at, zone)}` };
+  return { ...clocks, estimated, reminderLocal: `${dateAt(at, zone)}T${clockAt(at, zone)}` };
 }
 
 function describe(error: unknown): string {

@@ -1,4 +1,4 @@
-import { clockAt, dateOfDay, dayAt, dayOfDate, zoneNamed } from '../../clock';
+import { clockAt, dateAt, dayOfDate, zoneNamed } from '../../clock';
 import { reminderOn } from '../reminders';
 import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from '../settings';
 import { createTimetable } from '../timetable';
@@ -35,7 +35,7 @@ export function runnerIn(name: keyof typeof PLACES, changes: Partial<ReminderSet
   const zone = zoneNamed(timeZone);
   const timetable = createTimetable({ lat, lon }, zone, settings);
   const planner = { settings, zone, timetable };
-  const local = (at: number) => `${dateOfDay(dayAt(at, zone))} ${clockAt(at, zone)}`;
+  const local = (at: number) => `${dateAt(at, zone)} ${clockAt(at, zone)}`;
   const day = (date: string) => timetable(dayOfDate(date));
   return {
     ...planner,

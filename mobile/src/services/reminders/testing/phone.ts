@@ -1,5 +1,5 @@
 // A phone whose clock, zone and position a test can set. Import it before the app.
-import { clockAt, dateOfDay, dayAt, zoneNamed } from '@charity/rules/clock';
+import { clockAt, dateAt, zoneNamed } from '@charity/rules/clock';
 import { gps, resetGps } from '../../../testing/mocks/location';
 import { tray } from '../../../testing/mocks/notifications';
 
@@ -44,7 +44,7 @@ export function pendingTimes(timeZone = phone.zone) {
   const zone = zoneNamed(timeZone);
   return tray.pending
     .map(({ trigger }) => trigger.date.getTime())
-    .map((at) => `${dateOfDay(dayAt(at, zone))} ${clockAt(at, zone)}`);
+    .map((at) => `${dateAt(at, zone)} ${clockAt(at, zone)}`);
 }
 
 beforeEach(() => {
