@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatDuration, formatInteger, formatKm, formatPace, formatShare, paceSecPerKm } from './format';
+import { formatElapsed, formatInteger, formatKm, formatTimePerKm, formatShare, paceSecPerKm } from './format';
 
 test.each([
   [0, '0.00', '0,00'],
@@ -13,7 +13,7 @@ test.each([
 });
 
 test('a pace never reads 5:60, NaN or Infinity', () => {
-  expect([359.6, 303, paceSecPerKm(0, 60), NaN, Infinity, null].map(formatPace)).toEqual([
+  expect([359.6, 303, paceSecPerKm(0, 60), NaN, Infinity, null].map(formatTimePerKm)).toEqual([
     '6:00',
     '5:03',
     '–',
@@ -24,7 +24,7 @@ test('a pace never reads 5:60, NaN or Infinity', () => {
 });
 
 test('durations gain hours when they need them', () => {
-  expect([0, 59, 3599, 3599.6, 86_400].map(formatDuration)).toEqual([
+  expect([0, 59, 3599, 3599.6, 86_400].map(formatElapsed)).toEqual([
     '0:00',
     '0:59',
     '59:59',

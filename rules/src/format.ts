@@ -28,7 +28,7 @@ export function formatShare(share: number, language: Language): string {
 }
 
 /** "5:03", or "1:05:03" from an hour up. Rounded once, so that it never reads "5:60". */
-export function formatDuration(seconds: number): string {
+export function formatElapsed(seconds: number): string {
   const whole = Math.round(seconds);
   const minutes = Math.floor(whole / 60);
   const head = minutes < 60 ? String(minutes) : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
@@ -40,6 +40,6 @@ export function paceSecPerKm(distanceM: number, movingSeconds: number): number {
   return distanceM > 0 ? Math.round((movingSeconds * 1000) / distanceM) : 0;
 }
 
-export function formatPace(secPerKm: number | null): string {
-  return secPerKm && Number.isFinite(secPerKm) ? formatDuration(secPerKm) : '–';
+export function formatTimePerKm(secPerKm: number | null): string {
+  return secPerKm && Number.isFinite(secPerKm) ? formatElapsed(secPerKm) : '–';
 }

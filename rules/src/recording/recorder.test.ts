@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { activityUpload, type ActivityType } from '../contract/activities';
-import { formatPace } from '../format';
+import { formatTimePerKm } from '../format';
 import { decodeRoute, routeLengthM } from '../route';
 import { factsOf } from '../scoring/flaws';
 import { finishedRecording } from './finish';
@@ -136,8 +136,8 @@ describe('pauses and signal', () => {
 
 describe('figures', () => {
   it('track report 14: pace is a dash without distance, and steady under noise', () => {
-    expect(formatPace(fed(course([30, 0, 0])).reading.paceSecPerKm)).toBe('–');
-    expect(formatPace(fed(course([90, 0, 1000 / 359.6])).reading.paceSecPerKm)).toBe('6:00');
+    expect(formatTimePerKm(fed(course([30, 0, 0])).reading.paceSecPerKm)).toBe('–');
+    expect(formatTimePerKm(fed(course([90, 0, 1000 / 359.6])).reading.paceSecPerKm)).toBe('6:00');
     const recorder = fed([]);
     withNoise(course([600, 0, 3]), 1).forEach((fix, second) => {
       recorder.add(fix);

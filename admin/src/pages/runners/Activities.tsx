@@ -5,7 +5,7 @@ import {
   voidActivity,
   voidDecision,
 } from '@charity/rules/contract/pointsAdmin';
-import { formatDuration, formatKm, formatPace } from '@charity/rules/format';
+import { formatElapsed, formatKm, formatTimePerKm } from '@charity/rules/format';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
@@ -50,8 +50,8 @@ function ActivityRow({ activity }: { activity: ActivityLine }) {
       <div className="grow">
         <strong>{summary}</strong> <bdi className="second">{activity.title}</bdi>
         <p className="second small">
-          {formatInstant(activity.startedAt)} · {formatDuration(activity.movingSeconds)} ·{' '}
-          {formatPace(activity.avgPaceSecPerKm)} /km
+          {formatInstant(activity.startedAt)} · {formatElapsed(activity.movingSeconds)} ·{' '}
+          {formatTimePerKm(activity.avgPaceSecPerKm)} /km
         </p>
         {voidNote && (
           <p className="small">

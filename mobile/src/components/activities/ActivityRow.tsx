@@ -1,4 +1,4 @@
-import { formatDuration, formatPace } from '@charity/rules/format';
+import { formatElapsed, formatTimePerKm } from '@charity/rules/format';
 import { decodeLine } from '@charity/rules/route';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,14 +15,14 @@ import { RouteOutline } from '../map/RouteOutline';
 import { ActivityBadges } from './ActivityBadges';
 import { useActivityText } from './useActivityText';
 
-const THUMBNAIL_SIZE = 56;
+const SKETCH_SIDE = 56;
 
 function Thumbnail({ lines }: { lines: string[] | undefined }) {
   const segments = useMemo(() => lines?.map(decodeLine) ?? [], [lines]);
   return (
     <View aria-hidden style={useStyles().thumbnail}>
       {segments.some((segment) => segment.length > 1) ? (
-        <RouteOutline segments={segments} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} strokeWidth={2} />
+        <RouteOutline segments={segments} width={SKETCH_SIDE} height={SKETCH_SIDE} strokeWidth={2} />
       ) : (
         <Icon name="location-outline" tone="faint" />
       )}
@@ -59,7 +59,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, dated, onOpen }
         <Row wrap align="baseline" style={styles.figures}>
           <AppText variant="value">{format.distance(activity.distanceM)}</AppText>
           <AppText variant="small" tone="muted">
-            {formatDuration(activity.movingSeconds)} · {formatPace(activity.avgPaceSecPerKm)}
+            {formatElapsed(activity.movingSeconds)} · {formatTimePerKm(activity.avgPaceSecPerKm)}
             {t('common.perKm')}
           </AppText>
         </Row>
@@ -87,8 +87,8 @@ const useStyles = themedStyles((palette) => ({
   figures: { columnGap: SPACE.sm },
   when: { marginHorizontal: SPACE.xs },
   thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
+    width: SKETCH_SIDE,
+    height: SKETCH_SIDE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.md,

@@ -1,4 +1,4 @@
-import { formatDuration, formatPace } from '@charity/rules/format';
+import { formatElapsed, formatTimePerKm } from '@charity/rules/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
@@ -20,8 +20,8 @@ function SplitRow({ split, striped }: { split: Split; striped: boolean }) {
   const styles = useStyles();
   const format = useFormat();
   const km = split.endM % 1000 === 0 ? format.integer(split.endM / 1000) : format.km(split.endM);
-  const pace = formatPace(split.secPerKm);
-  const time = formatDuration(split.elapsedSeconds);
+  const pace = formatTimePerKm(split.secPerKm);
+  const time = formatElapsed(split.elapsedSeconds);
   const label = t(split.isFastest ? 'activities.splits.fastestRow' : 'activities.splits.row', {
     km,
     pace,

@@ -1,5 +1,5 @@
 import type { ActivityLine } from '@charity/rules/contract/activities';
-import { formatDuration, formatPace } from '@charity/rules/format';
+import { formatElapsed, formatTimePerKm } from '@charity/rules/format';
 import type { Segments } from '@charity/rules/route';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,8 +74,8 @@ export function StoryCard({ activity, segments, width }: Props) {
     backgroundColor: tint(color, 0.16),
   };
   const stats = [
-    [t('common.pace'), `${formatPace(activity.avgPaceSecPerKm)} ${t('common.perKm')}`],
-    [t('common.time'), formatDuration(activity.movingSeconds)],
+    [t('common.pace'), `${formatTimePerKm(activity.avgPaceSecPerKm)} ${t('common.perKm')}`],
+    [t('common.time'), formatElapsed(activity.movingSeconds)],
   ];
   return (
     <ThemeProvider choice="dark">

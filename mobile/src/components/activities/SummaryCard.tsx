@@ -1,4 +1,4 @@
-import { formatDuration, formatPace } from '@charity/rules/format';
+import { formatElapsed, formatTimePerKm } from '@charity/rules/format';
 import type { Segments } from '@charity/rules/route';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
@@ -23,8 +23,8 @@ interface Props {
 export function SummaryCard({ activity, segments, mapHeight }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const time = { label: t('common.time'), value: formatDuration(activity.movingSeconds) };
-  const pace = { label: t('activities.averagePace'), value: formatPace(activity.avgPaceSecPerKm) };
+  const time = { label: t('common.time'), value: formatElapsed(activity.movingSeconds) };
+  const pace = { label: t('activities.averagePace'), value: formatTimePerKm(activity.avgPaceSecPerKm) };
   const climb = { label: t('activities.climb'), value: `${format.integer(activity.elevationGainM)}\u00a0m` };
   return (
     <Card flush>

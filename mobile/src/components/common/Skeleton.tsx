@@ -4,7 +4,7 @@ import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
 import { usePalette } from '../../theme/ThemeProvider';
 import { RADIUS, SPACE } from '../../theme/tokens';
 
-function usePulse(): Animated.Value {
+function useLoadingOpacity(): Animated.Value {
   const [opacity] = useState(() => new Animated.Value(0.7));
   useEffect(() => {
     const fade = (toValue: number) =>
@@ -37,7 +37,7 @@ export function Skeleton({ heights = [72, 72, 72, 72], label }: { heights?: numb
       accessible
       role="progressbar"
       aria-label={label ?? t('common.loading')}
-      style={{ opacity: usePulse(), gap: SPACE.md }}
+      style={{ opacity: useLoadingOpacity(), gap: SPACE.md }}
     >
       {heights.map((height, index) => (
         <View key={index} style={{ height, borderRadius: RADIUS.lg, backgroundColor }} />

@@ -1,4 +1,4 @@
-import { formatDuration, formatPace, paceSecPerKm } from '@charity/rules/format';
+import { formatElapsed, formatTimePerKm, paceSecPerKm } from '@charity/rules/format';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
@@ -35,9 +35,13 @@ export function LiveFigures({ distanceM, seconds, currentSecPerKm }: Props) {
       <View style={styles.grid}>
         <StatRow
           stats={[
-            { label: t('common.time'), value: formatDuration(seconds), testID: 'live-time' },
-            { label: t('recording.currentPace'), value: formatPace(currentSecPerKm), testID: 'live-pace' },
-            { label: t('recording.averagePace'), value: formatPace(average) },
+            { label: t('common.time'), value: formatElapsed(seconds), testID: 'live-time' },
+            {
+              label: t('recording.currentPace'),
+              value: formatTimePerKm(currentSecPerKm),
+              testID: 'live-pace',
+            },
+            { label: t('recording.averagePace'), value: formatTimePerKm(average) },
           ]}
         />
       </View>

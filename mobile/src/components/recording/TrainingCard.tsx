@@ -1,4 +1,4 @@
-import { formatDuration } from '@charity/rules/format';
+import { formatElapsed } from '@charity/rules/format';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import type { Training } from '../../services/recording/journal';
@@ -17,7 +17,7 @@ export function TrainingCard({ training, distanceM = 0, seconds = 0 }: Props) {
   const { sessionLabel, sessionNotes, targetDistanceM = 0, targetSeconds = 0 } = training;
   const target = [
     targetDistanceM > 0 && format.distance(targetDistanceM),
-    targetSeconds > 0 && formatDuration(targetSeconds),
+    targetSeconds > 0 && formatElapsed(targetSeconds),
   ]
     .filter(Boolean)
     .join(' · ');

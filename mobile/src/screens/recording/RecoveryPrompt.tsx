@@ -1,4 +1,4 @@
-import { formatDuration } from '@charity/rules/format';
+import { formatElapsed } from '@charity/rules/format';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +42,7 @@ export function RecoveryPrompt() {
       <StatRow
         stats={[
           { label: t('common.distance'), value: format.distance(reading.distanceM) },
-          { label: t('common.time'), value: formatDuration(reading.movingMs / 1000) },
+          { label: t('common.time'), value: formatElapsed(reading.movingMs / 1000) },
         ]}
       />
       {canResume(recording) && (

@@ -7,7 +7,7 @@ import { PagedList } from '../../components/common/PagedList';
 import { LastUpdated } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { Column } from '../../components/common/Stack';
-import { FeedCard } from '../../components/social/FeedCard';
+import { FriendActivityCard } from '../../components/social/FriendActivityCard';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
@@ -54,7 +54,7 @@ export function FeedScreen() {
         data={feed.data?.pages.flatMap(({ items }) => items)}
         extraData={nowMs}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <FeedCard item={item} onCheer={() => cheer(item)} />}
+        renderItem={({ item }) => <FriendActivityCard item={item} onCheer={() => cheer(item)} />}
         ListHeaderComponent={showsCache || requestCount > 0 ? header : null}
         empty={
           <EmptyState

@@ -1,5 +1,5 @@
 import type { FeedItem } from '@charity/rules/contract/feed';
-import { formatDuration, formatPace, paceSecPerKm } from '@charity/rules/format';
+import { formatElapsed, formatTimePerKm, paceSecPerKm } from '@charity/rules/format';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { tint } from '../../theme/palettes';
@@ -14,7 +14,7 @@ import { Column, Row } from '../common/Stack';
 import { StatRow } from '../common/StatRow';
 import { Touchable } from '../common/Touchable';
 
-export function FeedCard({ item, onCheer }: { item: FeedItem; onCheer: () => void }) {
+export function FriendActivityCard({ item, onCheer }: { item: FeedItem; onCheer: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -36,8 +36,8 @@ export function FeedCard({ item, onCheer }: { item: FeedItem; onCheer: () => voi
       <StatRow
         stats={[
           { label: t('common.km'), value: format.km(distanceM) },
-          { label: t('common.time'), value: formatDuration(movingSeconds) },
-          { label: t('common.pace'), value: formatPace(paceSecPerKm(distanceM, movingSeconds)) },
+          { label: t('common.time'), value: formatElapsed(movingSeconds) },
+          { label: t('common.pace'), value: formatTimePerKm(paceSecPerKm(distanceM, movingSeconds)) },
         ]}
       />
       <Row gap="md">
