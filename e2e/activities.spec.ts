@@ -126,7 +126,7 @@ test('check 9: a run saved offline is Pending sync, survives a restart and an ed
   await expect(shown(page, 'Splits')).toBeVisible();
 });
 
-test('track report 5: going back and restarting keep the run; only a confirmed Discard removes it', async ({
+test('going back and restarting keep the run; only a confirmed Discard removes it', async ({
   page,
   openAs,
 }) => {

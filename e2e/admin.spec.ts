@@ -7,7 +7,7 @@ import {
   PHOTO_COLOURS,
   samplePdf,
   samplePhoto,
-} from '../backend/src/services/testing/proofSamples';
+} from '../backend/src/services/proofs/testing/proofSamples';
 import {
   attach,
   card,

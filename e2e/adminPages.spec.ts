@@ -6,7 +6,7 @@ import { getPointSettings, setPointConfig } from '@charity/rules/contract/points
 import { enrollInProgram, getProgram, listEditablePrograms } from '@charity/rules/contract/programs';
 import { DEFAULT_POINT_CONFIG } from '@charity/rules/scoring/config';
 import { uploadOf } from '@charity/rules/testing/uploads';
-import { samplePdf } from '../backend/src/services/testing/proofSamples';
+import { samplePdf } from '../backend/src/services/proofs/testing/proofSamples';
 import {
   attach,
   card,

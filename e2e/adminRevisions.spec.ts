@@ -1,6 +1,6 @@
 import * as calls from '@charity/rules/contract/fund';
 import { getMonthPage } from '@charity/rules/contract/transparency';
-import { samplePhoto } from '../backend/src/services/testing/proofSamples';
+import { samplePhoto } from '../backend/src/services/proofs/testing/proofSamples';
 import { card, confirm, DECEMBER, field, fileOf, link, recordPayment, test } from './support/backOffice';
 import { button, expect, shown } from './support/test';
 

@@ -7,7 +7,7 @@ import {
   samplePdf,
   samplePhoto,
   scannedPdf,
-} from '../backend/src/services/testing/proofSamples';
+} from '../backend/src/services/proofs/testing/proofSamples';
 import { uploadFile } from '../backend/src/testing/treasurer';
 import { expectAccessibleEverywhere, expectDrawn, link, test as base } from './support/backOffice';
 import { button, expect } from './support/test';

@@ -3,7 +3,7 @@ import { expectAccessible } from './support/access';
 import { edit, part, saved } from './support/activities';
 import { button, cutNetwork, expect, shown, test } from './support/test';
 
-test('track report 12: distances are cut, never rounded up, and 499 m is told why it earns nothing', async ({
+test('distances are cut, never rounded up, and 499 m is told why it earns nothing', async ({
   page,
   server,
   openAs,
@@ -29,7 +29,7 @@ test('track report 12: distances are cut, never rounded up, and 499 m is told wh
 test.describe('on a phone that has since flown to Los Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 
-  test('track report 13: 00:30 on 1 January in Paris shows that date and counts toward December', async ({
+  test('00:30 on 1 January in Paris shows that date and counts toward December', async ({
     page,
     server,
     openAs,

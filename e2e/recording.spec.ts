@@ -42,7 +42,7 @@ test("the browser's own location is enough to start", async ({ page, openAs, tra
   await expectAccessible(page);
 });
 
-test('track report 9: GPS lost, auto-pause and pause each say what they are', async ({ page, openAs }) => {
+test('GPS lost, auto-pause and pause each say what they are', async ({ page, openAs }) => {
   const fixes = course([100, 0, 3], [60, 0, 3], [42, 0, 3], [15, 0, 0]);
   await installGps(page);
   await openAs(undefined, 'record');

@@ -1,8 +1,9 @@
 import { saveActivity } from '@charity/rules/contract/activities';
 import * as fund from '@charity/rules/contract/fund';
+import { takeDownProof } from '@charity/rules/contract/proofs';
 import { uploadOf } from '@charity/rules/testing/uploads';
 import { readFile } from 'node:fs/promises';
-import { samplePdf } from '../backend/src/services/testing/proofSamples';
+import { samplePdf } from '../backend/src/services/proofs/testing/proofSamples';
 import { saveSettings, treasurerOf, uploadFile } from '../backend/src/testing/treasurer';
 import { expectAccessible } from './support/access';
 import { button, cutNetwork, expect, shown, test } from './support/test';
@@ -108,7 +109,7 @@ test('a shortfall, a late payment, a correction and a take-down all stay in view
   await treasurer.payInFull();
   await treasurer.step(fund.saveNotes, { reason: 'A payout was <b>missed</b>.' });
   await treasurer.step(fund.publishMonth);
-  await operator.call(fund.takeDownProof, {
+  await operator.call(takeDownProof, {
     params: { sha256 },
     body: { note: 'It showed an account number.' },
   });

@@ -47,7 +47,7 @@ test('lists no district and no city twice, and nothing for nonsense', () => {
   for (const typed of ['', ' - ', '.*', 'zzzzqq', 'x '.repeat(5000)]) expect(found(typed)).toEqual([]);
 });
 
-test('prayer report 6: in every bundled city Dhuhr falls on the date asked for', () => {
+test('in every bundled city Dhuhr falls on the date asked for', () => {
   const wrong = table.names
     .map((_, id) => cityAt(table, id))
     .filter((city) => {

@@ -30,8 +30,8 @@ function replay(file: string) {
   const track = trackFile.parse(JSON.parse(readFileSync(resolve(process.env.INIT_CWD ?? '', file), 'utf8')));
   const totals = measureTrack(track.type, track.points);
   if (!totals) throw new Error('No fix has a time, a place and an accuracy within 30 m.');
-  const outing = { id: randomUUID(), type: track.type, timeZone: 'UTC' };
-  const { upload, suggestedType } = finishedRecording(outing, totals);
+  const details = { id: randomUUID(), type: track.type, timeZone: 'UTC' };
+  const { upload, suggestedType } = finishedRecording(details, totals);
   const { points } = previewPoints(upload, { nowMs: totals.endedAt });
   return { distanceM: upload.distanceM, movingSeconds: upload.movingSeconds, points, suggestedType, upload };
 }

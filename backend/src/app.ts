@@ -12,7 +12,7 @@ import { loggerOptions, type LogStream } from './http/logging';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { serveWebBuilds, type WebBuildDirs } from './http/webBuilds';
 import { routes } from './routes';
-import { installPrograms } from './services/programContent';
+import { installPrograms } from './services/programs/programContent';
 
 export interface AppOptions {
   /** Standard output by default. */

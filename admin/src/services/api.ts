@@ -1,6 +1,6 @@
 import { requestFor, type Endpoint, type InputArgs, type ReplyOf } from '@charity/rules/contract/endpoint';
 import { readReply, unreachable } from '@charity/rules/contract/errors';
-import { uploadProof } from '@charity/rules/contract/fund';
+import { uploadProof } from '@charity/rules/contract/proofs';
 import { MAX_PROOF_BYTES, proofTooLarge } from '@charity/rules/contract/proofFiles';
 import { authorization, useSessionStore } from '../stores/sessionStore';
 

@@ -1,5 +1,5 @@
 import { requestFor } from '@charity/rules/contract/endpoint';
-import { getDraftProof } from '@charity/rules/contract/fund';
+import { getDraftProof } from '@charity/rules/contract/proofs';
 import { getProof } from '@charity/rules/contract/transparency';
 import { expect, test } from 'vitest';
 import { sourceOf } from './proofSource';

@@ -1,4 +1,5 @@
 import * as fund from '@charity/rules/contract/fund';
+import { takeDownProof } from '@charity/rules/contract/proofs';
 import { getChain } from '@charity/rules/contract/transparency';
 import { eq, gt } from 'drizzle-orm';
 import { execFile } from 'node:child_process';
@@ -6,7 +7,8 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { sha256 } from '../core/hash';
-import { proofs, statements } from '../db/schema/fund';
+import { statements } from '../db/schema/fund';
+import { proofs } from '../db/schema/proofs';
 import { startTestServer, type TestMember, type TestServer } from '../testing/server';
 import { saveSettings, treasurerOf } from '../testing/treasurer';
 import { verifyCommand } from './verify';
@@ -125,7 +127,7 @@ test('a hash is understood as the app shows it, in groups', async () => {
 });
 
 test('a proof that was taken down is noted, not failed', async () => {
-  await operator.call(fund.takeDownProof, {
+  await operator.call(takeDownProof, {
     params: { sha256: novemberProof },
     body: { note: 'Showed a name' },
   });

@@ -1,7 +1,7 @@
 import { getTransparency } from '@charity/rules/contract/transparency';
 import { expect, onTestFinished, test } from 'vitest';
 import { verifyCommand } from '../cli/verify';
-import { readHousePoints } from '../services/houseTotals';
+import { readHousePoints } from '../services/scoring/houseTotals';
 import { startTestServer } from '../testing/server';
 import { seedCommunity } from './seed';
 

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller, Context } from '../core/context';
 import { refusal, signedOut } from '../core/refusals';
 import { bearerToken, type Route } from '../routes/route';
-import { findCaller } from '../services/sessions';
+import { findCaller } from '../services/accounts/sessions';
 import { createRateLimits } from './rateLimits';
 
 declare module 'fastify' {

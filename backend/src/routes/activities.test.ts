@@ -80,7 +80,7 @@ describe('saving', () => {
     ['movingSeconds', undefined],
     ['polyline', '~'.repeat(400) + '?'],
     ['polyline', '_p~iF~ps|'],
-  ])('track report 15: a malformed %s is refused by name, and nothing is stored', async (field, value) => {
+  ])('a malformed %s is refused by name, and nothing is stored', async (field, value) => {
     const member = await server.signUp();
     const body = { ...uploadOf({ startedAt }), [field]: value };
     await expect(save(member, body)).rejects.toMatchObject({ status: 400, reply: { field } });
@@ -103,7 +103,7 @@ describe('saving', () => {
 });
 
 describe('repeating an upload', () => {
-  test('track report 10: retries make one activity, totals agree, and a deleted one stays deleted', async () => {
+  test('retries make one activity, totals agree, and a deleted one stays deleted', async () => {
     const member = await server.signUp();
     const upload = uploadOf({ startedAt });
     const replies = await Promise.all([1, 2, 3].map(() => save(member, upload)));

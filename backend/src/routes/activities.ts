@@ -5,9 +5,9 @@ import {
   listActivities,
   saveActivity,
 } from '@charity/rules/contract/activities';
-import { readActivity, readHistory } from '../services/activities';
-import { changeActivity, removeActivity } from '../services/activityChanges';
-import { saveUpload } from '../services/activityUploads';
+import { readActivity, readHistory } from '../services/activities/activities';
+import { changeActivity, removeActivity } from '../services/activities/activityChanges';
+import { saveUpload } from '../services/activities/activityUploads';
 import { DONE, route } from './route';
 
 /** Holds the longest route that the contract allows, even if JSON has to escape all of it. */

@@ -1,7 +1,7 @@
 import { requestCode, signInWithApple, signOut, verifyCode } from '@charity/rules/contract/auth';
-import { signInApple } from '../services/appleSignIn';
-import { endSession } from '../services/sessions';
-import { sendSignInCode, signInWithCode } from '../services/signInCodes';
+import { signInApple } from '../services/accounts/appleSignIn';
+import { endSession } from '../services/accounts/sessions';
+import { sendSignInCode, signInWithCode } from '../services/accounts/signInCodes';
 import { bearerToken, DONE, route, warnFor } from './route';
 
 export const authRoutes = [

@@ -22,11 +22,11 @@ import { startTestServer, type TestMember } from '../testing/server';
 
 const HOUR_MS = 3_600_000;
 const RUNNERS = 3;
-const OUTINGS = 36;
+const ACTIVITY_COUNT = 36;
 const plain = { noNullPrototype: true };
 
 // Few distinct days and hours, so that overlaps, streaks and the edges of the pace window all come up.
-const outing = fc.record(
+const anyActivity = fc.record(
   {
     daysAgo: fc.constantFrom(-9, 1, 1, 1, 2, 2, 3, 16, 31, 32, 33),
     hour: fc.constantFrom(0, 0.25, 1, 6, 12, 22, 23.5),
@@ -51,14 +51,14 @@ const ACTIONS = {
 const step = fc.record(
   {
     action: fc.constantFrom(...Object.entries(ACTIONS).flatMap(([name, weight]) => Array(weight).fill(name))),
-    outing: fc.nat(OUTINGS - 1),
+    position: fc.nat(ACTIVITY_COUNT - 1),
     choice: fc.nat(59),
   },
   plain,
 );
 /** The steps of a round are sent at once. Only on PostgreSQL do they also run at once. */
 const story = fc.record({
-  outings: fc.array(outing, { minLength: OUTINGS, maxLength: OUTINGS }),
+  recorded: fc.array(anyActivity, { minLength: ACTIVITY_COUNT, maxLength: ACTIVITY_COUNT }),
   rounds: fc.array(fc.array(step, { minLength: 1, maxLength: 24, size: 'max' }), {
     minLength: 6,
     maxLength: 6,
@@ -85,7 +85,7 @@ test('whatever is done, in any order and at once, every total equals a recomputa
   const operator = await server.signUpOperator();
   const seen = new Set<string>();
 
-  const property = fc.asyncProperty(story, async ({ outings, rounds }) => {
+  const property = fc.asyncProperty(story, async ({ recorded, rounds }) => {
     server.clock.advance({ days: 1 });
     const members: TestMember[] = [];
     while (members.length < RUNNERS) members.push(await server.signUp());
@@ -93,7 +93,7 @@ test('whatever is done, in any order and at once, every total equals a recomputa
     const todayMs = server.clock.now().getTime() + 4 * 24 * HOUR_MS;
     const iso = (daysAgo: number, hour = 0) =>
       new Date(todayMs + (hour - daysAgo * 24) * HOUR_MS).toISOString();
-    const uploads = outings.map(({ daysAgo, hour, secPerKm, ...rest }) =>
+    const uploads = recorded.map(({ daysAgo, hour, secPerKm, ...rest }) =>
       uploadOf({
         ...rest,
         startedAt: iso(daysAgo, hour),
@@ -102,8 +102,8 @@ test('whatever is done, in any order and at once, every total equals a recomputa
     );
     const [saved, gone] = [new Set<string>(), new Set<string>()];
 
-    function perform({ action, outing, choice }: (typeof rounds)[number][number]): Promise<unknown> {
-      const [member, body] = [pick(members, outing), pick(uploads, outing)];
+    function perform({ action, position, choice }: (typeof rounds)[number][number]): Promise<unknown> {
+      const [member, body] = [pick(members, position), pick(uploads, position)];
       const params = { id: body.id };
       const actions: Record<string, () => Promise<unknown>> = {
         upload: () => member.call(saveActivity, { body }).then(() => saved.add(body.id)),

@@ -1,5 +1,5 @@
 import { cheerActivity, getFeed } from '@charity/rules/contract/feed';
-import { cheer, readFeed } from '../services/feed';
+import { cheer, readFeed } from '../services/social/feed';
 import { route } from './route';
 
 export const feedRoutes = [

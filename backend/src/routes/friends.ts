@@ -6,8 +6,8 @@ import {
   requestFriend,
   searchRunners,
 } from '@charity/rules/contract/friends';
-import { acceptRequest, declineRequest, endFriendship, sendRequest } from '../services/friendships';
-import { findRunners, readFriends } from '../services/runners';
+import { acceptRequest, declineRequest, endFriendship, sendRequest } from '../services/social/friendships';
+import { findRunners, readFriends } from '../services/operators/runners';
 import { route } from './route';
 
 export const friendRoutes = [

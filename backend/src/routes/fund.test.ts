@@ -218,8 +218,8 @@ describe('with settings', () => {
   test('months published at the same moment form one chain', async () => {
     const treasurers = ['2026-06', '2026-07', '2026-08'].map((month) => treasurerOf(operator, month));
     for (const treasurer of treasurers) await treasurer.close().then(() => treasurer.payInFull());
-    const desks = await Promise.all(treasurers.map((treasurer) => treasurer.step(calls.publishMonth)));
-    expect(new Set(desks.map(({ published }) => published?.latest.previousHash)).size).toBe(3);
+    const fundMonths = await Promise.all(treasurers.map((treasurer) => treasurer.step(calls.publishMonth)));
+    expect(new Set(fundMonths.map(({ published }) => published?.latest.previousHash)).size).toBe(3);
   });
 
   test('revenue entered in another currency must be entered again', async () => {

@@ -1,7 +1,8 @@
 import * as calls from '@charity/rules/contract/fund';
+import { uploadProof } from '@charity/rules/contract/proofs';
 import { MAX_PROOF_BYTES } from '@charity/rules/contract/proofFiles';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { samplePdf } from '../services/testing/proofSamples';
+import { samplePdf } from '../services/proofs/testing/proofSamples';
 import { startTestServer, type TestMember, type TestServer } from '../testing/server';
 import { saveSettings, treasurerOf, uploadFile } from '../testing/treasurer';
 
@@ -18,7 +19,7 @@ test('an oversized or missing upload is refused', async () => {
   await expect(uploadFile(operator, Buffer.alloc(MAX_PROOF_BYTES + 1))).rejects.toMatchObject({
     status: 413,
   });
-  await expect(operator.call(calls.uploadProof)).rejects.toMatchObject({
+  await expect(operator.call(uploadProof)).rejects.toMatchObject({
     status: 400,
     reply: { field: 'file' },
   });

@@ -9,6 +9,7 @@ import { operatorRoutes } from './operators';
 import { planRoutes } from './plans';
 import { programRoutes } from './programs';
 import { pointRoutes } from './points';
+import { proofRoutes } from './proofs';
 import type { Route } from './route';
 import { serverRoutes } from './server';
 import { transparencyRoutes } from './transparency';
@@ -27,4 +28,5 @@ export const routes: Route[] = [
   ...programRoutes,
   ...transparencyRoutes,
   ...fundRoutes,
+  ...proofRoutes,
 ];

@@ -1,5 +1,5 @@
 import { getLeaderboard } from '@charity/rules/contract/leaderboards';
-import { readLeaderboard } from '../services/leaderboards';
+import { readLeaderboard } from '../services/social/leaderboards';
 import { route } from './route';
 
 export const leaderboardRoutes = [

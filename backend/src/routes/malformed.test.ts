@@ -5,7 +5,8 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { routes } from '.';
 import { startAppleStandIn } from '../testing/apple';
 import { buildCommunity, thenUndo, type Community } from '../testing/community';
-import { EVERY_ROUTE, requestOf, type Input } from '../testing/everyRoute';
+import { EVERY_ROUTE, requestOf } from '../testing/everyRoute';
+import type { Input } from '../testing/routeRows/row';
 import { startTestServer, type TestServer } from '../testing/server';
 
 const SEED = 2027;

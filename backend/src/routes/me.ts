@@ -1,9 +1,9 @@
 import { idParams } from '@charity/rules/contract/fields';
 import { deleteMe, getMe, MAX_AVATAR_BYTES, setAvatar, updateMe } from '@charity/rules/contract/me';
-import { deleteAccount } from '../services/accountDeletion';
-import { readMe } from '../services/accounts';
-import { readAvatar, replaceAvatar } from '../services/avatars';
-import { updateProfile } from '../services/profile';
+import { deleteAccount } from '../services/accounts/accountDeletion';
+import { readMe } from '../services/accounts/accounts';
+import { readAvatar, replaceAvatar } from '../services/accounts/avatars';
+import { updateProfile } from '../services/accounts/profile';
 import { DONE, rawRoute, route, warnFor } from './route';
 
 export const meRoutes = [

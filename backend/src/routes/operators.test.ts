@@ -1,6 +1,6 @@
 import { findUsers, listAuditLog } from '@charity/rules/contract/operators';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { recordAudit } from '../services/audit';
+import { recordAudit } from '../services/operators/audit';
 import { startTestServer, type TestMember, type TestServer } from '../testing/server';
 
 let server: TestServer;

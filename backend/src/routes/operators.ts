@@ -1,6 +1,6 @@
 import { findUsers, listAuditLog } from '@charity/rules/contract/operators';
-import { searchAccounts } from '../services/accounts';
-import { readAuditLog } from '../services/audit';
+import { searchAccounts } from '../services/accounts/accounts';
+import { readAuditLog } from '../services/operators/audit';
 import { route } from './route';
 
 export const operatorRoutes = [

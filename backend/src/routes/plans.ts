@@ -6,8 +6,8 @@ import {
   removePlanPeriod,
   reportEntitlement,
 } from '@charity/rules/contract/plans';
-import { addPaidPeriod, readPeriods, removePeriod } from '../services/paidPlans';
-import { cancelRenewal, readPlanStatus, recordEntitlement } from '../services/sandboxPlans';
+import { addPaidPeriod, readPeriods, removePeriod } from '../services/plans/paidPlans';
+import { cancelRenewal, readPlanStatus, recordEntitlement } from '../services/plans/sandboxPlans';
 import { DONE, route } from './route';
 
 export const planRoutes = [

@@ -6,10 +6,10 @@ import {
   setPointConfig,
   voidActivity,
 } from '@charity/rules/contract/pointsAdmin';
-import { readLinesForOperator } from '../services/activities';
-import { setVoided } from '../services/activityChanges';
-import { changePointConfig, readPointSettings } from '../services/pointConfig';
-import { readMyPoints, readScoringBasis } from '../services/points';
+import { readLinesForOperator } from '../services/activities/activities';
+import { setVoided } from '../services/activities/activityChanges';
+import { changePointConfig, readPointSettings } from '../services/scoring/pointConfig';
+import { readMyPoints, readScoringBasis } from '../services/scoring/points';
 import { route } from './route';
 
 export const pointRoutes = [

@@ -8,7 +8,7 @@ import {
 } from '@charity/rules/contract/programs';
 import { uploadOf } from '@charity/rules/testing/uploads';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { installPrograms } from '../services/programContent';
+import { installPrograms } from '../services/programs/programContent';
 import { inDays, subscribe } from '../testing/plans';
 import { startTestServer, type TestMember, type TestServer } from '../testing/server';
 

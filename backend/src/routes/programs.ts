@@ -5,8 +5,8 @@ import {
   listEditablePrograms,
   listPrograms,
 } from '@charity/rules/contract/programs';
-import { enroll, readProgram, readProgramList } from '../services/enrollments';
-import { readEditablePrograms, saveProgram } from '../services/programContent';
+import { enroll, readProgram, readProgramList } from '../services/programs/enrollments';
+import { readEditablePrograms, saveProgram } from '../services/programs/programContent';
 import { route } from './route';
 
 /** 210 sessions, each with its longest notes in two languages. */

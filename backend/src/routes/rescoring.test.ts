@@ -10,7 +10,7 @@ import { updateMe } from '@charity/rules/contract/me';
 import { getMyPoints } from '@charity/rules/contract/points';
 import { uploadOf } from '@charity/rules/testing/uploads';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
-import { saveUpload } from '../services/activityUploads';
+import { saveUpload } from '../services/activities/activityUploads';
 import { expectTotalsToMatch } from '../testing/recomputation';
 import { startTestServer, TEST_NOW, type TestMember, type TestServer } from '../testing/server';
 
@@ -77,7 +77,7 @@ describe('one activity and the others', () => {
     expect(await linesOf(member, last)).toEqual([32, 0, 0, 0]);
   });
 
-  test('track report 11: a run made offline counts for the House of its start', async () => {
+  test('a run made offline counts for the House of its start', async () => {
     const member = await server.signUp({ houseId: 'water' });
     const upload = uploadOf({ startedAt: '2027-06-02T08:00:00Z' });
     server.clock.set('2027-06-02T12:00:00Z');
@@ -90,7 +90,7 @@ describe('one activity and the others', () => {
   test.each([
     [499, 0, 0],
     [500, 5, 10],
-  ])('track report 12: %i m earns %i, and a streak of %i the next day', async (distanceM, points, streak) => {
+  ])('%i m earns %i, and a streak of %i the next day', async (distanceM, points, streak) => {
     const member = await server.signUp();
     const { activity } = await save(member, uploadOf({ startedAt: '2027-01-09T08:00:00Z', distanceM }));
     const next = await save(member, uploadOf({ startedAt, distanceM: 2300 }));
@@ -98,7 +98,7 @@ describe('one activity and the others', () => {
   });
 
   test.each(['UTC', 'Pacific/Auckland', 'America/Los_Angeles'])(
-    'track report 13: 00:30 on 1 January in Paris counts toward December, on a server in %s',
+    '00:30 on 1 January in Paris counts toward December, on a server in %s',
     async (serverZone) => {
       vi.stubEnv('TZ', serverZone);
       const member = await server.signUp();

@@ -1,5 +1,6 @@
 import { deleteActivity, saveActivity } from '@charity/rules/contract/activities';
 import * as fund from '@charity/rules/contract/fund';
+import { takeDownProof } from '@charity/rules/contract/proofs';
 import { deleteMe } from '@charity/rules/contract/me';
 import { getPointSettings, setPointConfig } from '@charity/rules/contract/pointsAdmin';
 import { getChain, getMonthPage, getTransparency } from '@charity/rules/contract/transparency';
@@ -145,7 +146,7 @@ test('a proof that is taken down leaves its hash and a note, and cannot come bac
   const proofNow = async () => (await server.call(getTransparency)).months[0]?.payments[0]?.proofs[0];
   const { url = '', sha256: hash = '' } = (await proofNow()) ?? {};
   const chain = await server.call(getChain);
-  await operator.call(fund.takeDownProof, {
+  await operator.call(takeDownProof, {
     params: { sha256: hash },
     body: { note: 'It showed an account number' },
   });

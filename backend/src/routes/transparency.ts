@@ -10,7 +10,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import { readChain, readStatementText } from '../services/fund/chain';
 import { writeCsv, writeJson } from '../services/fund/downloads';
-import { readProof } from '../services/fund/proofs';
+import { readProof } from '../services/proofs/proofs';
 import { readMonthPage, readOverview } from '../services/fund/transparency';
 import { rawRoute, route } from './route';
 

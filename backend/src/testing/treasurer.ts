@@ -1,6 +1,7 @@
 import type { Endpoint, InputArgs, ReplyOf } from '@charity/rules/contract/endpoint';
 import { readReply } from '@charity/rules/contract/errors';
 import * as calls from '@charity/rules/contract/fund';
+import { uploadProof } from '@charity/rules/contract/proofs';
 import { balancesOf } from '@charity/rules/fund/balances';
 import { isZero } from '@charity/rules/fund/money';
 import type { StatedProof } from '@charity/rules/fund/statement';
@@ -31,7 +32,7 @@ const uniqueImage = () =>
 export async function uploadFile(operator: Operator, bytes: Buffer, name = 'receipt.pdf') {
   const form = new FormData();
   form.set('file', new Blob([new Uint8Array(bytes)]), name);
-  const response = await operator.inject({ method: 'POST', url: calls.uploadProof.path, payload: form });
+  const response = await operator.inject({ method: 'POST', url: uploadProof.path, payload: form });
   return readReply(response.statusCode, response.body) as StatedProof;
 }
 

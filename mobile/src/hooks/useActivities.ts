@@ -38,9 +38,9 @@ export function useHistory() {
   return { query, activities: useMergedPages(query.data?.pages) };
 }
 
-export function useForgetDeepPages(resource: 'activities' | 'points'): void {
+export function useForgetDeepPages(queryKey: readonly string[]): void {
   const client = useQueryClient();
-  useEffect(() => () => forgetDeepPages(client, [resource]), [client, resource]);
+  useEffect(() => () => forgetDeepPages(client, queryKey), [client, queryKey]);
 }
 
 export interface ActivityView {

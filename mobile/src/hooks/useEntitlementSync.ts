@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { showError } from '../components/common/toast';
 import { meQuery } from '../queries/me';
-import { planStatusQuery, usePlanStatus } from '../queries/plans';
+import { PLAN_KEY, planStatusQuery, usePlanStatus } from '../queries/plans';
 import { useBilling } from './useBilling';
 
 /** Shows a change of plan everywhere at once, and renews a plan that has come due. */
@@ -29,7 +29,7 @@ export function useEntitlementSync(): void {
     const me = client.getQueryData(meQuery.queryKey);
     if (!fresh || !me || (me.plan === fresh.plan && me.planExpiresAt === fresh.planExpiresAt)) return;
     client.setQueryData(meQuery.queryKey, { ...me, plan: fresh.plan, planExpiresAt: fresh.planExpiresAt });
-    void client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'plan' });
+    void client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== PLAN_KEY[0] });
   }, [client, fresh]);
 
   const isDue = fresh !== undefined && dueRenewal(fresh, dataUpdatedAt) !== null;

@@ -2,10 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-/** Tabs stay mounted, so coming back to one refreshes its stale queries, named by the first part of their keys. */
-export function useRefreshOnFocus(...resources: string[]): void {
+/** Tabs stay mounted, so coming back to one refreshes its stale queries under these keys. */
+export function useRefreshOnFocus(...keys: (readonly [string])[]): void {
   const client = useQueryClient();
-  const names = resources.join();
+  const names = keys.join();
   useFocusEffect(
     useCallback(() => {
       for (const name of names.split(',')) {

@@ -1,6 +1,6 @@
 import { dayAt } from '@charity/rules/clock';
 import { showError } from '../components/common/toast';
-import { comingReminders, outlookOf } from '../services/reminders/outlook';
+import { comingReminders, localPlannerOf } from '../services/reminders/localPlanner';
 import { phoneZoneName, zoneFor } from '../services/reminders/phoneZone';
 import { changeSettings, useReminderStore, type SettingsChange } from '../stores/reminderStore';
 import { useAccountId } from './useAccountId';
@@ -14,19 +14,19 @@ export function useReminders() {
   const now = useNow(10_000);
   if (!saved || !permission) return null;
 
-  // Days are computed as they are asked for, so a fresh outlook costs only what a screen shows.
-  const outlook = outlookOf(saved);
+  // Days are computed as they are asked for, so a fresh planner costs only what a screen shows.
+  const planner = localPlannerOf(saved);
   const { place } = saved.settings;
-  const onPhoneClock = outlook.zone.offsetMin(now) === zoneFor(phoneZoneName()).offsetMin(now);
+  const onPhoneClock = planner.zone.offsetMin(now) === zoneFor(phoneZoneName()).offsetMin(now);
   return {
-    ...outlook,
+    ...planner,
     now,
-    today: dayAt(now, outlook.zone),
+    today: dayAt(now, planner.zone),
     /** The chosen city's name, when its clock is not the phone's: the user may have travelled. */
     farCity: place?.source === 'city' && !onPhoneClock ? place.name : null,
     permission,
     exactAlarms: saved.exactAlarms,
-    coming: (count: number) => comingReminders(outlook, saved.scheduled, now, count),
+    coming: (count: number) => comingReminders(planner, saved.scheduled, now, count),
     change: (change: SettingsChange) => void changeSettings(accountId, change).catch(showError),
   };
 }

@@ -8,6 +8,9 @@ import reminders from './en/reminders.json';
 import transparency from './en/transparency.json';
 import social from './en/social.json';
 import plans from './en/plans.json';
+import programs from './en/programs.json';
+import live from './en/live.json';
+import legal from './en/legal.json';
 
 export const en = {
   common,
@@ -20,4 +23,7 @@ export const en = {
   transparency,
   social,
   plans,
+  programs,
+  live,
+  legal,
 };

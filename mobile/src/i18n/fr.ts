@@ -8,6 +8,9 @@ import reminders from './fr/reminders.json';
 import transparency from './fr/transparency.json';
 import social from './fr/social.json';
 import plans from './fr/plans.json';
+import programs from './fr/programs.json';
+import live from './fr/live.json';
+import legal from './fr/legal.json';
 
 export const fr = {
   common,
@@ -20,4 +23,7 @@ export const fr = {
   transparency,
   social,
   plans,
+  programs,
+  live,
+  legal,
 };

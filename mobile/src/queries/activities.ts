@@ -4,8 +4,10 @@ import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { byCursor } from './paging';
 
+export const ACTIVITIES_KEY = ['activities'] as const;
+
 export const historyQuery = infiniteQueryOptions({
-  queryKey: ['activities', 'history'],
+  queryKey: [...ACTIVITIES_KEY, 'history'],
   queryFn: ({ pageParam }) => api(listActivities, { query: { cursor: pageParam } }),
   meta: { essential: true },
   ...byCursor,
@@ -17,7 +19,7 @@ const NO_SUCH_ACTIVITY = [400, 404, 410];
 /** Null for an activity that is gone, so that the answer replaces a cached copy. */
 export const activityQuery = (id: string) =>
   queryOptions({
-    queryKey: ['activities', 'detail', id],
+    queryKey: [...ACTIVITIES_KEY, 'detail', id],
     queryFn: () =>
       api(getActivity, { params: { id } }).catch((error: unknown) => {
         if (error instanceof ApiError && NO_SUCH_ACTIVITY.includes(error.status)) return null;

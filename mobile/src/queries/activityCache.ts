@@ -4,10 +4,14 @@ import type { getMyPoints } from '@charity/rules/contract/points';
 import { decodeRoute, routeThumbnail } from '@charity/rules/route';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { newestFirst } from '../services/sync/localView';
-import { activityQuery, historyQuery } from './activities';
+import { ACTIVITIES_KEY, activityQuery, historyQuery } from './activities';
+import { FEED_KEY } from './feed';
+import { LEADERBOARDS_KEY } from './leaderboards';
+import { POINTS_KEY, SCORING_BASIS_KEY } from './points';
+import { PROGRAMS_KEY } from './programs';
 
-const LISTS = ['activities', 'points'];
-const MOVED_BY_A_SYNC = [...LISTS, 'scoringBasis', 'leaderboards', 'programs', 'feed'];
+const LISTS = [ACTIVITIES_KEY, POINTS_KEY];
+const MOVED_BY_A_SYNC = [...LISTS, SCORING_BASIS_KEY, LEADERBOARDS_KEY, PROGRAMS_KEY, FEED_KEY];
 
 interface Page {
   activities: ActivityLine[];
@@ -61,13 +65,13 @@ export function cacheAnswer(client: QueryClient, id: string, saved: ActivityWith
     pageParams: data?.pageParams ?? [historyQuery.initialPageParam],
     pages: withRow(data?.pages ?? [{ activities: [], nextCursor: null }], id, summary),
   }));
-  client.setQueriesData<PointsPages>({ queryKey: ['points'] }, (data) => data && withLine(data, id, line));
+  client.setQueriesData<PointsPages>({ queryKey: POINTS_KEY }, (data) => data && withLine(data, id, line));
   // A fetch under way may have been answered before this change, so it starts again.
-  for (const name of LISTS) void client.refetchQueries({ queryKey: [name], fetchStatus: 'fetching' });
+  for (const queryKey of LISTS) void client.refetchQueries({ queryKey, fetchStatus: 'fetching' });
 }
 
 export function refreshAfterSync(client: QueryClient): Promise<unknown> {
-  return Promise.all(MOVED_BY_A_SYNC.map((name) => client.invalidateQueries({ queryKey: [name] })));
+  return Promise.all(MOVED_BY_A_SYNC.map((queryKey) => client.invalidateQueries({ queryKey })));
 }
 
 const PAGES_KEPT = 3;

@@ -6,11 +6,11 @@ import { api } from '../services/api';
 import { tick } from '../services/haptics';
 import { byCursor } from './paging';
 
-const queryKey = ['feed'];
+export const FEED_KEY = ['feed'] as const;
 
 export function useFeed() {
   return useInfiniteQuery({
-    queryKey,
+    queryKey: FEED_KEY,
     queryFn: ({ pageParam }) => api(getFeed, { query: { cursor: pageParam } }),
     ...byCursor,
   });
@@ -21,7 +21,7 @@ export function useCheer(): (item: FeedItem) => void {
   const client = useQueryClient();
   const show = (id: string, { cheerCount, cheered }: ReplyOf<typeof cheerActivity>) =>
     client.setQueryData<InfiniteData<ReplyOf<typeof getFeed>>>(
-      queryKey,
+      FEED_KEY,
       (feed) =>
         feed && {
           ...feed,
@@ -31,13 +31,13 @@ export function useCheer(): (item: FeedItem) => void {
           })),
         },
       // A cheer does not make the rest of the feed any fresher.
-      { updatedAt: client.getQueryState(queryKey)?.dataUpdatedAt },
+      { updatedAt: client.getQueryState(FEED_KEY)?.dataUpdatedAt },
     );
   const { mutate } = useMutation({
     mutationFn: ({ id }: FeedItem) => api(cheerActivity, { params: { id } }),
     onMutate: async ({ id, cheerCount }) => {
       // A refresh that began before the cheer would undo it on screen.
-      await client.cancelQueries({ queryKey });
+      await client.cancelQueries({ queryKey: FEED_KEY });
       show(id, { cheerCount: cheerCount + 1, cheered: true });
     },
     onSuccess: (cheers, { id }) => show(id, cheers),

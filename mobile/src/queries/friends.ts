@@ -9,6 +9,9 @@ import {
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { showError } from '../components/common/toast';
 import { api } from '../services/api';
+import { FEED_KEY } from './feed';
+
+export const FRIENDS_KEY = ['friends'] as const;
 
 const CHANGES = {
   request: requestFriend,
@@ -18,12 +21,12 @@ const CHANGES = {
 };
 
 export function useFriends() {
-  return useQuery({ queryKey: ['friends'], queryFn: () => api(listFriends) });
+  return useQuery({ queryKey: FRIENDS_KEY, queryFn: () => api(listFriends) });
 }
 
 export function useRunnerSearch(username: string) {
   return useQuery({
-    queryKey: ['friends', 'search', username],
+    queryKey: [...FRIENDS_KEY, 'search', username],
     queryFn: () => api(searchRunners, { query: { username } }),
     enabled: username !== '',
     placeholderData: keepPreviousData,
@@ -39,8 +42,8 @@ export function useFriendChange(userId: string) {
     onError: showError,
     // A refusal also means that the lists are out of date. The row stays busy until they are fresh.
     onSettled: () => {
-      void client.invalidateQueries({ queryKey: ['feed'] });
-      return client.invalidateQueries({ queryKey: ['friends'] });
+      void client.invalidateQueries({ queryKey: FEED_KEY });
+      return client.invalidateQueries({ queryKey: FRIENDS_KEY });
     },
   });
 }

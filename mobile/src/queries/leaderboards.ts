@@ -3,10 +3,12 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { byCursor } from './paging';
 
+export const LEADERBOARDS_KEY = ['leaderboards'] as const;
+
 /** The four Houses' totals, this month by default. */
 export function useHouseTotals(month?: string) {
   return useQuery({
-    queryKey: ['leaderboards', 'houses', month],
+    queryKey: [...LEADERBOARDS_KEY, 'houses', month],
     queryFn: () => api(getLeaderboard, { query: { scope: 'houses', month } }),
     meta: { essential: month === undefined },
   });
@@ -14,7 +16,7 @@ export function useHouseTotals(month?: string) {
 
 export function useRunnerBoard(scope: Exclude<BoardScope, 'houses'>) {
   return useInfiniteQuery({
-    queryKey: ['leaderboards', scope],
+    queryKey: [...LEADERBOARDS_KEY, scope],
     queryFn: ({ pageParam }) => api(getLeaderboard, { query: { scope, cursor: pageParam } }),
     ...byCursor,
   });

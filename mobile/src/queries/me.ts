@@ -4,8 +4,10 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/r
 import { api } from '../services/api';
 import { pickPhoto } from '../services/photoPicker';
 
+export const ME_KEY = ['me'] as const;
+
 export const meQuery = queryOptions({
-  queryKey: ['me'],
+  queryKey: ME_KEY,
   queryFn: () => api(getMe),
   meta: { essential: true },
 });

@@ -4,8 +4,10 @@ import { useBilling } from '../hooks/useBilling';
 import { useFormat } from '../i18n/useFormat';
 import { api } from '../services/api';
 
+export const PLAN_KEY = ['plan'] as const;
+
 export const planStatusQuery = queryOptions({
-  queryKey: ['plan'],
+  queryKey: PLAN_KEY,
   queryFn: () => api(getPlanStatus),
   meta: { essential: true },
 });

@@ -3,12 +3,14 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { showError } from '../components/common/toast';
 import { api } from '../services/api';
 
+export const PROGRAMS_KEY = ['programs'] as const;
+
 export function usePrograms() {
-  return useQuery({ queryKey: ['programs'], queryFn: () => api(listPrograms) });
+  return useQuery({ queryKey: PROGRAMS_KEY, queryFn: () => api(listPrograms) });
 }
 
 export function useProgram(id: string) {
-  return useQuery({ queryKey: ['programs', id], queryFn: () => api(getProgram, { params: { id } }) });
+  return useQuery({ queryKey: [...PROGRAMS_KEY, id], queryFn: () => api(getProgram, { params: { id } }) });
 }
 
 export function useEnroll(id: string) {
@@ -16,8 +18,8 @@ export function useEnroll(id: string) {
   return useMutation({
     mutationFn: () => api(enrollInProgram, { params: { id } }),
     onSuccess: (followed) => {
-      client.setQueryData(['programs', id], followed);
-      void client.invalidateQueries({ queryKey: ['programs'], exact: true });
+      client.setQueryData([...PROGRAMS_KEY, id], followed);
+      void client.invalidateQueries({ queryKey: PROGRAMS_KEY, exact: true });
     },
     onError: showError,
   });

@@ -4,7 +4,7 @@ import { blocker, draft, terms } from '../fund/draft';
 import { byHouse, currency, decimal, figures, partner, sha256Hex, statedProof } from '../fund/statement';
 import { endpoint } from './endpoint';
 import { count, houseId, id, month, text, versioned } from './fields';
-import { proofQuery, publishedPage, takeDown } from './transparency';
+import { publishedPage, takeDown } from './transparency';
 
 export const MAX_PROOFS_PER_PAYMENT = 10;
 export const MAX_PAYMENTS_PER_MONTH = 40;
@@ -200,33 +200,4 @@ export const discardRevision = endpoint({
   path: `${MONTH_PATH}/revision/discard`,
   summary: 'Drop the draft of a correction or a late payment',
   body: versioned,
-});
-
-export const uploadProof = endpoint({
-  method: 'POST',
-  path: '/admin/api/proofs',
-  access: 'operator',
-  summary:
-    'Upload one proof as the multipart field "file"; it stays private until a month that cites it is published',
-  response: statedProof,
-});
-
-export const getDraftProof = endpoint({
-  method: 'GET',
-  path: '/admin/api/proofs/:sha256',
-  access: 'operator',
-  summary: 'A proof file, published or not',
-  params: z.object({ sha256: sha256Hex }),
-  query: proofQuery,
-  response: z.unknown(),
-});
-
-export const takeDownProof = endpoint({
-  method: 'POST',
-  path: '/admin/api/proofs/:sha256/take-down',
-  access: 'operator',
-  summary: 'Erase a published proof for good, leaving its hash and a public note',
-  params: z.object({ sha256: sha256Hex }),
-  body: z.object({ note: text(1, 500) }),
-  response: takeDown,
 });

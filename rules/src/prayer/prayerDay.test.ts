@@ -18,13 +18,13 @@ function ishaGapMin(runner: ReturnType<typeof runnerIn>, date: string) {
 afterEach(() => vi.unstubAllEnvs());
 
 describe('clocks and zones', () => {
-  test('prayer report 2: the day the clocks change already has the new offset', () => {
+  test('the day the clocks change already has the new offset', () => {
     const paris = runnerIn('paris', { method: 'France' });
     expect(['2027-03-27', '2027-03-28'].map((date) => paris.clocks(date).dhuhr)).toEqual(['12:56', '13:56']);
     expect(['2027-10-30', '2027-10-31'].map((date) => paris.clocks(date).dhuhr)).toEqual(['13:34', '12:34']);
   });
 
-  test('prayer report 3: that day has the same times whether asked at 00:30 or at noon', () => {
+  test('that day has the same times whether asked at 00:30 or at noon', () => {
     const askedAt = (instant: string) => {
       const { timetable, zone } = runnerIn('paris');
       return timetable(dayAt(Date.parse(instant), zone)).times;
@@ -33,12 +33,12 @@ describe('clocks and zones', () => {
     expect(askedAt('2027-10-31T00:30+02:00')).toEqual(askedAt('2027-10-31T12:00+01:00'));
   });
 
-  test("prayer report 4: Cairo's summer time starts on 30 April", () => {
+  test("Cairo's summer time starts on 30 April", () => {
     const cairo = runnerIn('cairo', { method: 'Egypt' });
     expect(['2027-04-29', '2027-04-30'].map((date) => cairo.clocks(date).dhuhr)).toEqual(['11:53', '12:53']);
   });
 
-  test('prayer report 5: a city has the same times under any phone zone', () => {
+  test('a city has the same times under any phone zone', () => {
     const answers = ['Europe/Istanbul', 'America/Los_Angeles', 'Pacific/Kiritimati'].map((phoneZone) => {
       vi.stubEnv('TZ', phoneZone);
       return {
@@ -50,14 +50,14 @@ describe('clocks and zones', () => {
     for (const { times } of answers) expect(times).toEqual(answers[0].times);
   });
 
-  test.each(['apia', 'chatham', 'suva'] as const)('prayer report 6: %s gets the day it asked for', (name) => {
+  test.each(['apia', 'chatham', 'suva'] as const)('%s gets the day it asked for', (name) => {
     const { timetable, zone } = runnerIn(name);
     expect(YEAR.map((day) => dayAt(timetable(day).times.dhuhr, zone))).toEqual(YEAR);
   });
 });
 
 describe('methods and latitude', () => {
-  test("prayer report 10: offsets bring the times to a mosque's table", () => {
+  test("offsets bring the times to a mosque's table", () => {
     const offsetsMin = { ...NO_OFFSETS, fajr: -35, maghrib: 3, isha: 20 };
     expect(runnerIn('paris', { method: 'France', offsetsMin }).clocks('2027-04-13')).toMatchObject({
       fajr: '05:16',
@@ -67,7 +67,7 @@ describe('methods and latitude', () => {
     });
   });
 
-  test('prayer report 11: France and MWL differ in Paris on 21 June', () => {
+  test('France and MWL differ in Paris on 21 June', () => {
     expect(runnerIn('paris', { method: 'France' }).clocks('2027-06-21')).toMatchObject({
       fajr: '04:13',
       isha: '23:32',
@@ -75,19 +75,16 @@ describe('methods and latitude', () => {
     expect(runnerIn('paris').clocks('2027-06-21')).toMatchObject({ fajr: '03:26', isha: '00:11' });
   });
 
-  test.each(['tromso', 'bodo', 'longyearbyen'] as const)(
-    'prayer report 13: %s has ordered times all year',
-    (name) => {
-      const { timetable, day } = runnerIn(name);
-      for (const times of YEAR.map((each) => Object.values(timetable(each).times))) {
-        expect(times.every((at) => at % MINUTE_MS === 0)).toBe(true);
-        expect(times).toEqual(times.toSorted((a, b) => a - b));
-      }
-      expect(['2027-06-21', '2027-03-21'].map((date) => day(date).estimated)).toEqual([true, false]);
-    },
-  );
+  test.each(['tromso', 'bodo', 'longyearbyen'] as const)('%s has ordered times all year', (name) => {
+    const { timetable, day } = runnerIn(name);
+    for (const times of YEAR.map((each) => Object.values(timetable(each).times))) {
+      expect(times.every((at) => at % MINUTE_MS === 0)).toBe(true);
+      expect(times).toEqual(times.toSorted((a, b) => a - b));
+    }
+    expect(['2027-06-21', '2027-03-21'].map((date) => day(date).estimated)).toEqual([true, false]);
+  });
 
-  test('prayer report 15: Hanafi moves Asr and nothing else', () => {
+  test('Hanafi moves Asr and nothing else', () => {
     const standard = runnerIn('paris').clocks('2027-04-13');
     expect(standard.asr).toBe('17:37');
     expect(runnerIn('paris', { asr: 'hanafi' }).clocks('2027-04-13')).toEqual({ ...standard, asr: '18:35' });
@@ -124,17 +121,17 @@ describe('methods and latitude', () => {
 describe('Ramadan', () => {
   const EVE_FIRST_LAST_EID = ['2027-02-07', '2027-02-08', '2027-03-08', '2027-03-09'];
 
-  test("prayer report 16: Umm al-Qura's Isha is 120 minutes after Maghrib from the first day to the last", () => {
+  test("Umm al-Qura's Isha is 120 minutes after Maghrib from the first day to the last", () => {
     const makkah = runnerIn('makkah', { method: 'UmmAlQura' });
     expect(EVE_FIRST_LAST_EID.map((date) => ishaGapMin(makkah, date))).toEqual([90, 120, 120, 90]);
   });
 
-  test('prayer report 18: an Isha offset adds to the Ramadan half hour', () => {
+  test('an Isha offset adds to the Ramadan half hour', () => {
     const makkah = runnerIn('makkah', { method: 'UmmAlQura', offsetsMin: { ...NO_OFFSETS, isha: 5 } });
     expect(ishaGapMin(makkah, '2027-02-20')).toBe(125);
   });
 
-  test('prayer report 19: a one-day correction moves both ends of Ramadan', () => {
+  test('a one-day correction moves both ends of Ramadan', () => {
     const fasting = (shift: number) => EVE_FIRST_LAST_EID.map((date) => isRamadan(dayOfDate(date), shift));
     expect(fasting(0)).toEqual([false, true, true, false]);
     expect(fasting(-1)).toEqual([false, false, true, true]);

@@ -69,6 +69,6 @@ test.each([
   );
 });
 
-test.each(['00:10', '11:45', '23:30'])('prayer report 13: a Tromsø year at %s loses no reminder', (at) => {
+test.each(['00:10', '11:45', '23:30'])('a Tromsø year at %s loses no reminder', (at) => {
   expect(faultsOf(runnerIn('tromso', { time: at }), Date.parse('2027-01-01'), 365)).toEqual([]);
 });

@@ -36,14 +36,14 @@ describe('moving a reminder', () => {
     expect(off.reminder('2027-02-20')).toBe('2027-02-20 12:20');
   });
 
-  test('prayer report 12: an Isha after midnight blocks the night it falls in', () => {
+  test('an Isha after midnight blocks the night it falls in', () => {
     const berlin = runnerIn('berlin', { time: '00:50', highLatitudeRule: 'middleofthenight' });
     expect(berlin.local(berlin.day('2027-06-01').times.isha)).toBe('2027-06-02 01:04');
     expect(berlin.reminder('2027-06-02')).toMatch(/^2027-06-02 01:2\d (isha|fajr)/);
     expect(runnerIn('oslo', { time: '00:05' }).reminder('2027-06-22')).toBe('2027-06-22 00:32 isha');
   });
 
-  test('prayer report 14: the order of the prayers makes no difference', () => {
+  test('the order of the prayers makes no difference', () => {
     const { windows, times } = runnerIn('bodo', { bufferMin: 60 }).day('2027-12-10');
     const expected = moveLater(times.dhuhr, 0, windows);
     expect(expected.movedBy.map(({ name }) => name)).toEqual(['dhuhr', 'asr', 'maghrib']);
@@ -58,14 +58,14 @@ describe('moving a reminder', () => {
 describe('beyond the five windows', () => {
   const jumuah = { on: true, start: '12:00', lengthMin: 75 };
 
-  test('prayer report 24: the Friday block moves a reminder on Fridays only', () => {
+  test('the Friday block moves a reminder on Fridays only', () => {
     const paris = runnerIn('paris', { time: '12:30', jumuah });
     expect(paris.reminder('2027-04-16')).toBe('2027-04-16 13:15 jumuah');
     expect(paris.reminder('2027-04-15')).toBe('2027-04-15 12:30');
     expect(runnerIn('paris', { time: '12:30' }).reminder('2027-04-16')).toBe('2027-04-16 12:30');
   });
 
-  test("prayer report 7: the Friday block is read on the city's clock and calendar", () => {
+  test("the Friday block is read on the city's clock and calendar", () => {
     const block = runnerIn('apia', { jumuah }).day('2027-04-16').windows.at(-1);
     expect(block).toMatchObject({ name: 'jumuah', start: Date.parse('2027-04-15T23:00Z') });
   });
@@ -93,7 +93,7 @@ describe('beyond the five windows', () => {
 });
 
 describe('planning', () => {
-  test('prayer report 1: reminders keep their local time across both clock changes', () => {
+  test('reminders keep their local time across both clock changes', () => {
     const paris = runnerIn('paris', { time: '10:00' });
     const plan = planReminders(paris, Date.parse('2027-03-20T00:00Z'), 240);
     expect(paris.local(plan[239].at)).toBe('2027-11-14 10:00');

@@ -7,7 +7,7 @@ const WALK_PACE_SEC_PER_KM = 9 * 60;
 const HIKE_GAIN_M = 150;
 
 /** What is known of an activity when it starts. */
-export type Outing = Pick<ActivityUpload, 'id' | 'type' | 'timeZone' | 'sessionId'>;
+export type RecordingDetails = Pick<ActivityUpload, 'id' | 'type' | 'timeZone' | 'sessionId'>;
 
 export interface FinishedRecording {
   upload: ActivityUpload;
@@ -20,8 +20,8 @@ function suggestType(chosen: ActivityType, totals: Totals): ActivityType {
   return paceSecPerKm(totals.distanceM, totals.movingSeconds) > WALK_PACE_SEC_PER_KM ? 'walk' : chosen;
 }
 
-export function finishedRecording(outing: Outing, totals: Totals): FinishedRecording {
-  const { id, type, timeZone, sessionId } = outing;
+export function finishedRecording(details: RecordingDetails, totals: Totals): FinishedRecording {
+  const { id, type, timeZone, sessionId } = details;
   const { startedAt, endedAt, route, ...figures } = totals;
   return {
     upload: {

@@ -22,8 +22,8 @@ function fed(entries: Entry[], type: ActivityType = 'run') {
 }
 
 function finish(fixes: Fix[], type: ActivityType = 'run') {
-  const outing = { id: '6f1c1b9e-3a52-4c0e-9d55-0d6a2f6f7a10', type, timeZone: 'UTC' };
-  return finishedRecording(outing, measureTrack(type, fixes)!);
+  const details = { id: '6f1c1b9e-3a52-4c0e-9d55-0d6a2f6f7a10', type, timeZone: 'UTC' };
+  return finishedRecording(details, measureTrack(type, fixes)!);
 }
 const metres = (fixes: Fix[], type?: ActivityType) => finish(fixes, type).upload.distanceM;
 
@@ -47,7 +47,7 @@ describe('distance', () => {
     expect(upload.splitSeconds[0]).toBeGreaterThan(2500);
   });
 
-  it('track report 8: a bad first fix, or one at 0, 0, adds nothing and is not drawn', () => {
+  it('a bad first fix, or one at 0, 0, adds nothing and is not drawn', () => {
     const cached = kilometre.map((fix, i) => (i < 5 ? moved(kilometre[0]!, 2000, 0) : fix));
     const { upload } = finish(cached.map((fix, i) => ({ ...fix, t: at(i) })));
     expect(upload.distanceM).toBeGreaterThan(980);
@@ -76,7 +76,7 @@ describe('distance', () => {
     expect(finish(faulty).upload).toMatchObject({ distanceM: 1000, movingSeconds: 400 });
   });
 
-  it('track report 15: a fix with no time is skipped, one with no altitude is kept', () => {
+  it('a fix with no time is skipped, one with no altitude is kept', () => {
     const gaps = kilometre.map((fix, i) => ({ ...fix, t: i % 7 === 3 ? NaN : fix.t }));
     const { upload } = finish(gaps.map((fix, i) => (i % 2 ? { ...fix, altitudeM: 40 } : fix)));
     expect(activityUpload.parse(upload)).toMatchObject({ distanceM: 1000, elevationGainM: 0 });
@@ -89,7 +89,7 @@ describe('distance', () => {
 });
 
 describe('pauses and signal', () => {
-  it('track report 7: ground covered while paused is neither counted nor drawn', () => {
+  it('ground covered while paused is neither counted nor drawn', () => {
     const fixes = course([400, 0, 2.5], [600, 800 / 600, 0], [400, 0, 2.5]);
     const { totals } = fed([
       ...fixes.slice(0, 401),
@@ -104,7 +104,7 @@ describe('pauses and signal', () => {
     expect(routeLengthM(totals.route)).toBeCloseTo(2000, 0);
   });
 
-  it('track report 9: a lost signal is its own state, and is bridged', () => {
+  it('a lost signal is its own state, and is bridged', () => {
     const fixes = course([200, 0, 3]);
     const recorder = fed(fixes.slice(0, 101));
     expect(liveState(recorder.reading, at(109))).toBe('moving');
@@ -115,7 +115,7 @@ describe('pauses and signal', () => {
     expect(recorder.totals.route).toHaveLength(1);
   });
 
-  it('track report 9: auto-pause starts after 10 s of standing, and movement ends it', () => {
+  it('auto-pause starts after 10 s of standing, and movement ends it', () => {
     const fixes = course([100, 0, 3], [60, 0, 0], [20, 0, 3]);
     const stateAt = (second: number) => liveState(fed(fixes.slice(0, second + 1)).reading, at(second));
     expect([109, 110, 160, 164].map(stateAt)).toEqual(['moving', 'auto_paused', 'auto_paused', 'moving']);
@@ -135,7 +135,7 @@ describe('pauses and signal', () => {
 });
 
 describe('figures', () => {
-  it('track report 14: pace is a dash without distance, and steady under noise', () => {
+  it('pace is a dash without distance, and steady under noise', () => {
     expect(formatTimePerKm(fed(course([30, 0, 0])).reading.paceSecPerKm)).toBe('–');
     expect(formatTimePerKm(fed(course([90, 0, 1000 / 359.6])).reading.paceSecPerKm)).toBe('6:00');
     const recorder = fed([]);

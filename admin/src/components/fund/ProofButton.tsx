@@ -1,5 +1,5 @@
 import { requestFor } from '@charity/rules/contract/endpoint';
-import { getDraftProof } from '@charity/rules/contract/fund';
+import { getDraftProof } from '@charity/rules/contract/proofs';
 import { proofViewerPath } from '@charity/rules/contract/proofFiles';
 import type { StatedProof } from '@charity/rules/fund/statement';
 import { documentTextOutline, imageOutline } from 'ionicons/icons';

@@ -18,17 +18,17 @@ function Task({ to, children }: { to: string; children: string }) {
   );
 }
 
-export function Checklist({ desk }: { desk: FundMonth }) {
+export function Checklist({ fundMonth }: { fundMonth: FundMonth }) {
   const { pathname } = useLocation();
-  const blockers = blockersOf(desk);
-  const unsaved = useUnsavedIn(desk);
+  const blockers = blockersOf(fundMonth);
+  const unsaved = useUnsavedIn(fundMonth);
   return (
     <Card title="Before publishing">
       {blockers.length + unsaved.length === 0 && <Notice tone="good">Nothing blocks publishing.</Notice>}
       <ul className="checklist rows small">
         {blockers.map((blocker, index) => (
           <li key={index}>
-            <Task to={pathToFix(desk, blocker)}>{blocker.message}</Task>
+            <Task to={pathToFix(fundMonth, blocker)}>{blocker.message}</Task>
           </li>
         ))}
         {unsaved.map(([key, { label, path }]) => (

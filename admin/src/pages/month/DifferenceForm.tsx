@@ -9,15 +9,16 @@ import { formKey } from './unsaved';
 
 const reasons = saveNotes.body.shape.differenceReasons.unwrap().shape;
 
-export const differenceKey = (desk: FundMonth, houseId: HouseId) => formKey(desk, `difference/${houseId}`);
+export const differenceKey = (fundMonth: FundMonth, houseId: HouseId) =>
+  formKey(fundMonth, `difference/${houseId}`);
 
-export function DifferenceForm({ desk, houseId }: { desk: FundMonth; houseId: HouseId }) {
+export function DifferenceForm({ fundMonth, houseId }: { fundMonth: FundMonth; houseId: HouseId }) {
   const { control, status } = useKeptForm({
-    key: differenceKey(desk, houseId),
+    key: differenceKey(fundMonth, houseId),
     label: `The reason for the ${HOUSE_NAMES[houseId]}`,
-    saved: { reason: desk.draft.differenceReasons[houseId] },
+    saved: { reason: fundMonth.draft.differenceReasons[houseId] },
     schema: z.object({ reason: reasons[houseId].unwrap() }),
-    save: ({ reason }) => changeMonth(desk, saveNotes, { differenceReasons: { [houseId]: reason } }),
+    save: ({ reason }) => changeMonth(fundMonth, saveNotes, { differenceReasons: { [houseId]: reason } }),
   });
   return (
     <Form status={status} submitLabel="Save the reason" look="plain">

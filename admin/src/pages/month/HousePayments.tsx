@@ -17,30 +17,30 @@ import { PaymentRow } from './PaymentRow';
 import { pathTo } from './steps';
 
 export function HousePayments({
-  desk,
+  fundMonth,
   figures,
   houseId,
 }: {
-  desk: FundMonth;
+  fundMonth: FundMonth;
   figures: Figures;
   houseId: HouseId;
 }) {
-  const money = moneyIn(desk.currency);
+  const money = moneyIn(fundMonth.currency);
   const balance = balancesOf(figures).houses[houseId];
-  const payments = desk.draft.payments.filter((payment) => payment.houseId === houseId);
+  const payments = fundMonth.draft.payments.filter((payment) => payment.houseId === houseId);
   const [isExplaining, setIsExplaining] = useState(
-    () => differenceKey(desk, houseId) in useUnsavedStore.getState().forms,
+    () => differenceKey(fundMonth, houseId) in useUnsavedStore.getState().forms,
   );
   const differs = balance.owed !== balance.paid;
   const showsReason =
     differs && (isExplaining || payments.length > 0 || figures.differenceReasons[houseId] !== null);
-  const canAdd = desk.draft.kind !== 'late_payment' || !isZero(balance.shortfall);
+  const canAdd = fundMonth.draft.kind !== 'late_payment' || !isZero(balance.shortfall);
 
   return (
     <Card
       id={houseId}
       title={<House houseId={houseId} />}
-      badge={<BalanceBadge balance={balance} currency={desk.currency} />}
+      badge={<BalanceBadge balance={balance} currency={fundMonth.currency} />}
       intro={
         <>
           {money(balance.owed)} is owed to <bdi>{figures.partners[houseId].name}</bdi>, and{' '}
@@ -50,7 +50,7 @@ export function HousePayments({
     >
       <ul className="stack close">
         {payments.map((payment) => (
-          <PaymentRow key={payment.id} desk={desk} payment={payment} />
+          <PaymentRow key={payment.id} fundMonth={fundMonth} payment={payment} />
         ))}
       </ul>
       <div className="actions">
@@ -58,7 +58,7 @@ export function HousePayments({
           <LinkButton
             look={isZero(balance.shortfall) ? 'quiet' : 'plain'}
             icon={add}
-            to={`${pathTo(desk, 'payments')}/${houseId}`}
+            to={`${pathTo(fundMonth, 'payments')}/${houseId}`}
           >
             Record {payments.length > 0 ? 'another' : 'a'} payment
           </LinkButton>
@@ -69,7 +69,7 @@ export function HousePayments({
           </Button>
         )}
       </div>
-      {showsReason && <DifferenceForm desk={desk} houseId={houseId} />}
+      {showsReason && <DifferenceForm fundMonth={fundMonth} houseId={houseId} />}
     </Card>
   );
 }

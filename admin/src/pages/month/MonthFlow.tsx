@@ -15,52 +15,53 @@ import { forgetUnsavedIn } from './unsaved';
 
 const STEP_PAGES = { revenue: RevenueStep, split: SplitStep, payments: PaymentsStep, publish: PublishStep };
 
-function RevisionNotice({ desk }: { desk: FundMonth }) {
-  const what = desk.draft.kind === 'late_payment' ? 'late payment' : 'correction';
+function RevisionNotice({ fundMonth }: { fundMonth: FundMonth }) {
+  const what = fundMonth.draft.kind === 'late_payment' ? 'late payment' : 'correction';
   const discard = (
     <ConfirmButton
       label="Discard draft"
       question={`Discard this ${what}?`}
       isDestructive
-      action={() => changeMonth(desk, discardRevision, {}).then(() => forgetUnsavedIn(desk))}
+      action={() => changeMonth(fundMonth, discardRevision, {}).then(() => forgetUnsavedIn(fundMonth))}
     >
       <p>What you entered for it is dropped. The published month stays as it is.</p>
     </ConfirmButton>
   );
   return (
     <Notice tone="caution" action={discard}>
-      You are drafting a {what}. Runners see revision {desk.published?.latest.revision} until you publish it.
+      You are drafting a {what}. Runners see revision {fundMonth.published?.latest.revision} until you publish
+      it.
     </Notice>
   );
 }
 
-export function MonthFlow({ desk }: { desk: FundMonth }) {
+export function MonthFlow({ fundMonth }: { fundMonth: FundMonth }) {
   const params = useParams();
-  const steps = stepsOf(desk);
+  const steps = stepsOf(fundMonth);
   const step = steps.find((known) => known === params.step);
-  if (!step) return <Navigate to={pathTo(desk, currentStep(desk))} replace />;
+  if (!step) return <Navigate to={pathTo(fundMonth, currentStep(fundMonth))} replace />;
   const StepPage = STEP_PAGES[step];
 
   return (
     <>
-      {desk.state === 'revising' && <RevisionNotice desk={desk} />}
+      {fundMonth.state === 'revising' && <RevisionNotice fundMonth={fundMonth} />}
       <nav className="steps" aria-label="Steps">
         {steps.map((each, index) => (
-          <NavLink key={each} to={pathTo(desk, each)}>
-            <span className={`disc tone-${isDone(desk, each) ? 'good' : 'info'}`} aria-hidden>
-              {isDone(desk, each) ? <Icon icon={checkmark} /> : index + 1}
+          <NavLink key={each} to={pathTo(fundMonth, each)}>
+            <span className={`disc tone-${isDone(fundMonth, each) ? 'good' : 'info'}`} aria-hidden>
+              {isDone(fundMonth, each) ? <Icon icon={checkmark} /> : index + 1}
             </span>
             {STEP_NAMES[each]}
-            {isDone(desk, each) && <span className="unseen"> (done)</span>}
+            {isDone(fundMonth, each) && <span className="unseen"> (done)</span>}
           </NavLink>
         ))}
       </nav>
       <div className="with-aside">
         <div className="stack">
-          <StepPage desk={desk} />
+          <StepPage fundMonth={fundMonth} />
         </div>
         <aside>
-          <Checklist desk={desk} />
+          <Checklist fundMonth={fundMonth} />
         </aside>
       </div>
     </>

@@ -21,17 +21,18 @@ function Month({ month }: { month: string }) {
       badge={query.data && <StateBadge state={query.data.state} />}
     >
       <Loaded query={query}>
-        {(desk) => {
-          if (desk.state === 'running')
+        {(fundMonth) => {
+          if (fundMonth.state === 'running')
             return (
               <Notice>
                 Runners are still earning points. Come back once the month has ended, at midnight UTC, to
                 enter its revenue and close it.
               </Notice>
             );
-          if (desk.state !== 'published' || !desk.published) return <MonthFlow desk={desk} />;
+          if (fundMonth.state !== 'published' || !fundMonth.published)
+            return <MonthFlow fundMonth={fundMonth} />;
           if (step) return <Navigate to={`/months/${month}`} replace />;
-          return <PublishedMonth desk={desk} page={desk.published} />;
+          return <PublishedMonth fundMonth={fundMonth} page={fundMonth.published} />;
         }}
       </Loaded>
     </Page>

@@ -24,15 +24,15 @@ import { pathTo } from './steps';
 import { formKey } from './unsaved';
 
 interface Props {
-  desk: FundMonth;
+  fundMonth: FundMonth;
   figures: Figures;
   houseId: HouseId;
   /** Left out for a new one. */
   payment?: DraftPayment;
 }
 
-export function PaymentForm({ desk, figures, houseId, payment }: Props) {
-  const { currency } = desk;
+export function PaymentForm({ fundMonth, figures, houseId, payment }: Props) {
+  const { currency } = fundMonth;
   const navigate = useNavigate();
   const { owed, shortfall } = balancesOf(figures).houses[houseId];
   const title = `Payment for the ${HOUSE_NAMES[houseId]}`;
@@ -48,7 +48,7 @@ export function PaymentForm({ desk, figures, houseId, payment }: Props) {
   };
 
   const { form, control, status } = useKeptForm({
-    key: formKey(desk, payment?.id ?? houseId),
+    key: formKey(fundMonth, payment?.id ?? houseId),
     label: title,
     saved: payment ?? blank,
     schema: savePayment.body.omit({ version: true }).extend({
@@ -59,9 +59,9 @@ export function PaymentForm({ desk, figures, houseId, payment }: Props) {
     save: async ({ id, ...body }): Promise<void> => {
       // The id is kept with the entries, so that a retry after a lost answer cannot record the payment twice.
       if (!id) form.setValue('id', uuid());
-      await changeMonth(desk, savePayment, body, form.getValues('id'));
+      await changeMonth(fundMonth, savePayment, body, form.getValues('id'));
     },
-    onSaved: () => navigate(pathTo(desk, 'payments', houseId)),
+    onSaved: () => navigate(pathTo(fundMonth, 'payments', houseId)),
   });
   const { field, fieldState } = useController({ control, name: 'proofs' });
   const uploads = useProofUploads((proof) =>
@@ -76,7 +76,7 @@ export function PaymentForm({ desk, figures, houseId, payment }: Props) {
       title={title}
       intro={`It is owed ${money(owed)}${left}. Everything here becomes public, except the files’ names.`}
       badge={
-        <LinkButton look="quiet" icon={chevronBack} to={pathTo(desk, 'payments')}>
+        <LinkButton look="quiet" icon={chevronBack} to={pathTo(fundMonth, 'payments')}>
           All payments
         </LinkButton>
       }

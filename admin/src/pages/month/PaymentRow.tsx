@@ -11,15 +11,17 @@ import { moneyIn } from '../../utils/words';
 import { isFrozen, pathTo } from './steps';
 import { formKey } from './unsaved';
 
-export function PaymentRow({ desk, payment }: { desk: FundMonth; payment: DraftPayment }) {
+export function PaymentRow({ fundMonth, payment }: { fundMonth: FundMonth; payment: DraftPayment }) {
   const { id, partner, paidOn, reference, proofs } = payment;
-  const amount = moneyIn(desk.draft.revenue?.currency ?? desk.currency)(payment.amount);
+  const amount = moneyIn(fundMonth.draft.revenue?.currency ?? fundMonth.currency)(payment.amount);
   // A late payment only adds to what was published.
   const isLocked =
-    desk.draft.kind === 'late_payment' && desk.published?.latest.payments.some((old) => old.id === id);
+    fundMonth.draft.kind === 'late_payment' &&
+    fundMonth.published?.latest.payments.some((old) => old.id === id);
   const isTakenDown = (sha256: string) =>
-    desk.publishedProofs.some((old) => old.sha256 === sha256 && old.takenDown);
-  const remove = () => changeMonth(desk, removePayment, {}, id).then(() => forgetUnsaved(formKey(desk, id)));
+    fundMonth.publishedProofs.some((old) => old.sha256 === sha256 && old.takenDown);
+  const remove = () =>
+    changeMonth(fundMonth, removePayment, {}, id).then(() => forgetUnsaved(formKey(fundMonth, id)));
   return (
     <li className="inset stack close">
       <div className="row">
@@ -35,8 +37,8 @@ export function PaymentRow({ desk, payment }: { desk: FundMonth; payment: DraftP
           <Badge>Already published</Badge>
         ) : (
           <div>
-            {isFrozen(desk) && (
-              <LinkButton look="quiet" to={`${pathTo(desk, 'payments')}/${id}`}>
+            {isFrozen(fundMonth) && (
+              <LinkButton look="quiet" to={`${pathTo(fundMonth, 'payments')}/${id}`}>
                 Edit
               </LinkButton>
             )}

@@ -9,21 +9,21 @@ import { PaymentForm } from './PaymentForm';
 import { PaymentRow } from './PaymentRow';
 import { isDone, isFrozen, pathTo } from './steps';
 
-export function PaymentsStep({ desk }: { desk: FundMonth }) {
+export function PaymentsStep({ fundMonth }: { fundMonth: FundMonth }) {
   // A payment's id, or the House that a new payment is for.
   const { payment: chosen } = useParams();
-  const { figures } = desk;
-  if (!figures || !isFrozen(desk)) {
+  const { figures } = fundMonth;
+  if (!figures || !isFrozen(fundMonth)) {
     return (
       <>
-        <NotYet desk={desk} title="Payments">
+        <NotYet fundMonth={fundMonth} title="Payments">
           Close the month first. Until then, what each House is owed can still change.
         </NotYet>
-        {desk.draft.payments.length > 0 && (
+        {fundMonth.draft.payments.length > 0 && (
           <Card title="Kept from before it was reopened">
             <ul className="stack close">
-              {desk.draft.payments.map((payment) => (
-                <PaymentRow key={payment.id} desk={desk} payment={payment} />
+              {fundMonth.draft.payments.map((payment) => (
+                <PaymentRow key={payment.id} fundMonth={fundMonth} payment={payment} />
               ))}
             </ul>
           </Card>
@@ -33,10 +33,12 @@ export function PaymentsStep({ desk }: { desk: FundMonth }) {
   }
 
   if (chosen) {
-    const payment = desk.draft.payments.find(({ id }) => id === chosen);
+    const payment = fundMonth.draft.payments.find(({ id }) => id === chosen);
     const houseId = payment?.houseId ?? HOUSE_IDS.find((id) => id === chosen);
-    if (!houseId) return <Navigate to={pathTo(desk, 'payments')} replace />;
-    return <PaymentForm key={chosen} desk={desk} figures={figures} houseId={houseId} payment={payment} />;
+    if (!houseId) return <Navigate to={pathTo(fundMonth, 'payments')} replace />;
+    return (
+      <PaymentForm key={chosen} fundMonth={fundMonth} figures={figures} houseId={houseId} payment={payment} />
+    );
   }
 
   return (
@@ -45,10 +47,10 @@ export function PaymentsStep({ desk }: { desk: FundMonth }) {
         Pay each partner through your bank, then record the payment here with its receipt.
       </p>
       {HOUSE_IDS.map((houseId) => (
-        <HousePayments key={houseId} desk={desk} figures={figures} houseId={houseId} />
+        <HousePayments key={houseId} fundMonth={fundMonth} figures={figures} houseId={houseId} />
       ))}
       <div className="actions">
-        <LinkButton look={isDone(desk, 'payments') ? 'main' : 'plain'} to={pathTo(desk, 'publish')}>
+        <LinkButton look={isDone(fundMonth, 'payments') ? 'main' : 'plain'} to={pathTo(fundMonth, 'publish')}>
           Continue to the preview
         </LinkButton>
       </div>

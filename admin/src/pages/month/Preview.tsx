@@ -27,6 +27,6 @@ function AppFrame({ page }: { page: PublishedPage }) {
   return <iframe ref={frame} className="phone" title="The month as runners will see it" src={PREVIEW_PATH} />;
 }
 
-export function Preview({ desk }: { desk: FundMonth }) {
-  return <Loaded query={usePreview(desk)}>{(page) => <AppFrame page={page} />}</Loaded>;
+export function Preview({ fundMonth }: { fundMonth: FundMonth }) {
+  return <Loaded query={usePreview(fundMonth)}>{(page) => <AppFrame page={page} />}</Loaded>;
 }

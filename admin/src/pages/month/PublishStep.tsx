@@ -20,13 +20,13 @@ import { Preview } from './Preview';
 import { isFrozen } from './steps';
 import { formKey, useUnsavedIn } from './unsaved';
 
-function CorrectionReason({ desk }: { desk: FundMonth }) {
+function CorrectionReason({ fundMonth }: { fundMonth: FundMonth }) {
   const { control, status } = useKeptForm({
-    key: formKey(desk, 'reason'),
+    key: formKey(fundMonth, 'reason'),
     label: 'The reason for the correction',
-    saved: { reason: desk.draft.reason },
+    saved: { reason: fundMonth.draft.reason },
     schema: z.object({ reason: saveNotes.body.shape.reason.unwrap() }),
-    save: (body) => changeMonth(desk, saveNotes, body),
+    save: (body) => changeMonth(fundMonth, saveNotes, body),
   });
   return (
     <Form status={status} submitLabel="Save the reason" look="plain">
@@ -41,16 +41,16 @@ function CorrectionReason({ desk }: { desk: FundMonth }) {
   );
 }
 
-function RevenueChoice({ desk }: { desk: FundMonth }) {
+function RevenueChoice({ fundMonth }: { fundMonth: FundMonth }) {
   const choose = useMutation({
-    mutationFn: (showRevenue: boolean) => changeMonth(desk, saveNotes, { showRevenue }),
+    mutationFn: (showRevenue: boolean) => changeMonth(fundMonth, saveNotes, { showRevenue }),
   });
   return (
     <>
       <Checkbox
         label="Show revenue and rates for this month"
         hint="Readers can then check the pool itself, and not only its split. Once published it cannot be taken back, and it lets them estimate revenue in other months with the same rates."
-        checked={choose.isPending ? choose.variables : desk.draft.showRevenue}
+        checked={choose.isPending ? choose.variables : fundMonth.draft.showRevenue}
         onChange={(checked) => choose.isPending || choose.mutate(checked)}
       />
       <Failure error={choose.error} onCaughtUp={choose.reset} />
@@ -58,9 +58,9 @@ function RevenueChoice({ desk }: { desk: FundMonth }) {
   );
 }
 
-function Publishing({ desk, figures }: { desk: FundMonth; figures: Figures }) {
-  const openCount = desk.blockers.length + useUnsavedIn(desk).length;
-  const paid = moneyIn(desk.currency)(balancesOf(figures).total.paid);
+function Publishing({ fundMonth, figures }: { fundMonth: FundMonth; figures: Figures }) {
+  const openCount = fundMonth.blockers.length + useUnsavedIn(fundMonth).length;
+  const paid = moneyIn(fundMonth.currency)(balancesOf(figures).total.paid);
   const proofCount = figures.payments.flatMap(({ proofs }) => proofs).length;
   return (
     <Card
@@ -73,9 +73,9 @@ function Publishing({ desk, figures }: { desk: FundMonth; figures: Figures }) {
           look="main"
           label="Publish"
           confirmLabel="Publish for good"
-          question={`Publish ${formatMonth(desk.month)}?`}
+          question={`Publish ${formatMonth(fundMonth.month)}?`}
           disabled={openCount > 0}
-          action={() => changeMonth(desk, publishMonth, {})}
+          action={() => changeMonth(fundMonth, publishMonth, {})}
         >
           <p>
             Anyone will be able to see <strong>{paid}</strong> donated in{' '}
@@ -92,31 +92,33 @@ function Publishing({ desk, figures }: { desk: FundMonth; figures: Figures }) {
   );
 }
 
-export function PublishStep({ desk }: { desk: FundMonth }) {
-  const { figures, draft, changes } = desk;
-  if (!figures || !isFrozen(desk)) {
+export function PublishStep({ fundMonth }: { fundMonth: FundMonth }) {
+  const { figures, draft, changes } = fundMonth;
+  if (!figures || !isFrozen(fundMonth)) {
     return (
-      <NotYet desk={desk} title="Preview and publish">
+      <NotYet fundMonth={fundMonth} title="Preview and publish">
         Close the month and record its payments first.
       </NotYet>
     );
   }
   return (
     <>
-      {desk.state === 'revising' && (
+      {fundMonth.state === 'revising' && (
         <Card title="What changes" intro={changes.length === 0 && 'Nothing yet.'}>
-          <ChangeList changes={changes} currency={desk.currency} />
-          {draft.kind === 'correction' && <CorrectionReason desk={desk} />}
+          <ChangeList changes={changes} currency={fundMonth.currency} />
+          {draft.kind === 'correction' && <CorrectionReason fundMonth={fundMonth} />}
         </Card>
       )}
       <Card
         title="Preview"
         intro="This is the app’s own screen, showing your draft. Scroll through it and open each proof."
       >
-        {draft.kind !== 'late_payment' && !desk.published?.latest.revenue && <RevenueChoice desk={desk} />}
-        <Preview desk={desk} />
+        {draft.kind !== 'late_payment' && !fundMonth.published?.latest.revenue && (
+          <RevenueChoice fundMonth={fundMonth} />
+        )}
+        <Preview fundMonth={fundMonth} />
       </Card>
-      <Publishing desk={desk} figures={figures} />
+      <Publishing fundMonth={fundMonth} figures={figures} />
     </>
   );
 }

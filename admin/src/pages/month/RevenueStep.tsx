@@ -15,8 +15,8 @@ import { parsedBy } from '../../utils/typedFields';
 import { pathTo } from './steps';
 import { formKey } from './unsaved';
 
-function FrozenRevenue({ desk }: { desk: FundMonth }) {
-  const { draft, terms, currency } = desk;
+function FrozenRevenue({ fundMonth }: { fundMonth: FundMonth }) {
+  const { draft, terms, currency } = fundMonth;
   return (
     <Card
       title="Revenue"
@@ -27,8 +27,8 @@ function FrozenRevenue({ desk }: { desk: FundMonth }) {
         <ConfirmButton
           label="Reopen the month"
           confirmLabel="Reopen"
-          question={`Reopen ${formatMonth(desk.month)}?`}
-          action={() => changeMonth(desk, reopenMonth, {})}
+          question={`Reopen ${formatMonth(fundMonth.month)}?`}
+          action={() => changeMonth(fundMonth, reopenMonth, {})}
         >
           <p>
             Points, rates, partners and subscriber counts go back to their live values, so what each House is
@@ -40,28 +40,28 @@ function FrozenRevenue({ desk }: { desk: FundMonth }) {
   );
 }
 
-function RevenueForm({ desk }: { desk: FundMonth }) {
-  const { draft, terms, currency } = desk;
+function RevenueForm({ fundMonth }: { fundMonth: FundMonth }) {
+  const { draft, terms, currency } = fundMonth;
   const navigate = useNavigate();
   const amount = parsedBy((typed) => parseAmount(typed, currency));
   const schema = z.object({ revenueAmount: amount, solidaireRevenueAmount: amount });
   const { control, status } = useKeptForm({
-    key: formKey(desk, 'revenue'),
+    key: formKey(fundMonth, 'revenue'),
     label: 'Revenue',
     saved: {
       revenueAmount: draft.revenue?.revenueAmount ?? '',
       solidaireRevenueAmount: draft.revenue?.solidaireRevenueAmount ?? '',
     },
     schema,
-    save: (body) => changeMonth(desk, saveRevenue, body),
-    onSaved: () => navigate(pathTo(desk, 'split')),
+    save: (body) => changeMonth(fundMonth, saveRevenue, body),
+    onSaved: () => navigate(pathTo(fundMonth, 'split')),
   });
   const typed = schema.safeParse(useWatch({ control })).data;
 
   return (
     <Card
       title="Revenue"
-      intro={`What the service took in during ${formatMonth(desk.month)}. It stays private unless you choose to show it when you publish.`}
+      intro={`What the service took in during ${formatMonth(fundMonth.month)}. It stays private unless you choose to show it when you publish.`}
     >
       <Form status={status} submitLabel="Save and see the split">
         <div className="columns">
@@ -86,6 +86,10 @@ function RevenueForm({ desk }: { desk: FundMonth }) {
   );
 }
 
-export function RevenueStep({ desk }: { desk: FundMonth }) {
-  return desk.state === 'closed' ? <FrozenRevenue desk={desk} /> : <RevenueForm desk={desk} />;
+export function RevenueStep({ fundMonth }: { fundMonth: FundMonth }) {
+  return fundMonth.state === 'closed' ? (
+    <FrozenRevenue fundMonth={fundMonth} />
+  ) : (
+    <RevenueForm fundMonth={fundMonth} />
+  );
 }

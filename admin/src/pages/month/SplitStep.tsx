@@ -11,18 +11,18 @@ import { NotYet } from './NotYet';
 import { OwedCard, SplitCard } from './SplitTables';
 import { isFrozen, pathTo } from './steps';
 
-function Closing({ desk }: { desk: FundMonth }) {
+function Closing({ fundMonth }: { fundMonth: FundMonth }) {
   const navigate = useNavigate();
   async function close() {
-    await changeMonth(desk, closeMonth, {});
-    await navigate(pathTo(desk, 'payments'));
+    await changeMonth(fundMonth, closeMonth, {});
+    await navigate(pathTo(fundMonth, 'payments'));
   }
   return (
     <Card
       title="Close the month"
       intro="These figures are live: a late upload can still move them. Closing freezes them, so pay the partners only after it."
     >
-      {desk.blockers.map(({ code, message }) => (
+      {fundMonth.blockers.map(({ code, message }) => (
         <Notice key={code} tone="caution">
           {message}
         </Notice>
@@ -32,8 +32,8 @@ function Closing({ desk }: { desk: FundMonth }) {
           look="main"
           label="Close the month"
           confirmLabel="Close and freeze"
-          question={`Close ${formatMonth(desk.month)}?`}
-          disabled={desk.blockers.length > 0}
+          question={`Close ${formatMonth(fundMonth.month)}?`}
+          disabled={fundMonth.blockers.length > 0}
           action={close}
         >
           <p>
@@ -46,11 +46,11 @@ function Closing({ desk }: { desk: FundMonth }) {
   );
 }
 
-export function SplitStep({ desk }: { desk: FundMonth }) {
-  const { figures, terms, draft, currency } = desk;
+export function SplitStep({ fundMonth }: { fundMonth: FundMonth }) {
+  const { figures, terms, draft, currency } = fundMonth;
   if (!figures || !terms || !draft.revenue) {
     return (
-      <NotYet desk={desk} title="The split">
+      <NotYet fundMonth={fundMonth} title="The split">
         It is worked out once the rates and partners are set and the month’s revenue is entered.
       </NotYet>
     );
@@ -65,14 +65,14 @@ export function SplitStep({ desk }: { desk: FundMonth }) {
       </Card>
       <SplitCard figures={figures} />
       <OwedCard figures={figures} terms={terms} />
-      {isFrozen(desk) ? (
+      {isFrozen(fundMonth) ? (
         <div className="actions">
-          <LinkButton look="main" to={pathTo(desk, 'payments')}>
+          <LinkButton look="main" to={pathTo(fundMonth, 'payments')}>
             Continue to payments
           </LinkButton>
         </div>
       ) : (
-        <Closing desk={desk} />
+        <Closing fundMonth={fundMonth} />
       )}
     </>
   );

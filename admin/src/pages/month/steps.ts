@@ -23,27 +23,28 @@ export const isFrozen = ({ state }: FundMonth) => state !== 'open';
 export const pathTo = ({ month }: FundMonth, step: Step, houseId?: HouseId | null) =>
   `/months/${month}/${step}${houseId ? `#${houseId}` : ''}`;
 
-export const pathToFix = (desk: FundMonth, { code, houseId }: Blocker) =>
-  code === 'settings_missing' ? '/settings' : pathTo(desk, BLOCKED_STEPS[code], houseId);
+export const pathToFix = (fundMonth: FundMonth, { code, houseId }: Blocker) =>
+  code === 'settings_missing' ? '/settings' : pathTo(fundMonth, BLOCKED_STEPS[code], houseId);
 
 export const stepsOf = ({ draft }: FundMonth): Step[] =>
   draft.kind === 'late_payment' ? ['payments', 'publish'] : ['revenue', 'split', 'payments', 'publish'];
 
-export function isDone(desk: FundMonth, step: Step): boolean {
-  if (step === 'revenue') return desk.figures !== null;
-  if (step === 'publish' || !isFrozen(desk)) return false;
-  return !desk.blockers.some(({ code }) => BLOCKED_STEPS[code] === step);
+export function isDone(fundMonth: FundMonth, step: Step): boolean {
+  if (step === 'revenue') return fundMonth.figures !== null;
+  if (step === 'publish' || !isFrozen(fundMonth)) return false;
+  return !fundMonth.blockers.some(({ code }) => BLOCKED_STEPS[code] === step);
 }
 
 /** Where an operator picks a month up again. */
-export const currentStep = (desk: FundMonth): Step =>
-  stepsOf(desk).find((step) => !isDone(desk, step)) ?? 'publish';
+export const currentStep = (fundMonth: FundMonth): Step =>
+  stepsOf(fundMonth).find((step) => !isDone(fundMonth, step)) ?? 'publish';
 
 /** The server names what blocks the next step only, so an open month's list gains the closing itself. */
-export function blockersOf(desk: FundMonth): Blocker[] {
-  if (isFrozen(desk) || desk.blockers.some(({ code }) => code === 'month_not_closed')) return desk.blockers;
+export function blockersOf(fundMonth: FundMonth): Blocker[] {
+  if (isFrozen(fundMonth) || fundMonth.blockers.some(({ code }) => code === 'month_not_closed'))
+    return fundMonth.blockers;
   return [
-    ...desk.blockers,
+    ...fundMonth.blockers,
     { code: 'month_not_closed', message: 'Check the split and close the month.', houseId: null },
   ];
 }

@@ -3,16 +3,16 @@ import { forgetUnsaved, useUnsavedStore, type Unsaved } from '../../stores/unsav
 
 export const formKey = ({ month }: FundMonth, name: string) => `${month}/${name}`;
 
-const within = (desk: FundMonth, forms: Record<string, Unsaved>) =>
-  Object.entries(forms).filter(([key]) => key.startsWith(formKey(desk, '')));
+const within = (fundMonth: FundMonth, forms: Record<string, Unsaved>) =>
+  Object.entries(forms).filter(([key]) => key.startsWith(formKey(fundMonth, '')));
 
 /** The month's forms that hold entries which the server has not seen. */
-export const useUnsavedIn = (desk: FundMonth) =>
+export const useUnsavedIn = (fundMonth: FundMonth) =>
   within(
-    desk,
+    fundMonth,
     useUnsavedStore(({ forms }) => forms),
   );
 
-export function forgetUnsavedIn(desk: FundMonth): void {
-  within(desk, useUnsavedStore.getState().forms).forEach(([key]) => forgetUnsaved(key));
+export function forgetUnsavedIn(fundMonth: FundMonth): void {
+  within(fundMonth, useUnsavedStore.getState().forms).forEach(([key]) => forgetUnsaved(key));
 }

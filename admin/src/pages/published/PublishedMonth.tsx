@@ -15,10 +15,10 @@ import { Revising } from './Revising';
 const KINDS = { original: 'First published', correction: 'Correction', late_payment: 'Late payment' };
 
 export function PublishedMonth({
-  desk,
+  fundMonth,
   page: { month, latest, revisions },
 }: {
-  desk: FundMonth;
+  fundMonth: FundMonth;
   page: PublishedPage;
 }) {
   return (
@@ -44,8 +44,8 @@ export function PublishedMonth({
           ))}
         </div>
       </Card>
-      <Revising desk={desk} latest={latest} />
-      <PublishedProofs desk={desk} />
+      <Revising fundMonth={fundMonth} latest={latest} />
+      <PublishedProofs fundMonth={fundMonth} />
       <Card title="Revisions" intro="Each is a statement that never changes, known by its SHA-256 hash.">
         <ol className="rows">
           {revisions.map(({ revision, kind, publishedAt, reason, changes, hash }) => (

@@ -1,4 +1,5 @@
-import { getFundMonth, takeDownProof, type FundMonth } from '@charity/rules/contract/fund';
+import { getFundMonth, type FundMonth } from '@charity/rules/contract/fund';
+import { takeDownProof } from '@charity/rules/contract/proofs';
 import { HOUSE_IDS } from '@charity/rules/houses';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -16,12 +17,14 @@ const NOTE = {
   schema: takeDownProof.body.shape.note,
 };
 
-export function PublishedProofs({ desk }: { desk: FundMonth }) {
-  const money = moneyIn(desk.currency);
-  const cited = desk.draft.payments.flatMap((payment) =>
+export function PublishedProofs({ fundMonth }: { fundMonth: FundMonth }) {
+  const money = moneyIn(fundMonth.currency);
+  const cited = fundMonth.draft.payments.flatMap((payment) =>
     payment.proofs.map((proof) => ({ ...proof, payment })),
   );
-  const byHouse = HOUSE_IDS.flatMap((id) => desk.publishedProofs.filter(({ houseId }) => houseId === id));
+  const byHouse = HOUSE_IDS.flatMap((id) =>
+    fundMonth.publishedProofs.filter(({ houseId }) => houseId === id),
+  );
   return (
     <Card
       title="Proofs"

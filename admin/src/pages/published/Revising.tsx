@@ -11,9 +11,9 @@ import { changeMonth } from '../../queries/fundMonth';
 import { moneyIn } from '../../utils/words';
 import { useUnsavedIn } from '../month/unsaved';
 
-export function Revising({ desk, latest }: { desk: FundMonth; latest: PublishedMonth }) {
+export function Revising({ fundMonth, latest }: { fundMonth: FundMonth; latest: PublishedMonth }) {
   const [useCurrentSettings, setUseCurrentSettings] = useState(false);
-  const unsaved = useUnsavedIn(desk).map(([, { label }]) => label);
+  const unsaved = useUnsavedIn(fundMonth).map(([, { label }]) => label);
   const { shortfall } = balancesOf(latest).total;
   return (
     <Card
@@ -32,7 +32,7 @@ export function Revising({ desk, latest }: { desk: FundMonth; latest: PublishedM
             label="Record a late payment"
             confirmLabel="Start"
             question="Record a late payment?"
-            action={() => changeMonth(desk, startRevision, { kind: 'late_payment' })}
+            action={() => changeMonth(fundMonth, startRevision, { kind: 'late_payment' })}
           >
             <p>
               {moneyIn(latest.currency)(shortfall)} is still to pay. You add the payment and its proof, check
@@ -44,7 +44,7 @@ export function Revising({ desk, latest }: { desk: FundMonth; latest: PublishedM
           label="Correct this month"
           confirmLabel="Start"
           question="Draft a correction?"
-          action={() => changeMonth(desk, startRevision, { kind: 'correction', useCurrentSettings })}
+          action={() => changeMonth(fundMonth, startRevision, { kind: 'correction', useCurrentSettings })}
         >
           <p>
             You can change revenue, payments and proofs. Points stay frozen. Nothing is public until you

@@ -1,8 +1,6 @@
 import type { FundSettings } from '@charity/rules/contract/fund';
 import type { Draft, Terms } from '@charity/rules/fund/draft';
-import type { ProofMediaType } from '@charity/rules/contract/proofFiles';
-import { boolean, integer, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core';
-import { bytesColumn, instantColumn } from '../columns';
+import { integer, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core';
 
 /** One row for each save; the highest version holds. */
 export const fundSettings = pgTable('fund_settings', {
@@ -37,15 +35,3 @@ export const statements = pgTable(
   },
   (table) => [unique('statements_revision').on(table.month, table.revision)],
 );
-
-/** Keyed by content, so that taking a proof down reaches every payment that cites it. */
-export const proofs = pgTable('proofs', {
-  sha256: text().primaryKey(),
-  mediaType: text().$type<ProofMediaType>().notNull(),
-  sizeBytes: integer().notNull(),
-  /** Null once taken down. */
-  bytes: bytesColumn(),
-  uploadedAt: instantColumn().notNull(),
-  isPublished: boolean().notNull().default(false),
-  takenDown: jsonb().$type<{ note: string; takenDownAt: string }>(),
-});

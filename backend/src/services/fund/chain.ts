@@ -10,7 +10,8 @@ import { changesBetween } from '@charity/rules/fund/changes';
 import { statement, type Statement } from '@charity/rules/fund/statement';
 import { asc, desc, eq, isNotNull } from 'drizzle-orm';
 import { notFound } from '../../core/refusals';
-import { proofs, statements } from '../../db/schema/fund';
+import { statements } from '../../db/schema/fund';
+import { proofs } from '../../db/schema/proofs';
 import type { Db } from '../../db/types';
 
 export type Sealed = Statement & { hash: string };

@@ -11,9 +11,9 @@ export function enterRevenue(ctx: Context, call: MonthCall, typed: Entered<typeo
   return takeStep(ctx, call, {
     action: 'revenue_entered',
     from: ['open', 'revising'],
-    apply(desk) {
-      refuseInLatePayment(desk);
-      const { currency, draft } = desk;
+    apply(fundMonth) {
+      refuseInLatePayment(fundMonth);
+      const { currency, draft } = fundMonth;
       const before = draft.revenue;
       if (before && before.currency !== currency && draft.payments.length > 0) {
         throw refusal(
@@ -41,10 +41,10 @@ export function close(ctx: Context, call: MonthCall) {
   return takeStep(ctx, call, {
     action: 'month_closed',
     from: ['open'],
-    apply(desk) {
-      requireUnblocked(desk);
-      const details = { poolAmount: desk.figures?.poolAmount, ...desk.terms };
-      return { set: { stage: 'closed', terms: desk.terms }, details };
+    apply(fundMonth) {
+      requireUnblocked(fundMonth);
+      const details = { poolAmount: fundMonth.figures?.poolAmount, ...fundMonth.terms };
+      return { set: { stage: 'closed', terms: fundMonth.terms }, details };
     },
   });
 }
@@ -61,10 +61,10 @@ export function enterNotes(ctx: Context, call: MonthCall, notes: Entered<typeof 
   return takeStep(ctx, call, {
     action: 'notes_changed',
     from: ['open', 'closed', 'revising'],
-    apply(desk) {
-      const { draft, published } = desk;
+    apply(fundMonth) {
+      const { draft, published } = fundMonth;
       const { showRevenue = draft.showRevenue, reason = draft.reason } = notes;
-      if (showRevenue !== draft.showRevenue) refuseInLatePayment(desk);
+      if (showRevenue !== draft.showRevenue) refuseInLatePayment(fundMonth);
       if (!showRevenue && published?.latest.revenue) {
         throw invalid(
           'showRevenue',

@@ -6,9 +6,9 @@ import { parseAmount } from '@charity/rules/fund/typedNumbers';
 import { inArray } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { invalid, notFound, refusal } from '../../core/refusals';
-import { proofs } from '../../db/schema/fund';
+import { proofs } from '../../db/schema/proofs';
 import type { Tx } from '../../db/types';
-import { takenDownRefusal } from './proofs';
+import { takenDownRefusal } from '../proofs/proofs';
 import { accepted } from './settings';
 import { refuseInLatePayment, takeStep, type Entered, type MonthCall } from './step';
 
@@ -48,14 +48,14 @@ export function recordPayment(ctx: Context, call: MonthCall, id: string, typed: 
   return takeStep(ctx, call, {
     action: 'payment_saved',
     from: ['closed', 'revising'],
-    async apply(desk, tx) {
-      const { draft, published } = desk;
+    async apply(fundMonth, tx) {
+      const { draft, published } = fundMonth;
       const { houseId, partner, paidOn, reference } = typed;
       const isSettled = published && isZero(balancesOf(published.latest).houses[houseId].shortfall);
-      if (isSettled || isPublished(desk, id)) refuseInLatePayment(desk);
-      const amount = accepted('amount', parseAmount(typed.amount, desk.currency));
+      if (isSettled || isPublished(fundMonth, id)) refuseInLatePayment(fundMonth);
+      const amount = accepted('amount', parseAmount(typed.amount, fundMonth.currency));
       if (isZero(amount)) throw invalid('amount', 'A payment must be more than zero.');
-      checkDate(paidOn, desk.month, ctx.clock.now());
+      checkDate(paidOn, fundMonth.month, ctx.clock.now());
 
       const before = draft.payments.find((payment) => payment.id === id);
       const after = {
@@ -82,9 +82,9 @@ export function dropPayment(ctx: Context, call: MonthCall, id: string) {
   return takeStep(ctx, call, {
     action: 'payment_removed',
     from: ['open', 'closed', 'revising'],
-    apply(desk) {
-      if (isPublished(desk, id)) refuseInLatePayment(desk);
-      const { draft } = desk;
+    apply(fundMonth) {
+      if (isPublished(fundMonth, id)) refuseInLatePayment(fundMonth);
+      const { draft } = fundMonth;
       const removed = draft.payments.find((payment) => payment.id === id);
       if (!removed) throw notFound('payment');
       const payments = draft.payments.filter((payment) => payment !== removed);

@@ -1,5 +1,6 @@
 import { requestFor } from '@charity/rules/contract/endpoint';
-import { getDraftProof, type FundMonth, type startRevision } from '@charity/rules/contract/fund';
+import { type FundMonth, type startRevision } from '@charity/rules/contract/fund';
+import { getDraftProof } from '@charity/rules/contract/proofs';
 import type { PublishedPage } from '@charity/rules/contract/transparency';
 import { balancesOf } from '@charity/rules/fund/balances';
 import { terms as termsSchema, type Terms } from '@charity/rules/fund/draft';
@@ -9,10 +10,11 @@ import { perHouse } from '@charity/rules/houses';
 import { desc, inArray } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { refusal } from '../../core/refusals';
-import { proofs, statements } from '../../db/schema/fund';
+import { statements } from '../../db/schema/fund';
+import { proofs } from '../../db/schema/proofs';
 import type { Db } from '../../db/types';
 import { citedHashes, pageOf, readStatements, readTakeDowns, type Sealed } from './chain';
-import { readDesk } from './desk';
+import { readFundMonth } from './fundMonth';
 import { readFundSettings } from './settings';
 import { requireState, requireUnblocked, takeStep, type Entered, type MonthCall } from './step';
 import { missingSettings } from './terms';
@@ -46,10 +48,10 @@ async function nextStatement(
 
 export async function preview(ctx: Context, month: string): Promise<PublishedPage> {
   const { db } = ctx;
-  const desk = await readDesk(ctx, month);
-  if (desk.state === 'published') return present(desk.published);
-  requireState(desk, ['closed', 'revising']);
-  const next = await nextStatement(db, desk, ctx.clock.now());
+  const fundMonth = await readFundMonth(ctx, month);
+  if (fundMonth.state === 'published') return present(fundMonth.published);
+  requireState(fundMonth, ['closed', 'revising']);
+  const next = await nextStatement(db, fundMonth, ctx.clock.now());
   const draftUrl = (sha256: string) => requestFor(getDraftProof, { params: { sha256 }, query: {} }).url;
   return pageOf(await readStatements(db, month), next, await readTakeDowns(db), draftUrl);
 }
@@ -59,9 +61,9 @@ export function publish(ctx: Context, call: MonthCall) {
     action: 'month_published',
     from: ['closed', 'revising'],
     isRepeat: ({ lastPublished }) => lastPublished?.version === call.version,
-    async apply(desk, tx) {
-      requireUnblocked(desk);
-      const sealed = await nextStatement(tx, desk, ctx.clock.now());
+    async apply(fundMonth, tx) {
+      requireUnblocked(fundMonth);
+      const sealed = await nextStatement(tx, fundMonth, ctx.clock.now());
       const { sequence, month, revision, kind, reason, hash } = sealed;
       await tx.insert(statements).values({ sequence, month, revision, hash, text: statementText(sealed) });
       await tx
@@ -70,8 +72,8 @@ export function publish(ctx: Context, call: MonthCall) {
         .where(inArray(proofs.sha256, citedHashes(sealed)));
       // A reason that no longer applies must not come back to excuse some later difference.
       const differenceReasons = perHouse((houseId) => sealed.differenceReasons[houseId] ?? '');
-      const draft = { ...desk.draft, differenceReasons };
-      const lastPublished = { version: call.version, draft, terms: present(desk.terms) };
+      const draft = { ...fundMonth.draft, differenceReasons };
+      const lastPublished = { version: call.version, draft, terms: present(fundMonth.terms) };
       return { set: { stage: 'published', draft, lastPublished }, details: { revision, kind, reason, hash } };
     },
   });
@@ -97,14 +99,16 @@ export function beginRevision(
   return takeStep(ctx, call, {
     action: 'revision_started',
     from: ['published'],
-    async apply(desk, tx) {
-      if (kind === 'late_payment' && isZero(balancesOf(present(desk.figures)).total.shortfall)) {
+    async apply(fundMonth, tx) {
+      if (kind === 'late_payment' && isZero(balancesOf(present(fundMonth.figures)).total.shortfall)) {
         throw refusal(409, 'no_shortfall', 'Every House has been paid in full for this month.');
       }
       const refreshesTerms = kind === 'correction' && useCurrentSettings;
-      const terms = refreshesTerms ? await withCurrentSettings(tx, present(desk.terms)) : desk.terms;
+      const terms = refreshesTerms
+        ? await withCurrentSettings(tx, present(fundMonth.terms))
+        : fundMonth.terms;
       return {
-        set: { stage: 'revising', terms, draft: { ...desk.draft, kind, reason: '' } },
+        set: { stage: 'revising', terms, draft: { ...fundMonth.draft, kind, reason: '' } },
         details: { kind, useCurrentSettings: refreshesTerms },
       };
     },
@@ -115,7 +119,7 @@ export function abandonRevision(ctx: Context, call: MonthCall) {
   return takeStep(ctx, call, {
     action: 'revision_discarded',
     from: ['revising'],
-    apply(_desk, _tx, row) {
+    apply(_fundMonth, _tx, row) {
       const { draft, terms } = present(row.lastPublished);
       return { set: { stage: 'published', draft, terms } };
     },

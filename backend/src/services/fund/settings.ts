@@ -8,7 +8,7 @@ import type { Context, Operator } from '../../core/context';
 import { invalid, requireVersion } from '../../core/refusals';
 import { fundSettings } from '../../db/schema/fund';
 import type { Db } from '../../db/types';
-import { recordAudit } from '../audit';
+import { recordAudit } from '../operators/audit';
 import { inFundTransaction } from './lock';
 
 const UNSET: FundSettings = {

@@ -5,8 +5,8 @@ import type { Context, Operator } from '../../core/context';
 import { refusal, requireVersion } from '../../core/refusals';
 import { fundMonths, type FundMonthRow } from '../../db/schema/fund';
 import type { Tx } from '../../db/types';
-import { recordAudit } from '../audit';
-import { deskOf, readMonthRow } from './desk';
+import { recordAudit } from '../operators/audit';
+import { toFundMonth, readMonthRow } from './fundMonth';
 import { inFundTransaction } from './lock';
 
 /** Who is changing which month, from which version of it. */
@@ -30,7 +30,7 @@ interface Step {
   from: MonthState[];
   /** Whether this very call has already gone through. */
   isRepeat?(row: FundMonthRow): boolean;
-  apply(desk: FundMonth, tx: Tx, row: FundMonthRow): Outcome | Promise<Outcome>;
+  apply(fundMonth: FundMonth, tx: Tx, row: FundMonthRow): Outcome | Promise<Outcome>;
 }
 
 const NOT_NOW: Record<MonthState, string> = {
@@ -41,8 +41,9 @@ const NOT_NOW: Record<MonthState, string> = {
   revising: 'This month has a revision in draft. Publish or discard that first.',
 };
 
-export function requireState(desk: FundMonth, allowed: MonthState[]): void {
-  if (!allowed.includes(desk.state)) throw refusal(409, `month_${desk.state}`, NOT_NOW[desk.state]);
+export function requireState(fundMonth: FundMonth, allowed: MonthState[]): void {
+  if (!allowed.includes(fundMonth.state))
+    throw refusal(409, `month_${fundMonth.state}`, NOT_NOW[fundMonth.state]);
 }
 
 export function requireUnblocked({ blockers }: FundMonth): void {
@@ -68,14 +69,14 @@ export function takeStep(
   return inFundTransaction(ctx.db, async (tx) => {
     const at = ctx.clock.now();
     const row = await readMonthRow(tx, month);
-    const desk = await deskOf(tx, row, at);
-    if (step.isRepeat?.(row)) return desk;
+    const fundMonth = await toFundMonth(tx, row, at);
+    if (step.isRepeat?.(row)) return fundMonth;
     requireVersion(row.version, version);
-    requireState(desk, step.from);
-    const { set, details } = await step.apply(desk, tx, row);
+    requireState(fundMonth, step.from);
+    const { set, details } = await step.apply(fundMonth, tx, row);
     const next = { ...row, ...set, version: version + 1 };
     await tx.insert(fundMonths).values(next).onConflictDoUpdate({ target: fundMonths.month, set: next });
     await recordAudit(tx, { operator, at, action: step.action, subject: month, details });
-    return deskOf(tx, next, at);
+    return toFundMonth(tx, next, at);
   });
 }

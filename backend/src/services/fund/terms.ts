@@ -6,7 +6,7 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { houseHistory } from '../../db/schema/houseHistory';
 import { planPeriods } from '../../db/schema/planPeriods';
 import type { Db } from '../../db/types';
-import { readHousePoints } from '../houseTotals';
+import { readHousePoints } from '../scoring/houseTotals';
 
 /** Those who had paid for Solidaire at any time in the month, once each, by their House at its end. */
 async function countSubscribers(db: Db, month: string): Promise<Record<HouseId, number>> {

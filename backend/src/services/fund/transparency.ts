@@ -8,9 +8,10 @@ import type { Context } from '../../core/context';
 import { sha256 } from '../../core/hash';
 import { notFound } from '../../core/refusals';
 import { oncePerDatabase } from '../../db/prepared';
-import { proofs, statements } from '../../db/schema/fund';
+import { statements } from '../../db/schema/fund';
+import { proofs } from '../../db/schema/proofs';
 import type { Db } from '../../db/types';
-import { readHousePoints } from '../houseTotals';
+import { readHousePoints } from '../scoring/houseTotals';
 import { endedMonths } from './calendar';
 import { pageOf, publishedMonthOf, readLatestStatements, readStatements, readTakeDowns } from './chain';
 

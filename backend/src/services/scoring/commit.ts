@@ -7,8 +7,8 @@ import { batched } from '../../db/batched';
 import { activities, type ActivityRow } from '../../db/schema/activities';
 import { bandOf, houseTotals, OWN_SLOT, runnerTotals } from '../../db/schema/totals';
 import { users } from '../../db/schema/users';
-import { givenRows, statement } from '../../db/statement';
-import { allFourHouses, housePointsOf, type StoredHousePoints } from '../houseTotals';
+import { givenRows, preparedSql } from '../../db/preparedSql';
+import { allFourHouses, housePointsOf, type StoredHousePoints } from './houseTotals';
 import { scoreColumns, type StoredScore } from './storedScore';
 
 /** What is added to one runner's totals; negative to take away. */
@@ -48,7 +48,7 @@ const isClaimed = (user: SQL) => sql`${user} = any(array(select id from claims))
 // Every part hangs on `claims`, so nothing is written for a user who is locked or whose version has moved on.
 // Rows that runners share are written in one order, by this statement alone, so two commits cannot deadlock.
 // Lists are given as subqueries: PostgreSQL then reads by index and plans once, instead of on every call.
-const writeChanges = statement<
+const writeChanges = preparedSql<
   Record<'claims' | 'added' | 'scores' | 'deltas', string> & { months: string[] },
   { claimed: string[]; housePoints: Record<string, StoredHousePoints> | null }
 >(

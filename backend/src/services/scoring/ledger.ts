@@ -5,7 +5,7 @@ import type { ConfigChange, PlanSpan } from '@charity/rules/scoring/terms';
 import { sql } from 'drizzle-orm';
 import { signedOut } from '../../core/refusals';
 import { batched } from '../../db/batched';
-import { epochMs, statement } from '../../db/statement';
+import { epochMs, preparedSql } from '../../db/preparedSql';
 import type { Db } from '../../db/types';
 import type { StoredScore } from './storedScore';
 
@@ -31,7 +31,7 @@ export interface Ledger {
 }
 
 /** What is known of an activity that is being uploaded. */
-interface Arrival {
+interface UploadStatus {
   /** Set when its id is in use. */
   ownerId: string | null;
   wasDeleted: true | null;
@@ -53,9 +53,9 @@ interface LedgerRequest {
   arrivingStart?: Date;
 }
 
-type Found = Pick<Ledger, 'entries' | 'plans' | 'configs'> & Arrival & { version: number | null };
+type Found = Pick<Ledger, 'entries' | 'plans' | 'configs'> & UploadStatus & { version: number | null };
 
-const selectLedgers = statement<{ requests: string }, { found: Found[] }>(
+const selectLedgers = preparedSql<{ requests: string }, { found: Found[] }>(
   'read_ledgers',
   (value) => sql`
     select json_agg(ledger) as found from (
@@ -100,7 +100,7 @@ export async function readLedger(
   userId: string,
   span: Span,
   arriving?: Pick<ScoringFacts, 'id' | 'startedAtMs'>,
-): Promise<Ledger & Arrival> {
+): Promise<Ledger & UploadStatus> {
   const found = await findLedger(db, {
     userId,
     from: new Date(span.fromMs - SCORE_REACH.beforeMs),

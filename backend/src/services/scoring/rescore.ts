@@ -7,7 +7,7 @@ import type { ActivityRow } from '../../db/schema/activities';
 import { runnerTotals } from '../../db/schema/totals';
 import { users } from '../../db/schema/users';
 import type { Tx } from '../../db/types';
-import { lockAccount } from '../accounts';
+import { lockAccount } from '../accounts/accounts';
 import { commitChanges, lockNotHeld, type Changes, type Commit, type Delta } from './commit';
 import { readLedger, spanAround, type Entry, type Ledger, type Span } from './ledger';
 import { isSameScore, toStored } from './storedScore';
@@ -20,7 +20,7 @@ function withTerms(entry: Entry, { configs, plans }: Ledger): Scorable {
 }
 
 /** Scores the ledger's span afresh, with an arriving activity if there is one, and lists what has changed. */
-export function reckon(ledger: Ledger, arriving: Entry[] = []) {
+export function scoreChanges(ledger: Ledger, arriving: Entry[] = []) {
   const fresh = scoreActivities([...ledger.entries, ...arriving].map((entry) => withTerms(entry, ledger)));
   const changes: Changes = { scores: [], deltas: [] };
   for (const entry of ledger.entries) {
@@ -56,7 +56,7 @@ async function commitUnderLock(tx: Tx, commit: Commit): Promise<void> {
 
 async function rescoreSpan(tx: Tx, userId: string, span: Span, deltas: Delta[] = []): Promise<void> {
   const ledger = await readLedger(tx, userId, span);
-  const { changes } = reckon(ledger);
+  const { changes } = scoreChanges(ledger);
   changes.deltas.push(...deltas);
   await commitUnderLock(tx, { userId, version: ledger.version, changes });
 }

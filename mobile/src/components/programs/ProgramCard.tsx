@@ -33,11 +33,11 @@ export function ProgramCard({ program: { title, level, weeks, progress }, locked
         <Column fill>
           <AppText variant="heading">{title[language]}</AppText>
           <AppText variant="small" tone="faint">
-            {t(`plans.programs.levels.${level}`)} · {t('plans.programs.weeks', { count: weeks })}
+            {t(`programs.levels.${level}`)} · {t('programs.weeks', { count: weeks })}
           </AppText>
         </Column>
         {locked ? (
-          <Column accessible role="img" aria-label={t('plans.programs.locked')}>
+          <Column accessible role="img" aria-label={t('programs.locked')}>
             <Icon name="lock-closed" tone="faint" />
           </Column>
         ) : (

@@ -15,7 +15,7 @@ export function ProgramProgress({ completed, total }: { completed: number; total
         <View style={{ flex: total - completed }} />
       </View>
       <AppText variant="label" tone="muted">
-        {t('plans.programs.progress', { completed, count: total })}
+        {t('programs.progress', { completed, count: total })}
       </AppText>
     </Column>
   );

@@ -29,17 +29,17 @@ function SessionRow({ session, completed, onStart }: SessionProps) {
       <Row gap="sm">
         <Column fill>
           <AppText variant="label" tone="faint">
-            {t('plans.programs.day', { day: session.day })} · {words.kind}
+            {t('programs.day', { day: session.day })} · {words.kind}
           </AppText>
           {isRun && <AppText variant="stat">{words.target}</AppText>}
         </Column>
-        {isRun && completed && <Badge icon="checkmark" tone="good" label={t('plans.programs.done')} />}
+        {isRun && completed && <Badge icon="checkmark" tone="good" label={t('programs.done')} />}
         {isRun && !completed && onStart && (
           <Button
             size="small"
             look="secondary"
-            label={t('plans.programs.start')}
-            aria-label={t('plans.programs.startSession', { when: words.when })}
+            label={t('programs.start')}
+            aria-label={t('programs.startSession', { when: words.when })}
             onPress={() => onStart(session)}
           />
         )}
@@ -72,10 +72,10 @@ export function WeekCard({ week, sessions, completedIds, isCurrent, onStart }: P
       <Touchable aria-expanded={open} onPress={() => setChosenOpen(!open)} style={styles.padded}>
         <Row gap="sm">
           <AppText variant="heading" style={styles.title}>
-            {t('plans.programs.week', { week })}
+            {t('programs.week', { week })}
           </AppText>
           <AppText variant="label" tone={completed === total ? 'good' : 'faint'}>
-            {onStart ? `${completed}/${total}` : t('plans.programs.sessions', { count: total })}
+            {onStart ? `${completed}/${total}` : t('programs.sessions', { count: total })}
           </AppText>
           <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="faint" />
         </Row>

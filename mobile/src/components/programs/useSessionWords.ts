@@ -13,14 +13,14 @@ export function useSessionWords() {
   const { t } = useTranslation();
   const format = useFormat();
   return ({ week, day, kind, targetDistanceM, targetSeconds, intervals, notes }: TrainingSession) => ({
-    when: t('plans.programs.weekAndDay', { week, day }),
-    kind: t(`plans.programs.kinds.${kind}`),
+    when: t('programs.weekAndDay', { week, day }),
+    kind: t(`programs.kinds.${kind}`),
     target: [targetDistanceM && format.distance(targetDistanceM), targetSeconds && spanOf(targetSeconds)]
       .filter(Boolean)
       .join(' · '),
     intervals:
       intervals &&
-      t('plans.programs.intervals', {
+      t('programs.intervals', {
         repeats: intervals.repeats,
         work: spanOf(intervals.workSeconds),
         recovery: spanOf(intervals.recoverySeconds),

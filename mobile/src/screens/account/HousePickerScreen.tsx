@@ -15,7 +15,7 @@ import { errorMessage } from '../../i18n/errorMessage';
 import { useFormat } from '../../i18n/useFormat';
 import { useSignOut } from '../../queries/auth';
 import { useHouseTotals } from '../../queries/leaderboards';
-import { useMe, useUpdateMe } from '../../queries/me';
+import { ME_KEY, useMe, useUpdateMe } from '../../queries/me';
 import { SPACE } from '../../theme/tokens';
 
 function FirstPickIntro() {
@@ -56,7 +56,7 @@ export function HousePickerScreen() {
   const signOut = useSignOut(showError);
   const goBack = useGoBack();
   const [chosen, setChosen] = useState(me.houseId);
-  useRefreshOnFocus('me');
+  useRefreshOnFocus(ME_KEY);
   const isFirstPick = me.houseId === null;
   const isNew = chosen !== null && chosen !== me.houseId;
 

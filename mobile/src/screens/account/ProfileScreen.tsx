@@ -10,7 +10,7 @@ import { SettingsGroup, SettingsRow } from '../../components/common/Settings';
 import { Column, Row } from '../../components/common/Stack';
 import { HouseBadge } from '../../components/house/HouseEmblem';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { useMe } from '../../queries/me';
+import { ME_KEY, useMe } from '../../queries/me';
 import { AccountActions } from './AccountActions';
 import { PreferenceSettings } from './PreferenceSettings';
 
@@ -36,7 +36,7 @@ export function ProfileScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const me = useMe();
-  useRefreshOnFocus('me');
+  useRefreshOnFocus(ME_KEY);
   return (
     <Screen tab title={t('common.tabs.Profile')}>
       <Identity />

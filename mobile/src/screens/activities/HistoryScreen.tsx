@@ -11,6 +11,7 @@ import { Column } from '../../components/common/Stack';
 import { useForgetDeepPages, useHistory } from '../../hooks/useActivities';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/useFormat';
+import { ACTIVITIES_KEY } from '../../queries/activities';
 import type { ShownActivity } from '../../services/sync/localView';
 import { sendNow } from '../../services/sync/uploadQueue';
 import { themedStyles } from '../../theme/ThemeProvider';
@@ -29,7 +30,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const open = useOpenActivity();
   const { query, activities } = useHistory();
   const thisYear = String(new Date(useNow(3_600_000)).getFullYear());
-  useForgetDeepPages('activities');
+  useForgetDeepPages(ACTIVITIES_KEY);
 
   function refresh() {
     sendNow();

@@ -16,7 +16,7 @@ import { useForgetDeepPages, useMergedPages } from '../../hooks/useActivities';
 import { useNow } from '../../hooks/useNow';
 import { useQueue } from '../../hooks/useQueue';
 import { useFormat } from '../../i18n/useFormat';
-import { useMyPoints } from '../../queries/points';
+import { POINTS_KEY, useMyPoints } from '../../queries/points';
 import { GUTTER, SPACE } from '../../theme/tokens';
 import { useOpenActivity } from './useOpenActivity';
 
@@ -87,7 +87,7 @@ export function MyPointsScreen() {
   const isBehind =
     lines.some((line) => line.isEstimate) ||
     query.data?.pages.some((page) => page.activities.some(({ id }) => changes?.get(id)?.deleted));
-  useForgetDeepPages('points');
+  useForgetDeepPages(POINTS_KEY);
 
   return (
     <Screen bare title={t('activities.myPoints.title')}>

@@ -12,6 +12,7 @@ import { Row } from '../../components/common/Stack';
 import { useHistory } from '../../hooks/useActivities';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { errorMessage } from '../../i18n/errorMessage';
+import { ACTIVITIES_KEY } from '../../queries/activities';
 import { QueueNotices } from './QueueNotices';
 import { useOpenActivity } from './useOpenActivity';
 
@@ -49,7 +50,7 @@ function Rows() {
 export function RecentActivities() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  useRefreshOnFocus('activities');
+  useRefreshOnFocus(ACTIVITIES_KEY);
   const link = (
     <Button
       label={t('common.seeAll')}

@@ -5,6 +5,7 @@ import { Screen } from '../../components/common/Screen';
 import { Segmented } from '../../components/common/Segmented';
 import { Column } from '../../components/common/Stack';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { LEADERBOARDS_KEY } from '../../queries/leaderboards';
 import { GUTTER, SPACE } from '../../theme/tokens';
 import type { TabParams } from '../../types/navigation';
 import { HousesBoard } from './HousesBoard';
@@ -13,7 +14,7 @@ import { RunnerBoard } from './RunnerBoard';
 export function LeaderboardsScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Leaderboards'>) {
   const { t } = useTranslation();
   const scope = boardScope.catch('community').parse(route.params?.scope);
-  useRefreshOnFocus('leaderboards');
+  useRefreshOnFocus(LEADERBOARDS_KEY);
   return (
     <Screen tab bare title={t('common.tabs.Leaderboards')}>
       <Column style={{ paddingHorizontal: GUTTER, paddingVertical: SPACE.sm }}>

@@ -7,6 +7,9 @@ import { SettingsGroup, SettingsRow } from '../../components/common/Settings';
 import { useNow } from '../../hooks/useNow';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useFormat } from '../../i18n/useFormat';
+import { ACTIVITIES_KEY } from '../../queries/activities';
+import { LEADERBOARDS_KEY } from '../../queries/leaderboards';
+import { POINTS_KEY } from '../../queries/points';
 import { RecentActivities } from '../activities/RecentActivities';
 import { StartButton } from '../recording/StartButton';
 import { NextReminderCard } from '../reminders/NextReminderCard';
@@ -17,7 +20,7 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const client = useQueryClient();
-  useRefreshOnFocus('points', 'leaderboards', 'activities');
+  useRefreshOnFocus(POINTS_KEY, LEADERBOARDS_KEY, ACTIVITIES_KEY);
   return (
     <Screen
       tab

@@ -13,7 +13,8 @@ import { WeekCard } from '../../components/programs/WeekCard';
 import { useProgramsUnlocked } from '../../hooks/useProgramsUnlocked';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useFormat } from '../../i18n/useFormat';
-import { useEnroll, useProgram } from '../../queries/programs';
+import { PLAN_KEY } from '../../queries/plans';
+import { PROGRAMS_KEY, useEnroll, useProgram } from '../../queries/programs';
 import type { ScreenProps } from '../../types/navigation';
 
 function UnlockedProgram({ navigation, route }: ScreenProps<'Program'>) {
@@ -38,19 +39,17 @@ function UnlockedProgram({ navigation, route }: ScreenProps<'Program'>) {
   }
 
   const footer = enrollment ? (
-    next && (
-      <Button size="large" icon="play" label={t('plans.programs.startNext')} onPress={() => start(next)} />
-    )
+    next && <Button size="large" icon="play" label={t('programs.startNext')} onPress={() => start(next)} />
   ) : (
     <Button
       size="large"
-      label={t('plans.programs.enroll')}
+      label={t('programs.enroll')}
       busy={enroll.isPending}
       onPress={() => enroll.mutate()}
     />
   );
   return (
-    <Screen title={t('plans.programs.program')} onRefresh={query.refetch} footer={query.data && footer}>
+    <Screen title={t('programs.program')} onRefresh={query.refetch} footer={query.data && footer}>
       <QueryView query={query} skeleton={[120, 96, 56, 56]}>
         {({ program: { title, description, sessions } }) => (
           <>
@@ -58,13 +57,9 @@ function UnlockedProgram({ navigation, route }: ScreenProps<'Program'>) {
               {title[language]}
             </AppText>
             {enrollment && <ProgramProgress {...progress} />}
-            {enrollment && !next && <Notice tone="good" message={t('plans.programs.finished')} />}
+            {enrollment && !next && <Notice tone="good" message={t('programs.finished')} />}
             <AppText tone="muted">{description[language]}</AppText>
-            <Notice
-              icon="medkit"
-              title={t('plans.programs.healthTitle')}
-              message={t('plans.programs.health')}
-            />
+            <Notice icon="medkit" title={t('programs.healthTitle')} message={t('programs.health')} />
             {[...new Set(sessions.map(({ week }) => week))].map((week) => (
               <WeekCard
                 key={week}
@@ -84,16 +79,16 @@ function UnlockedProgram({ navigation, route }: ScreenProps<'Program'>) {
 
 export function ProgramScreen(props: ScreenProps<'Program'>) {
   const { t } = useTranslation();
-  useRefreshOnFocus('programs', 'plan');
+  useRefreshOnFocus(PROGRAMS_KEY, PLAN_KEY);
   if (useProgramsUnlocked()) return <UnlockedProgram {...props} />;
   return (
-    <Screen title={t('plans.programs.program')}>
+    <Screen title={t('programs.program')}>
       <EmptyState
         icon="lock-closed"
         title={t('plans.errors.solidaire_needed')}
-        message={t('plans.programs.progressKept')}
+        message={t('programs.progressKept')}
       >
-        <Button label={t('plans.programs.unlock')} onPress={() => props.navigation.navigate('Plans')} />
+        <Button label={t('programs.unlock')} onPress={() => props.navigation.navigate('Plans')} />
       </EmptyState>
     </Screen>
   );

@@ -6,20 +6,21 @@ import { Screen } from '../../components/common/Screen';
 import { ProgramCard } from '../../components/programs/ProgramCard';
 import { useProgramsUnlocked } from '../../hooks/useProgramsUnlocked';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { usePrograms } from '../../queries/programs';
+import { PLAN_KEY } from '../../queries/plans';
+import { PROGRAMS_KEY, usePrograms } from '../../queries/programs';
 import type { ScreenProps } from '../../types/navigation';
 
 export function ProgramsScreen({ navigation }: ScreenProps<'Programs'>) {
   const { t } = useTranslation();
   const query = usePrograms();
   const locked = !useProgramsUnlocked();
-  useRefreshOnFocus('programs', 'plan');
+  useRefreshOnFocus(PROGRAMS_KEY, PLAN_KEY);
   const openPaywall = () => navigation.navigate('Plans');
   return (
     <Screen
-      title={t('plans.programs.title')}
+      title={t('programs.title')}
       onRefresh={query.refetch}
-      footer={locked && <Button size="large" label={t('plans.programs.unlock')} onPress={openPaywall} />}
+      footer={locked && <Button size="large" label={t('programs.unlock')} onPress={openPaywall} />}
     >
       {locked && <Notice icon="lock-closed" message={t('plans.errors.solidaire_needed')} />}
       <QueryView query={query}>

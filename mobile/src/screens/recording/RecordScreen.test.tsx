@@ -47,7 +47,7 @@ it('explains each way that location can be unavailable, and notices when it is p
   expect([gps.updates.size, useRecordingStore.getState().recording]).toEqual([0, null]);
 });
 
-it('track report 5: a training run shows its target and a failed write, and survives leaving Finish', async () => {
+it('a training run shows its target and a failed write, and survives leaving Finish', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   const member = await signIn();
   launchApp('record?sessionId=beginner-1-1&sessionLabel=Day%201&targetDistanceM=1000');

@@ -58,7 +58,7 @@ const returnToApp = () => act(() => moveApp('active'));
 
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
-test('prayer report 5, prayer report 17: a far city names its zone, and the screen says why Isha is later in Ramadan', async () => {
+test('a far city names its zone, and the screen says why Isha is later in Ramadan', async () => {
   setClock('2027-02-20T08:00Z');
   await launchWith({ place: MAKKAH });
   await tap('Usual here: use Umm al-Qura');
@@ -94,7 +94,7 @@ test('check 6: a 13:00 reminder in Birmingham reaches expo-notifications as 13:3
   requests.mockRestore();
 });
 
-test('prayer report 21: Android is led to exact alarms, and warned until it has them', async () => {
+test('Android is led to exact alarms, and warned until it has them', async () => {
   await signIn();
   launchApp('reminders');
   await tap('Monday', 'checkbox');
@@ -118,7 +118,7 @@ test('prayer report 21: Android is led to exact alarms, and warned until it has 
   await firstPendingIs('2027-04-12 18:00');
 });
 
-test('prayer report 20: a denied permission is shown, and a later grant takes effect on return', async () => {
+test('a denied permission is shown, and a later grant takes effect on return', async () => {
   await signIn();
   tray.refuse();
   jest.mocked(Linking.openSettings).mockResolvedValue();
@@ -134,7 +134,7 @@ test('prayer report 20: a denied permission is shown, and a later grant takes ef
   await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
 });
 
-test('prayer report 20: launch rebuilds a lost schedule; a language rewrites it; signing out cancels it', async () => {
+test('launch rebuilds a lost schedule; a language rewrites it; signing out cancels it', async () => {
   await launchWith({}, '');
   expect(await screen.findByTestId('next-reminder')).toHaveTextContent(
     /Today13:30, moved from 13:00 for Dhuhr \(13:10\)/,
@@ -146,7 +146,7 @@ test('prayer report 20: launch rebuilds a lost schedule; a language rewrites it;
   await waitFor(() => expect([tray.pending, [...registered]]).toEqual([[], []]));
 });
 
-test('prayer report 9: returning to the app after a flight follows the new place', async () => {
+test('returning to the app after a flight follows the new place', async () => {
   allowLocation();
   await launchWith({ place: null });
   await firstPendingIs('2027-04-10 13:30');
@@ -156,7 +156,7 @@ test('prayer report 9: returning to the app after a flight follows the new place
   await firstPendingIs('2027-04-10 13:00');
 });
 
-test('prayer report 10, prayer report 15: the angles are shown, and Hanafi Asr and offsets are folded away and labelled', async () => {
+test('the angles are shown, and Hanafi Asr and offsets are folded away and labelled', async () => {
   await launchWith({});
   expect(await screen.findByText(/Fajr 18°, Isha 17°/)).toBeOnTheScreen();
   expect(screen.queryByText('Hanafi Asr')).toBeNull();

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showError } from '../../components/common/toast';
 import { useAccountId } from '../../hooks/useAccountId';
-import { locate } from '../../services/reminders/whereabouts';
+import { locate } from '../../services/reminders/phoneLocation';
 import { changeSettings } from '../../stores/reminderStore';
 
 /** "Use my location". A chosen city is given up only once there is a fix to take its place. */

@@ -11,8 +11,8 @@ import { FriendActivityCard } from '../../components/social/FriendActivityCard';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { useCheer, useFeed } from '../../queries/feed';
-import { useFriends } from '../../queries/friends';
+import { FEED_KEY, useCheer, useFeed } from '../../queries/feed';
+import { FRIENDS_KEY, useFriends } from '../../queries/friends';
 import { SPACE } from '../../theme/tokens';
 
 export function FeedScreen() {
@@ -24,7 +24,7 @@ export function FeedScreen() {
   const runners = useFriends().data?.runners ?? [];
   // Keeps "5 minutes ago" true while the tab stays open.
   const nowMs = useNow(60_000);
-  useRefreshOnFocus('feed', 'friends');
+  useRefreshOnFocus(FEED_KEY, FRIENDS_KEY);
 
   const openFriends = () => navigation.navigate('Friends');
   const requestCount = runners.filter(({ relation }) => relation === 'received').length;

@@ -15,7 +15,7 @@ import { AllTimeCard } from '../../components/transparency/AllTimeCard';
 import { CurrentShares } from '../../components/transparency/CurrentShares';
 import { MonthEntry, UnpublishedEntry } from '../../components/transparency/MonthEntry';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { useMonthPage, useTransparency } from '../../queries/transparency';
+import { TRANSPARENCY_KEY, useMonthPage, useTransparency } from '../../queries/transparency';
 import { SPACE } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/navigation';
 import { SampleNotice } from '../shell/SampleNotice';
@@ -64,7 +64,7 @@ export function TransparencyScreen({ navigation }: ScreenProps<'Transparency'>) 
   const client = useQueryClient();
   const query = useTransparency();
   const { data } = query;
-  useRefreshOnFocus('transparency');
+  useRefreshOnFocus(TRANSPARENCY_KEY);
   const entries = useMemo(
     () =>
       data &&
@@ -74,7 +74,7 @@ export function TransparencyScreen({ navigation }: ScreenProps<'Transparency'>) 
     [data],
   );
   const open = (month: string) => navigation.navigate('DonationMonth', { month });
-  const refetch = () => client.refetchQueries({ queryKey: ['transparency'], type: 'active' });
+  const refetch = () => client.refetchQueries({ queryKey: TRANSPARENCY_KEY, type: 'active' });
 
   return (
     <Screen title={t('transparency.title')} bare>

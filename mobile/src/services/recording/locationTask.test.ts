@@ -33,7 +33,7 @@ afterEach(() => {
   runningUpdates.clear();
 });
 
-it('track report 1: with no screen, an L of 400 m and 300 m is 700 m, under a foreground service', async () => {
+it('with no screen, an L of 400 m and 300 m is 700 m, under a foreground service', async () => {
   const app = await startRun();
   expect([...runningUpdates.values()]).toMatchObject([
     {
@@ -46,7 +46,7 @@ it('track report 1: with no screen, an L of 400 m and 300 m is 700 m, under a fo
   expect(distanceIn(app)).toBe(700);
 });
 
-it('track report 3: overlapping batches are stored once and in order, each before its task resolves', async () => {
+it('overlapping batches are stored once and in order, each before its task resolves', async () => {
   const app = await startRun();
   const network = jest.spyOn(globalThis, 'fetch');
   const { multiSet } = storage;
@@ -66,18 +66,15 @@ it('track report 3: overlapping batches are stored once and in order, each befor
   expect(network).not.toHaveBeenCalled();
 });
 
-it.each(['signed out', 'signed in'])(
-  'track report 4: fired with no run, %s, it stops itself',
-  async (state) => {
-    if (state === 'signed in') await wake().startSession('runner', 'token');
-    const before = new Map(rows);
-    runningUpdates.set('record-activity', {});
-    await wake().deliver(kilometre);
-    expect([rows, runningUpdates.size]).toEqual([before, 0]);
-  },
-);
+it.each(['signed out', 'signed in'])('fired with no run, %s, it stops itself', async (state) => {
+  if (state === 'signed in') await wake().startSession('runner', 'token');
+  const before = new Map(rows);
+  runningUpdates.set('record-activity', {});
+  await wake().deliver(kilometre);
+  expect([rows, runningUpdates.size]).toEqual([before, 0]);
+});
 
-it('track report 4: fired 3 h after a killed run, 20 km away, it adds nothing', async () => {
+it('fired 3 h after a killed run, 20 km away, it adds nothing', async () => {
   await (await startRun()).deliver(kilometre);
   const before = new Map(rows);
   const app = wake();

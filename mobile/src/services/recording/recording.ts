@@ -115,9 +115,9 @@ export class Recording {
 
   private settle(): void {
     const { header } = this.journal;
-    const outing = { ...header, sessionId: header.training?.sessionId };
+    const details = { ...header, sessionId: header.training?.sessionId };
     const over = this.recorder.reading.phase === 'finished';
-    this.finished = over ? finishedRecording(outing, this.recorder.totals) : null;
+    this.finished = over ? finishedRecording(details, this.recorder.totals) : null;
   }
 }
 

@@ -41,7 +41,7 @@ const storedFixes = () =>
     .flatMap(([key, text]) => (key.endsWith('header') ? [] : readChunk(text)))
     .filter((entry) => !entry.mark);
 
-it('track report 6: killed and resumed twice, a run keeps its id and leaves out the dead time', async () => {
+it('killed and resumed twice, a run keeps its id and leaves out the dead time', async () => {
   const fixes = course([1680, 0, 2.5]);
   let tracker = await started();
   const { id } = tracker.state.recording.header;

@@ -42,7 +42,7 @@ beforeEach(async () => {
 });
 
 describe('delivery', () => {
-  test('prayer report 25: 60 are pending, the last asks for the app, and the background task tops them up', async () => {
+  test('60 are pending, the last asks for the app, and the background task tops them up', async () => {
     await remind();
     expect(bodies().map((body) => body.includes('Open the app'))).toEqual([...Array(59).fill(false), true]);
     setClock('2027-05-20T08:00+01:00');
@@ -51,7 +51,7 @@ describe('delivery', () => {
     expect(pendingTimes()[59]).toBe('2027-07-18 13:35');
   });
 
-  test('prayer report 23: rescheduling many times at once leaves one reminder a day', async () => {
+  test('rescheduling many times at once leaves one reminder a day', async () => {
     await remind();
     const once = pendingTimes();
     const first = reschedule();
@@ -60,7 +60,7 @@ describe('delivery', () => {
     expect(pendingTimes()).toEqual(once);
   });
 
-  test('prayer report 23: a day already reminded is not reminded again when its window grows', async () => {
+  test('a day already reminded is not reminded again when its window grows', async () => {
     await remind();
     setClock('2027-04-10T13:30:20+01:00');
     await reschedule();
@@ -70,14 +70,14 @@ describe('delivery', () => {
     expect(pendingTimes()[0]).toBe('2027-04-10 15:00');
   });
 
-  test('prayer report 22: what was missed while the phone was off is not replayed', async () => {
+  test('what was missed while the phone was off is not replayed', async () => {
     await remind();
     setClock('2027-04-13T13:45+01:00');
     await reschedule();
     expect(pendingTimes()[0]).toBe('2027-04-14 13:29');
   });
 
-  test('prayer report 21: the text names its time and never says "now"', async () => {
+  test('the text names its time and never says "now"', async () => {
     await remind();
     expect(bodies()[0]).toBe('Your run is planned for 13:30, moved from 13:00 for Dhuhr (13:10).');
     expect(bodies().join()).not.toMatch(/\bnow\b/i);
@@ -119,7 +119,7 @@ describe('delivery', () => {
 });
 
 describe('travel', () => {
-  test('prayer report 8: changing city leaves nothing of the old one pending', async () => {
+  test('changing city leaves nothing of the old one pending', async () => {
     await remind();
     const atHome = pendingTimes();
     await remind({ place: MAKKAH });
@@ -127,7 +127,7 @@ describe('travel', () => {
     expect(pendingTimes()).toEqual(atHome);
   });
 
-  test('prayer report 9: launching somewhere new reschedules, in the same zone or another', async () => {
+  test('launching somewhere new reschedules, in the same zone or another', async () => {
     await remindByLocation();
     expect(pendingTimes()[0]).toBe('2027-04-10 13:30');
     flyTo({ ...BIRMINGHAM, lat: 52.63, lon: 1.3 });
@@ -171,7 +171,7 @@ describe('travel', () => {
     expect(pendingTimes('Europe/London')[0]).toBe('2027-04-10 13:30');
   });
 
-  test("prayer report 4: in its own zone, a change to the phone's offset is noticed and followed", async () => {
+  test("in its own zone, a change to the phone's offset is noticed and followed", async () => {
     phone.zone = 'UTC';
     const offset = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(0);
     await remind({ place: null });

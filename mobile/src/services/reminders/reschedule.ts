@@ -3,11 +3,11 @@ import { i18n } from '../../i18n/i18n';
 import { isInBackground } from '../foreground';
 import { readStoredAccountId } from '../session';
 import { notifier } from './notifier';
-import { comingReminders, lastDelivered, outlookOf, type Outlook } from './outlook';
+import { comingReminders, lastDelivered, localPlannerOf, type LocalPlanner } from './localPlanner';
 import { phoneZoneName } from './phoneZone';
 import { describeReminder } from './reminderText';
 import { updateSaved } from './savedReminders';
-import { locate, type Effort } from './whereabouts';
+import { locate, type Effort } from './phoneLocation';
 
 interface Message {
   at: number;
@@ -17,7 +17,7 @@ interface Message {
 /** iOS throws on a time that has passed by the moment it is scheduled. */
 const LEAD_MS = 1000;
 
-function runMessages(reminders: Reminder[], { settings, zone, timetable }: Outlook): Message[] {
+function runMessages(reminders: Reminder[], { settings, zone, timetable }: LocalPlanner): Message[] {
   return reminders.map((reminder, index) => {
     const sentences = [
       // It names its time and never says "now", so that it stays true if it comes late.
@@ -30,19 +30,19 @@ function runMessages(reminders: Reminder[], { settings, zone, timetable }: Outlo
 }
 
 /** The prayer times here are unknown, so each chosen day asks for the app at an hour that is clear anywhere. */
-function holdMessages(outlook: Outlook, now: number): Message[] {
-  const settings = { ...outlook.settings, time: MID_MORNING };
+function holdMessages(planner: LocalPlanner, now: number): Message[] {
+  const settings = { ...planner.settings, time: MID_MORNING };
   const body = i18n.t('reminders.notification.travelled');
-  return planReminders({ ...outlook, settings }, now, MAX_PENDING).map(({ at }) => ({ at, body }));
+  return planReminders({ ...planner, settings }, now, MAX_PENDING).map(({ at }) => ({ at, body }));
 }
 
 async function messagesFor(accountId: string): Promise<Message[]> {
   let messages: Message[] = [];
   const allowed = (await notifier.permission()) === 'granted';
   await updateSaved(accountId, (saved) => {
-    const [outlook, now] = [outlookOf(saved), Date.now()];
-    const reminders = allowed ? comingReminders(outlook, saved.scheduled, now, MAX_PENDING) : [];
-    messages = allowed && outlook.onHold ? holdMessages(outlook, now) : runMessages(reminders, outlook);
+    const [planner, now] = [localPlannerOf(saved), Date.now()];
+    const reminders = allowed ? comingReminders(planner, saved.scheduled, now, MAX_PENDING) : [];
+    messages = allowed && planner.onHold ? holdMessages(planner, now) : runMessages(reminders, planner);
     const delivered = lastDelivered(saved.scheduled, now);
     return { scheduled: delivered ? [delivered, ...reminders] : reminders };
   });

@@ -18,7 +18,7 @@ function loseReplies() {
 }
 const passAll = () => intercept((_, pass) => pass());
 
-test('track report 10: a lost reply and two retries at once make one activity, and totals agree', async () => {
+test('a lost reply and two retries at once make one activity, and totals agree', async () => {
   const member = await signIn();
   const run = runAt(1);
   await queueUpload(member.id, run);
@@ -35,7 +35,7 @@ test('track report 10: a lost reply and two retries at once make one activity, a
   expect(await queued(member)).toEqual([]);
 });
 
-test('track report 10: an activity deleted on another phone stays deleted', async () => {
+test('an activity deleted on another phone stays deleted', async () => {
   const member = await signIn();
   const [replayed, edited] = [runAt(1), runAt(2)];
   for (const body of [replayed, edited]) {
@@ -53,7 +53,7 @@ test('track report 10: an activity deleted on another phone stays deleted', asyn
   ]);
 });
 
-test('track report 15: a malformed upload is kept with its reason, and the queue moves on', async () => {
+test('a malformed upload is kept with its reason, and the queue moves on', async () => {
   const member = await signIn();
   const [malformed, sound] = [runAt(1, { movingSeconds: 1.5 }), runAt(2)];
   await queueUpload(member.id, malformed);

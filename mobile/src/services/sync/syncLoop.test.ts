@@ -30,7 +30,7 @@ test('what was queued before a launch goes at launch, oldest first, with one ref
   expect(onSynced).toHaveBeenCalledTimes(1);
 });
 
-test('track report 2: nothing is sent offline, and one upload follows the reconnection', async () => {
+test('nothing is sent offline, and one upload follows the reconnection', async () => {
   const member = await signIn();
   const requests = intercept((_, forward) => forward());
   onlineManager.setOnline(false);

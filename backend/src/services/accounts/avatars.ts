@@ -1,0 +1,57 @@
+import { MAX_AVATAR_BYTES, type Me } from '@charity/rules/contract/me';
+import { eq } from 'drizzle-orm';
+import { fileTypeFromBuffer } from 'file-type';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../core/context';
+import { notFound, refusal } from '../../core/refusals';
+import { avatars } from '../../db/schema/avatars';
+import { users } from '../../db/schema/users';
+import { lockAccount, readMe } from './accounts';
+
+const AVATAR_SIDE_PX = 320;
+/** Above a phone's 50-megapixel photo. A small file can claim far more, to exhaust memory. */
+const MAX_PIXELS = 64_000_000;
+// sharp would also take SVG and other formats that no camera writes.
+const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/apng', 'image/webp'];
+
+const FIELD = { field: 'imageBase64' };
+const notAnImage = () => refusal(400, 'not_an_image', 'Choose a whole JPEG, PNG or WebP picture.', FIELD);
+const tooLarge = () =>
+  refusal(413, 'too_large', 'Choose a picture of at most 10 MB and 64 megapixels.', FIELD);
+
+/** An upright square JPEG. Encoding it again drops all metadata, the place where it was taken included. */
+async function toAvatar(photo: Buffer): Promise<Buffer> {
+  if (photo.length > MAX_AVATAR_BYTES) throw tooLarge();
+  const { default: sharp } = await import('sharp');
+  try {
+    if (PHOTO_TYPES.includes((await fileTypeFromBuffer(photo))?.mime ?? '')) {
+      return await sharp(photo, { limitInputPixels: MAX_PIXELS, failOn: 'error' })
+        .autoOrient()
+        .resize(AVATAR_SIDE_PX, AVATAR_SIDE_PX)
+        .flatten({ background: 'white' })
+        .jpeg({ quality: 82 })
+        .toBuffer();
+    }
+  } catch (error) {
+    if (String(error).includes('exceeds pixel limit')) throw tooLarge();
+  }
+  throw notAnImage();
+}
+
+export async function replaceAvatar(ctx: Context, userId: string, imageBase64: string): Promise<Me> {
+  const jpeg = await toAvatar(Buffer.from(imageBase64.replace(/^data:[^,]{0,100},/, ''), 'base64'));
+  const id = randomUUID();
+  await ctx.db.transaction(async (tx) => {
+    await lockAccount(tx, userId);
+    await tx.delete(avatars).where(eq(avatars.userId, userId));
+    await tx.insert(avatars).values({ id, userId, jpeg });
+    await tx.update(users).set({ avatarId: id }).where(eq(users.id, userId));
+  });
+  return readMe(ctx, userId);
+}
+
+export async function readAvatar({ db }: Context, id: string): Promise<Buffer> {
+  const [avatar] = await db.select().from(avatars).where(eq(avatars.id, id));
+  if (!avatar) throw notFound('picture');
+  return avatar.jpeg;
+}

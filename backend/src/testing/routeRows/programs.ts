@@ -1,0 +1,13 @@
+import { MEMBERS, OPERATOR, SOLIDAIRE, withId, type RouteRow } from './row';
+
+export const PROGRAMS_ROWS: RouteRow[] = [
+  ['GET /programs', MEMBERS],
+  ['GET /programs/:id', SOLIDAIRE, (c) => withId(c.program)],
+  ['POST /programs/:id/enroll', SOLIDAIRE, (c) => withId(c.program)],
+  ['GET /admin/api/programs', OPERATOR],
+  [
+    'PUT /admin/api/programs/:id',
+    OPERATOR,
+    (c) => withId(c.program, { ...c.program, sessions: c.program.sessions.slice(0, 2) }),
+  ],
+];
