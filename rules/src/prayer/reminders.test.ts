@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { clockAt, dayOfDate, parseTime } from '../clock';
+import { prayersAround } from './prayersAround';
 import { planReminders } from './reminders';
 import { runnerIn } from './testing/places';
-import { nearPrayer } from './timetable';
 import { moveLater } from './windows';
 
 describe('moving a reminder', () => {
@@ -120,15 +120,15 @@ describe('planning', () => {
 });
 
 test.each([
-  ['18:56', 0, null],
-  ['18:56', 90, ['maghrib', 61]],
-  ['19:32', 0, ['maghrib', 25]],
-  ['20:07', 0, ['maghrib', -10]],
-  ['20:17', 0, null],
-])('the prayer near %s, for a run of %d minutes, is %j', (time, runLengthMin, expected) => {
+  ['19:32', null, 'maghrib 25'],
+  ['19:57', 'maghrib 0', 'isha 120'],
+  ['20:07', 'maghrib -10', 'isha 110'],
+  ['20:17', null, 'isha 100'],
+  ['23:11', null, 'fajr 300'],
+])('at %s the prayer under way is %s, and the next is %s', (time, ...expected) => {
   const { timetable, zone } = runnerIn('birmingham');
-  const near = nearPrayer(timetable, zone, Date.parse(`2027-04-10T${time}+01:00`), runLengthMin);
-  expect(near && [near.name, near.inMin]).toEqual(expected);
+  const { underWay, next } = prayersAround(timetable, zone, Date.parse(`2027-04-10T${time}+01:00`));
+  expect([underWay, next].map((prayer) => prayer && `${prayer.name} ${prayer.inMin}`)).toEqual(expected);
 });
 
 test('reads a time as people type it', () => {

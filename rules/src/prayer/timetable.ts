@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../zones';
-import { dayAt, instantAt, weekdayOf, type Day, type Zone } from '../clock';
+import { instantAt, weekdayOf, type Day, type Zone } from '../clock';
 import { prayerDay, type PrayerDay } from './prayerDay';
 import { PRAYERS, type Coordinates, type ReminderSettings } from './settings';
 import type { PrayerWindow } from './windows';
@@ -41,24 +41,4 @@ export function windowsOfDays(timetable: Timetable, first: Day, last: Day): Pray
   const windows: PrayerWindow[] = [];
   for (let day = first; day <= last; day++) windows.push(...timetable(day).windows);
   return windows;
-}
-
-interface NearPrayer {
-  name: PrayerWindow['name'];
-  at: number;
-  /** Whole minutes to go, rounded up. 0 or less once it has begun. */
-  inMin: number;
-}
-
-const NEAR_MIN = 60;
-
-/** The prayer that a run starting now would meet: the next within the hour (or the usual run), else one under way. */
-export function nearPrayer(timetable: Timetable, zone: Zone, now: number, runLengthMin: number) {
-  const today = dayAt(now, zone);
-  const near = windowsOfDays(timetable, today - 1, today + 1)
-    .filter(({ end }) => now < end)
-    .map(({ name, at }): NearPrayer => ({ name, at, inMin: Math.ceil((at - now) / MINUTE_MS) }))
-    .filter(({ inMin }) => inMin <= Math.max(NEAR_MIN, runLengthMin))
-    .sort((a, b) => a.at - b.at);
-  return near.find(({ inMin }) => inMin > 0) ?? near.at(-1) ?? null;
 }

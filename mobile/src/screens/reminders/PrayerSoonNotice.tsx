@@ -1,39 +1,47 @@
 import { clockAt } from '@charity/rules/clock';
+import type { NearPrayer } from '@charity/rules/prayer/prayersAround';
 import type { Coordinates } from '@charity/rules/prayer/settings';
-import { createTimetable, nearPrayer } from '@charity/rules/prayer/timetable';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
-import { Row } from '../../components/common/Stack';
+import { Column, Row } from '../../components/common/Stack';
 import { useReminders } from '../../hooks/useReminders';
 import { phoneZoneName, zoneFor } from '../../services/reminders/phoneZone';
+import { prayersWhereRunnerIs } from '../../services/reminders/prayerStatus';
 import { themedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACE } from '../../theme/tokens';
 
+/** A prayer further off than this, and than the usual run, is no reason to wait. */
+const SOON_MIN = 60;
+
 /** "Maghrib in 25 min", for a runner about to start from `position`. */
-export function PrayerSoonNotice({ position }: { position?: Coordinates | null }) {
+export function PrayerSoonNotice({ position = null }: { position?: Coordinates | null }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const reminders = useReminders();
   if (!reminders?.settings.avoidPrayer) return null;
-  const { settings, now, farCity } = reminders;
+  const status = prayersWhereRunnerIs(reminders.settings, position, reminders.now);
+  if (!status) return null;
 
-  // The saved place agrees with the Reminders screen, but a city in another time zone says nothing about here.
-  const saved = farCity ? null : reminders.timetable;
-  const zone = zoneFor(phoneZoneName());
-  const timetable = saved ?? (position && createTimetable(position, zone, settings));
-  const near = timetable && nearPrayer(timetable, zone, now, settings.runLengthMin);
-  if (!near) return null;
+  const { underWay, next, placeName } = status;
+  const isSoon = next.inMin <= Math.max(SOON_MIN, reminders.settings.runLengthMin);
+  if (!underWay && !isSoon) return null;
 
-  const prayer = t(`reminders.prayers.${near.name}`);
+  const blanks = ({ name, at, inMin }: NearPrayer) => ({
+    prayer: t(`reminders.prayers.${name}`),
+    time: clockAt(at, zoneFor(phoneZoneName())),
+    minutes: inMin,
+  });
   return (
-    <Row role="status" gap="sm" style={styles.pill}>
+    <Row role="status" testID="prayer-soon" gap="md" style={styles.pill}>
       <Icon name="moon" size={16} tone="good" />
-      <AppText variant="label" style={styles.text}>
-        {near.inMin > 0
-          ? t('reminders.soon.before', { prayer, minutes: near.inMin })
-          : t('reminders.soon.begun', { prayer, time: clockAt(near.at, zone) })}
-      </AppText>
+      <Column style={styles.text}>
+        {underWay && <AppText variant="label">{t('reminders.soon.begun', blanks(underWay))}</AppText>}
+        {isSoon && <AppText variant="label">{t('reminders.soon.before', blanks(next))}</AppText>}
+        <AppText variant="caption" tone="muted">
+          {placeName}
+        </AppText>
+      </Column>
     </Row>
   );
 }
@@ -43,7 +51,7 @@ const useStyles = themedStyles((palette) => ({
     alignSelf: 'center',
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.xl,
     borderWidth: 1,
     borderColor: palette.good,
     backgroundColor: palette.card,

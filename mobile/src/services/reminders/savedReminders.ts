@@ -23,6 +23,10 @@ export function onSaved(listener: Listener): void {
   listeners.add(listener);
 }
 
+export async function readSaved(accountId: string): Promise<SavedReminders> {
+  return (await readStored(keyOf(accountId), savedSchema)) ?? savedSchema.parse({});
+}
+
 /**
  * Applies a change, if any, to what is stored and tells the listeners. Calls take turns, because the screen,
  * a location fix and the background task can all come at once.
@@ -32,7 +36,7 @@ export function updateSaved(
   change: (saved: SavedReminders) => Partial<SavedReminders> = () => ({}),
 ): Promise<SavedReminders> {
   async function apply() {
-    const before = (await readStored(keyOf(accountId), savedSchema)) ?? savedSchema.parse({});
+    const before = await readSaved(accountId);
     const saved = savedSchema.parse({ ...before, ...change(before) });
     if (JSON.stringify(saved) !== JSON.stringify(before)) await writeStored(keyOf(accountId), saved);
     for (const listener of listeners) listener(accountId, saved);
