@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { toLatinDigits } from '../digits';
+import { withoutInvisibles } from '../invisibles';
 import { endpoint } from './endpoint';
 import { done, email, instant, text } from './fields';
 import { me } from './me';
@@ -8,7 +9,7 @@ import { me } from './me';
 export const signInCode = z
   .string()
   .max(40)
-  .overwrite((typed) => toLatinDigits(typed).replace(/[\s-]/g, ''))
+  .overwrite((typed) => toLatinDigits(withoutInvisibles(typed)).replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the six digits from the email.');
 
 const session = z.object({ token: z.string(), user: me });

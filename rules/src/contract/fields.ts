@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { HOUSE_IDS } from '../houses';
+import { showsNothing, withoutInvisibles } from '../invisibles';
 
 export const id = z.uuid().toLowerCase();
 export const idParams = z.object({ id });
@@ -25,12 +26,16 @@ export const done = z.object({ ok: z.literal(true) });
 // PostgreSQL refuses NUL and half a surrogate pair; other control characters are only ever pasted by accident.
 const STORABLE = /^(?:[^\0-\x08\v\f\x0e-\x1f\ud800-\udfff]|[\ud800-\udbff][\udc00-\udfff])*$/;
 
-/** Text typed by a person, in any script. Its length is counted in characters, so an emoji is one. */
+/**
+ * Text typed by a person, in any script. Its length is counted in characters, so an emoji is one.
+ * Text that shows nothing is empty.
+ */
 export function text(minLength: number, maxLength: number) {
   return z
     .string()
     .trim()
     .normalize()
+    .overwrite((value) => (showsNothing(value) ? '' : value))
     .min(minLength, 'This cannot be empty.')
     .refine((value) => value.length <= 2 * maxLength && [...value].length <= maxLength, {
       message: `Use at most ${maxLength} characters.`,
@@ -39,7 +44,13 @@ export function text(minLength: number, maxLength: number) {
     .refine((value) => STORABLE.test(value), 'Remove the control characters.');
 }
 
-export const email = z.string().trim().toLowerCase().max(254).pipe(z.email('Enter a valid email address.'));
+export const email = z
+  .string()
+  .overwrite(withoutInvisibles)
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email('Enter a valid email address.'));
 
 /** What other runners may see of a user. */
 export const publicUser = z.object({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withoutInvisibles } from '../invisibles';
 import { endpoint } from './endpoint';
 import { idParams, publicUser } from './fields';
 
@@ -17,7 +18,7 @@ export const usernameSearch = z
   .string()
   .max(100)
   .overwrite((typed) =>
-    typed
+    withoutInvisibles(typed)
       .normalize('NFKD')
       .replace(/[\u0300-\u036f]/g, '')
       .trim()

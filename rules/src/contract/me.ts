@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withoutInvisibles } from '../invisibles';
 import { endpoint } from './endpoint';
 import { done, houseId, instant, planId, publicUser, text } from './fields';
 
@@ -6,13 +7,11 @@ export const MAX_AVATAR_BYTES = 10 * 1024 * 1024;
 
 export const username = z
   .string()
+  .overwrite(withoutInvisibles)
   .trim()
   .overwrite((typed) => typed.toLowerCase().replace(/^@/, ''))
   .regex(/^[a-z0-9_]{3,20}$/, 'Use 3 to 20 letters (a–z), digits or underscores.');
-export const displayName = text(1, 40)
-  .overwrite((name) => name.replace(/\s+/g, ' '))
-  // Zero-width and direction marks have their uses inside a name, but alone they show nothing.
-  .refine((name) => /[^ \u200b-\u200f\u202a-\u202e\u2060-\u2069]/.test(name), 'This cannot be empty.');
+export const displayName = text(1, 40).overwrite((name) => name.replace(/\s+/g, ' '));
 
 export const me = publicUser.extend({
   email: z.string().nullable(),
