@@ -4,7 +4,7 @@ import { count, instant, text } from './fields';
 
 export const MAX_PROGRAM_WEEKS = 30;
 
-const slug = z.string().regex(/^[\w-]{1,64}$/);
+export const slug = z.string().regex(/^[\w-]{1,64}$/);
 const programParams = z.object({ id: slug });
 const translated = (minLength: number, maxLength: number) =>
   z.object({ en: text(minLength, maxLength), fr: text(minLength, maxLength) });
@@ -17,7 +17,7 @@ export const sessionKind = z.enum(['easy', 'interval', 'long', 'rest']);
 export type SessionKind = z.infer<typeof sessionKind>;
 
 /** Each repeat is an effort and then its recovery. */
-const intervals = z.object({
+export const intervals = z.object({
   repeats: z.int().min(1).max(40),
   workSeconds: z.int().min(10).max(3600),
   recoverySeconds: z.int().min(10).max(1800),
