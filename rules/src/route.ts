@@ -28,6 +28,29 @@ export function metresBetween(from: Position, to: Position): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(Math.max(0, haversine))));
 }
 
+export interface Offset {
+  eastM: number;
+  northM: number;
+}
+
+/** The short way round, for places either side of the 180th meridian. */
+const wrapped = (degrees: number) => degrees - 360 * Math.round(degrees / 360);
+
+/** On a flat map centred on `from`, so only for places near each other. */
+export function offsetBetween(from: Position, to: Position): Offset {
+  return {
+    eastM: wrapped(to.lon - from.lon) * METRES_PER_DEGREE * Math.cos(from.lat * RADIANS),
+    northM: (to.lat - from.lat) * METRES_PER_DEGREE,
+  };
+}
+
+export function shifted(from: Position, { eastM, northM }: Offset): Position {
+  return {
+    lat: from.lat + northM / METRES_PER_DEGREE,
+    lon: wrapped(from.lon + eastM / (METRES_PER_DEGREE * Math.cos(from.lat * RADIANS))),
+  };
+}
+
 export function routeLengthM(segments: Segments): number {
   let lengthM = 0;
   for (const segment of segments) {

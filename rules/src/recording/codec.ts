@@ -1,8 +1,9 @@
 import { type Entry, type Fix, MARKS } from './fix';
 
 /*
- * A chunk is entries parted by ";". A mark is "!", its name, "," and its time. A fix is five base-36 integers
- * parted by ",": milliseconds, latitude and longitude in 1e-7 degrees, accuracy and altitude in decimetres.
+ * A chunk is entries parted by ";". A mark is "!", its name, "," and its time. A fix is seven base-36 integers
+ * parted by ",": milliseconds, latitude and longitude in 1e-7 degrees, accuracy and altitude in decimetres,
+ * speed in centimetres a second, and the milliseconds of its arrival. Release 1.0.0 wrote only the first five.
  * Each is the change since the previous fix of the chunk; a missing value is left empty.
  * Phones hold recordings in this format, so every later release must read it.
  */
@@ -12,22 +13,26 @@ const FIELDS = [
   ['lon', 1e7],
   ['accuracyM', 10],
   ['altitudeM', 10],
+  ['speedMps', 100],
+  ['receivedAt', 1],
 ] as const;
 const RADIX = 36;
-const FIX_FORMAT = /^-?[0-9a-z]+(,-?[0-9a-z]+){2}(,(-?[0-9a-z]+)?){2}$/;
+const FIX_FORMAT = /^-?[0-9a-z]+(,-?[0-9a-z]+){2}((,(-?[0-9a-z]+)?){2}){1,2}$/;
 
 function mapFields(valueOf: (field: (typeof FIELDS)[number], index: number) => number | undefined): Fix {
-  const [t = NaN, lat = NaN, lon = NaN, accuracyM, altitudeM] = FIELDS.map(valueOf);
-  return { t, lat, lon, accuracyM, altitudeM };
+  const [t = NaN, lat = NaN, lon = NaN, accuracyM, altitudeM, speedMps, receivedAt] = FIELDS.map(valueOf);
+  return { t, lat, lon, accuracyM, altitudeM, speedMps, receivedAt };
 }
 
 /** A fix as storage will give it back. Measure this one, so that a replay gives the very same figures. */
 export function asStored(fix: Fix): Fix {
-  return mapFields(([name, scale]) => {
+  const stored = mapFields(([name, scale]) => {
     const value = fix[name];
     // Adding 0 turns -0 into 0, as the text does.
     return value !== undefined && Number.isFinite(value) ? Math.round(value * scale) / scale + 0 : undefined;
   });
+  // Never stored, but the recorder must see it to refuse the fix.
+  return fix.mocked ? { ...stored, mocked: true } : stored;
 }
 
 /** Builds one chunk, an entry at a time. It takes fixes that have been through `asStored`. */

@@ -1,7 +1,7 @@
 import type { ActivityType, ActivityUpload } from '../contract/activities';
 import { paceSecPerKm } from '../format';
 import { encodeRoute } from '../route';
-import type { Totals } from './recorder';
+import type { LeftOut, Totals } from './totals';
 
 const WALK_PACE_SEC_PER_KM = 9 * 60;
 const HIKE_GAIN_M = 150;
@@ -13,16 +13,20 @@ export interface FinishedRecording {
   upload: ActivityUpload;
   /** The upload's own type where there is nothing to suggest. It is offered, never applied. */
   suggestedType: ActivityType;
+  leftOut: LeftOut[];
 }
 
 function suggestType(chosen: ActivityType, totals: Totals): ActivityType {
-  if (totals.elevationGainM > HIKE_GAIN_M) return 'hike';
+  const tooFast = totals.leftOut.find(({ reason }) => reason === 'too_fast_for_type');
+  if (tooFast && tooFast.distanceM > totals.distanceM) return 'run';
+  if (chosen === 'hike' || totals.elevationGainM > HIKE_GAIN_M) return 'hike';
   return paceSecPerKm(totals.distanceM, totals.movingSeconds) > WALK_PACE_SEC_PER_KM ? 'walk' : chosen;
 }
 
 export function finishedRecording(details: RecordingDetails, totals: Totals): FinishedRecording {
   const { id, type, timeZone, sessionId } = details;
-  const { startedAt, endedAt, route, ...figures } = totals;
+  const { startedAt, endedAt, route, distanceM, movingSeconds, elevationGainM, splitSeconds, leftOut } =
+    totals;
   return {
     upload: {
       id,
@@ -31,10 +35,14 @@ export function finishedRecording(details: RecordingDetails, totals: Totals): Fi
       startedAt: new Date(startedAt).toISOString(),
       endedAt: new Date(endedAt).toISOString(),
       timeZone,
-      ...figures,
+      distanceM,
+      movingSeconds,
+      elevationGainM,
+      splitSeconds,
       ...encodeRoute(route),
       sessionId,
     },
     suggestedType: suggestType(type, totals),
+    leftOut,
   };
 }

@@ -1,14 +1,32 @@
-import { type Fix, FIX_LIFETIME_MS, isUsable } from './fix';
+import { arrivalOf, type Fix, FIX_LIFETIME_MS, isUsable } from './fix';
 import { type Reading, unconfirmedMs } from './recorder';
 
 const STRONG_ACCURACY_M = 12;
+/** Longer than a queue or a prayer on the way usually takes. */
+export const LONG_STILL_MS = 20 * 60_000;
 
 export type GpsSignal = 'none' | 'weak' | 'fair' | 'strong';
 export type LiveState = 'moving' | 'auto_paused' | 'gps_lost' | 'paused';
+export type LiveHint = 'in_vehicle' | 'too_fast_for_type' | 'long_still';
 
-/** `weak` is a fresh fix too vague to measure with; recording can start on `fair` or `strong`. */
-export function gpsSignal(latest: Fix | null, now: number): GpsSignal {
-  if (!latest || now - latest.t >= FIX_LIFETIME_MS) return 'none';
+export interface LatestFix extends Fix {
+  /** Its time came shortly after that of the fix before, as a cached fix's does not. */
+  followsOn?: boolean;
+}
+
+export function nextLatestFix(previous: Fix | null, fix: Fix): LatestFix {
+  const afterMs = fix.t - (previous?.t ?? -Infinity);
+  return { ...fix, followsOn: afterMs > 0 && afterMs <= FIX_LIFETIME_MS };
+}
+
+function isFresh(fix: LatestFix, now: number): boolean {
+  const clocksAgree = Math.abs(arrivalOf(fix) - fix.t) < FIX_LIFETIME_MS;
+  return now - arrivalOf(fix) < FIX_LIFETIME_MS && (clocksAgree || fix.followsOn === true);
+}
+
+/** `weak` is a fresh fix that cannot be measured with; recording can start on `fair` or `strong`. */
+export function gpsSignal(latest: LatestFix | null, now: number): GpsSignal {
+  if (!latest || !isFresh(latest, now)) return 'none';
   if (!isUsable(latest)) return 'weak';
   return (latest.accuracyM ?? 0) <= STRONG_ACCURACY_M ? 'strong' : 'fair';
 }
@@ -23,4 +41,12 @@ export function liveState(reading: Reading, now: number): LiveState {
 export function liveSeconds(reading: Reading, now: number): number {
   const ticking = reading.phase === 'recording' && !reading.autoPaused;
   return Math.round((reading.movingMs + (ticking ? unconfirmedMs(reading.clockAt, now) : 0)) / 1000);
+}
+
+/** Why the distance is not growing, where the runner could do something about it. */
+export function liveHint(reading: Reading, now: number): LiveHint | null {
+  if (reading.phase !== 'recording') return null;
+  if (reading.inVehicle) return 'in_vehicle';
+  if (reading.tooFastForType) return 'too_fast_for_type';
+  return now - reading.movedAt >= LONG_STILL_MS ? 'long_still' : null;
 }

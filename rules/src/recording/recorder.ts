@@ -7,6 +7,7 @@ import { JitterMeter } from './jitter';
 import { JumpFilter, type TrustedFix } from './jumpFilter';
 import { Odometer } from './odometer';
 import { PaceMeter } from './pace';
+import type { Stride, Totals } from './totals';
 import { Trail } from './trail';
 
 const PHASE_AFTER = {
@@ -21,7 +22,17 @@ export type Phase = (typeof PHASE_AFTER)[Mark['mark']];
 export interface Reading {
   phase: Phase;
   autoPaused: boolean;
+  inVehicle: boolean;
+  /** A walk or hike is going at a runner's speed, so its ground is being dropped. */
+  tooFastForType: boolean;
+  /** Paused or finished without a signal: a fix that comes soon will still close the gap. */
+  awaitsFix: boolean;
+  /** It falls when a stretch turns out to have been in a vehicle, or drift at a stop. */
   distanceM: number;
+  /** The distance without the latest stretch, while that is fast enough to prove a vehicle's. */
+  settledM: number;
+  /** When ground was last covered on foot, or recording last started. */
+  movedAt: number;
   /** The moving time up to `clockAt`. */
   movingMs: number;
   clockAt: number;
@@ -29,16 +40,6 @@ export interface Reading {
   /** When a usable fix last came, or recording last started. */
   signalAt: number;
   sketch: Segments;
-}
-
-export interface Totals {
-  startedAt: number;
-  endedAt: number;
-  distanceM: number;
-  movingSeconds: number;
-  elevationGainM: number;
-  splitSeconds: number[];
-  route: Segments;
 }
 
 /**
@@ -54,6 +55,7 @@ export class Recorder {
   private readonly pace = new PaceMeter();
   private readonly trail = new Trail();
   private segment: { autoPause: AutoPause; end: Fix } | undefined;
+  private readonly strides: Stride[] = [];
   private movingMs = 0;
   private clockAt;
   private signalAt;
@@ -72,6 +74,11 @@ export class Recorder {
       phase: this.phase,
       autoPaused: this.segment?.autoPause.paused ?? false,
       distanceM: Math.round(this.odometer.metres),
+      settledM: Math.round(this.odometer.metres),
+      inVehicle: false,
+      tooFastForType: false,
+      awaitsFix: false,
+      movedAt: Math.max(this.activeSince, this.strides.at(-1)?.to.t ?? 0),
       movingMs: this.movingMs,
       clockAt: this.clockAt,
       paceSecPerKm: this.pace.currentSecPerKm,
@@ -89,6 +96,8 @@ export class Recorder {
       elevationGainM: Math.round(this.climb.gainM),
       splitSeconds: [...this.pace.splitSeconds],
       route: this.trail.route,
+      strides: [...this.strides],
+      leftOut: [],
     };
   }
 
@@ -100,7 +109,7 @@ export class Recorder {
   add(entry: Entry): void {
     if ('mark' in entry) return this.mark(entry);
     if (!this.wants(entry)) return;
-    this.signalAt = entry.t;
+    this.signalAt = entry.receivedAt ?? entry.t;
     for (const trusted of this.jumps.add(entry)) this.measure(trusted);
   }
 
@@ -124,10 +133,18 @@ export class Recorder {
     this.clockAt = fix.t;
     if (movement) {
       this.movingMs += movement.ms;
+      const [from, beforeM] = [this.segment.end, this.odometer.metres];
       this.segment.end = fix;
       for (const point of movement.path) {
         if (this.odometer.add(point, this.jitter.metres)) this.trail.extend(point, this.odometer.metres);
       }
+      this.strides.push({
+        from,
+        to: fix,
+        metres: this.odometer.metres - beforeM,
+        ms: movement.ms,
+        climbM: 0,
+      });
       this.pace.add({ metres: this.odometer.metres, movingMs: this.movingMs });
     }
     if (this.segment.autoPause.paused) this.pace.forgetCurrent();
