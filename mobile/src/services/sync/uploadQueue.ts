@@ -1,27 +1,25 @@
 import type { ActivityEdit, ActivityUpload } from '@charity/rules/contract/activities';
+import { createStore } from 'zustand/vanilla';
 import type { QueuedChange } from './queuedChange';
 import { loadQueue, updateChange } from './queueStorage';
 
-const listeners = new Set<() => void>();
+const sendRequests = createStore(() => 0);
 
 /** Hears when this device has something new to send. */
-export function onQueued(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const onQueued = (listener: () => void) => sendRequests.subscribe(listener);
 
 /** Cuts short any wait between tries. */
-export function sendNow(): void {
-  for (const listener of listeners) listener();
-}
+export const sendNow = () => sendRequests.setState((count) => count + 1);
 
 /** A change from the runner may be what the server was missing, so it lifts a refusal. */
 async function queue(accountId: string, id: string, update: (stored: QueuedChange) => QueuedChange) {
-  await updateChange(accountId, id, ({ refusal, ...stored }) => (stored.deleted ? stored : update(stored)));
+  await updateChange(accountId, id, ({ refusal, delivered, ...stored }) =>
+    stored.deleted ? stored : update(stored),
+  );
   sendNow();
 }
 
-/** Resolves once the activity is in the device's storage. Queuing the same id again adds nothing. */
+/** Resolves once the activity is stored, or held in memory for want of room. Queuing the same id again adds nothing. */
 export function queueUpload(accountId: string, upload: ActivityUpload): Promise<void> {
   return queue(accountId, upload.id, (stored) => {
     if (!stored.upload) return { ...stored, upload };
