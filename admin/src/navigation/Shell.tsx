@@ -1,6 +1,7 @@
 import { getFeatures } from '@charity/rules/contract/server';
 import {
   calendarOutline,
+  documentTextOutline,
   footstepsOutline,
   peopleOutline,
   receiptOutline,
@@ -21,6 +22,7 @@ const SECTIONS = [
   ['/runners', 'Runners', peopleOutline],
   ['/programs', 'Programs', footstepsOutline],
   ['/settings', 'Settings', settingsOutline],
+  ['/legal', 'Legal', documentTextOutline],
   ['/log', 'Log', receiptOutline],
 ] as const;
 

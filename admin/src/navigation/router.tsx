@@ -3,6 +3,7 @@ import { LogPage } from '../pages/log/LogPage';
 import { LostPage } from '../pages/LostPage';
 import { MonthPage } from '../pages/month/MonthPage';
 import { MonthsPage } from '../pages/months/MonthsPage';
+import { OperatorPage } from '../pages/operator/OperatorPage';
 import { ProgramPage } from '../pages/programs/ProgramPage';
 import { ProgramsPage } from '../pages/programs/ProgramsPage';
 import { RunnerPage } from '../pages/runners/RunnerPage';
@@ -19,6 +20,7 @@ const pages = [
   { path: 'programs', Component: ProgramsPage },
   { path: 'programs/:id', Component: ProgramPage },
   { path: 'settings', Component: SettingsPage },
+  { path: 'legal', Component: OperatorPage },
   { path: 'log', Component: LogPage },
   { path: '*', Component: LostPage },
 ];

@@ -14,8 +14,8 @@ Settings are environment variables. With none, the server runs in local mode.
   PORT, HOST      where to listen (3000, 127.0.0.1)
   DATA_DIR        the folder of the embedded database (.data)
   DATABASE_URL    use PostgreSQL instead
-  SMTP_URL        mail sign-in codes instead of printing them
-  ADMIN_EMAILS    the operators (admin@example.com)
+  SMTP_URL        mail sign-in codes instead of printing them, and leave local mode
+  ADMIN_EMAILS    the operators (admin@example.com in local mode)
   NODE_ENV        "production" requires the three above
 The others are in docs/operating.md.`;
 
@@ -35,7 +35,9 @@ program
 program
   .command('demo')
   .description('start it on a separate database that holds a sample community')
-  .action(async () => (await import('./demo')).serveDemo(settings()));
+  .action(async () =>
+    (await import('./demo')).serveDemo(readSettings({ ...process.env, SMTP_URL: undefined })),
+  );
 
 program
   .command('backup')

@@ -30,11 +30,12 @@ function greeting(settings: Settings, address: string): string[] {
     `  App:         ${address}/app`,
     `  Back office: ${address}/admin`,
   ];
+  if (settings.operatorEmails.length === 0) lines.push('No one can open the back office: set ADMIN_EMAILS.');
   if (!settings.localMode) return lines;
   return [
     ...lines,
     `  Data:        ${settings.databaseUrl ? 'PostgreSQL' : settings.dataDir}`,
-    `Sign in with any email address; its code is ${settings.smtpUrl ? 'mailed' : 'printed here'}.`,
+    'Sign in with any email address; its code is printed here.',
     `For the back office, sign in as ${settings.operatorEmails.join(' or ')}.`,
   ];
 }

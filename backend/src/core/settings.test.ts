@@ -30,6 +30,14 @@ test('production has none of the local conveniences, unless sandbox purchases ar
   expect(readSettings({ ...PRODUCTION, SANDBOX_PURCHASES: 'true' }).sandboxPurchases).toBe(true);
 });
 
+test('a server that sends real mail has none of them either, though NODE_ENV was forgotten', () => {
+  expect(readSettings({ SMTP_URL: PRODUCTION.SMTP_URL })).toMatchObject({
+    localMode: false,
+    sandboxPurchases: false,
+    operatorEmails: [],
+  });
+});
+
 test('every problem is reported at once', () => {
   expect(() => readSettings({ NODE_ENV: 'production', PORT: 'eighty' })).toThrow(
     /DATABASE_URL.*SMTP_URL.*ADMIN_EMAILS.*PORT/s,

@@ -102,8 +102,9 @@ export function readSettings(variables: Record<string, string | undefined>) {
   if (!env || problems.length > 0)
     throw new StartupError(['Check these settings:', ...problems].join('\n  '));
 
-  const localMode = env.NODE_ENV !== 'production';
-  const operatorEmails = env.ADMIN_EMAILS ?? [LOCAL_OPERATOR];
+  // Once codes go by mail, anyone can sign in, whether or not NODE_ENV was remembered.
+  const localMode = env.NODE_ENV !== 'production' && !env.SMTP_URL;
+  const operatorEmails = env.ADMIN_EMAILS ?? (localMode ? [LOCAL_OPERATOR] : []);
   return {
     localMode,
     port: env.PORT,
@@ -111,7 +112,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
-    mailFrom: env.MAIL_FROM ?? `Charity Running Tracker <${operatorEmails[0]}>`,
+    mailFrom: env.MAIL_FROM ?? `Charity Running Tracker <${operatorEmails[0] ?? LOCAL_OPERATOR}>`,
     operatorEmails,
     trustedProxies: env.TRUSTED_PROXIES,
     sandboxPurchases: env.SANDBOX_PURCHASES ?? localMode,

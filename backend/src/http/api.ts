@@ -46,7 +46,8 @@ export async function registerApi(app: FastifyInstance, ctx: Context, routes: Ro
       const token = access !== 'public' && bearerToken(request);
       if (token) request.caller = await findCaller(ctx, token);
       await checkRate(request, reply, route.isCostly ?? false);
-      void reply.header('cache-control', 'no-store');
+      // Phones compare their clock with the date, which is that of the clock that scores their runs.
+      void reply.headers({ 'cache-control': 'no-store', date: ctx.clock.now().toUTCString() });
       if (access === 'public') return;
       if (!request.caller) throw signedOut();
       if (access === 'operator' && !request.caller.isOperator) {

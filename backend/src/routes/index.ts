@@ -4,6 +4,7 @@ import { feedRoutes } from './feed';
 import { friendRoutes } from './friends';
 import { leaderboardRoutes } from './leaderboards';
 import { fundRoutes } from './fund';
+import { legalRoutes } from './legal';
 import { meRoutes } from './me';
 import { operatorRoutes } from './operators';
 import { planRoutes } from './plans';
@@ -16,6 +17,7 @@ import { transparencyRoutes } from './transparency';
 
 export const routes: Route[] = [
   ...serverRoutes,
+  ...legalRoutes,
   ...authRoutes,
   ...meRoutes,
   ...activityRoutes,

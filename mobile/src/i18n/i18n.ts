@@ -26,6 +26,8 @@ function bundle(areas: Record<string, { errors?: object; [key: string]: unknown 
   return { translation: { ...areas, errors } };
 }
 
+const defaultVariables = { operator: en.common.appName };
+
 export const i18n = createInstance();
 i18n.on('languageChanged', declareLanguage);
 
@@ -35,8 +37,21 @@ void i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   initAsync: false,
   // React Native draws strings as text.
-  interpolation: { escapeValue: false },
+  interpolation: { escapeValue: false, defaultVariables },
+  parseMissingKeyHandler: (key, defaultValue) => defaultValue ?? textForUnknown(key),
+  react: { bindI18n: 'languageChanged operatorNamed' },
 });
+
+/** Keys are type-checked, so a missing one names a value from a newer server. Its group may have an `unknown`. */
+function textForUnknown(key: string): string {
+  const ofGroup: unknown = i18n.getResource(i18n.language, 'translation', key.replace(/[^.]*$/, 'unknown'));
+  return typeof ofGroup === 'string' ? ofGroup : i18n.t('common.unknown');
+}
+
+export function nameOperator(name: string): void {
+  defaultVariables.operator = name;
+  i18n.emit('operatorNamed');
+}
 
 export const currentLanguage = () => i18n.language as Language;
 

@@ -8,6 +8,7 @@ import { use, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BannerContext } from '../components/common/Screen';
 import { AccountIdContext } from '../hooks/useAccountId';
+import { useOperatorName } from '../hooks/useOperatorName';
 import { useMeQuery } from '../queries/me';
 import { AccountLoadingScreen } from '../screens/shell/AccountLoadingScreen';
 import { AccountConnectionBanner, ConnectionBanner } from '../screens/shell/ConnectionBanner';
@@ -74,5 +75,6 @@ function SignedIn() {
 }
 
 export function RootNavigator() {
+  useOperatorName();
   return use(AccountIdContext) === null ? <Navigation standing="guest" /> : <SignedIn />;
 }

@@ -1,7 +1,9 @@
+import { checkReply } from '@charity/rules/contract/checkReply';
 import { requestFor, type Endpoint, type InputArgs, type ReplyOf } from '@charity/rules/contract/endpoint';
 import { ApiError, readReply, unreachable } from '@charity/rules/contract/errors';
 import { SERVER_URL } from '../config/server';
 import { markOffline } from './connection';
+import { noteServerTime } from './serverClock';
 import { currentAccountId, endSession, sessionToken } from './session';
 
 const READ_TIMEOUT_MS = 15_000;
@@ -23,7 +25,7 @@ async function send({ method, url, json }: ReturnType<typeof requestFor>, token:
         ...(token && { authorization: `Bearer ${token}` }),
       },
     });
-    return { status: response.status, text: await response.text() };
+    return { status: response.status, date: response.headers.get('date'), text: await response.text() };
   } catch (cause) {
     markOffline();
     throw unreachable(cause);
@@ -49,10 +51,13 @@ export async function apiAs<E extends Endpoint>(
   ...input: InputArgs<E>
 ): Promise<ReplyOf<E>> {
   const token = target.access === 'public' ? null : await tokenOf(accountId);
-  const { status, text } = await send(requestFor(target, ...input), token);
+  const { status, date, text } = await send(requestFor(target, ...input), token);
   try {
-    return readReply(status, text) as ReplyOf<E>;
+    const reply = checkReply(target, readReply(status, text));
+    noteServerTime(date);
+    return reply;
   } catch (error) {
+    if (error instanceof ApiError && error.status === 0) markOffline();
     const sessionRefused = error instanceof ApiError && error.status === 401 && target.access !== 'public';
     if (sessionRefused && accountId !== null && accountId === currentAccountId()) await endSession();
     throw error;

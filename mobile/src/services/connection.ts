@@ -1,3 +1,4 @@
+import { getHealth } from '@charity/rules/contract/server';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
@@ -13,10 +14,12 @@ export const markOffline = () => onlineManager.setOnline(false);
 
 async function probe(): Promise<void> {
   if (isOnline() || !focusManager.isFocused()) return;
-  const answered = await fetch(`${SERVER_URL}/health`).then(
-    (response) => response.ok,
-    () => false,
-  );
+  const answered = await fetch(SERVER_URL + getHealth.path)
+    .then((response) => response.json())
+    .then(
+      (body) => getHealth.response.safeParse(body).success,
+      () => false,
+    );
   if (answered) onlineManager.setOnline(true);
 }
 

@@ -40,3 +40,6 @@ export const TYPE = {
   caption: face(11, 15, 600),
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TYPE;
+
+/** A second tap this soon and this near is the same tap. */
+export const DOUBLE_TAP = { withinMs: 500, radius: 24 };

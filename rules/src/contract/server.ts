@@ -16,6 +16,8 @@ export const getFeatures = endpoint({
     sampleData: z.boolean(),
     sandboxPurchases: z.boolean(),
     appleSignIn: z.boolean(),
+    /** Who runs this service; null until they have said. */
+    operatorName: z.string().nullish(),
   }),
 });
 
