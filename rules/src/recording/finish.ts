@@ -3,8 +3,8 @@ import { paceSecPerKm } from '../format';
 import { encodeRoute } from '../route';
 import type { LeftOut, Totals } from './totals';
 
-const WALK_PACE_SEC_PER_KM = 9 * 60;
-const HIKE_GAIN_M = 150;
+export const WALK_PACE_SEC_PER_KM = 9 * 60;
+export const HIKE_GAIN_M = 150;
 
 /** What is known of an activity when it starts. */
 export type RecordingDetails = Pick<ActivityUpload, 'id' | 'type' | 'timeZone' | 'sessionId'>;

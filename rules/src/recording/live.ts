@@ -50,3 +50,8 @@ export function liveHint(reading: Reading, now: number): LiveHint | null {
   if (reading.tooFastForType) return 'too_fast_for_type';
   return now - reading.movedAt >= LONG_STILL_MS ? 'long_still' : null;
 }
+
+/** The stopwatch of a training session: it runs through stops and lost signal, but not through a pause. */
+export function activeMs(reading: Reading, now: number): number {
+  return reading.activeMs + (reading.phase === 'recording' ? Math.max(0, now - reading.activeSince) : 0);
+}

@@ -37,6 +37,10 @@ export interface Reading {
   movingMs: number;
   clockAt: number;
   paceSecPerKm: number;
+  lastSplit: { km: number; seconds: number } | null;
+  /** Time spent recording, moving or not, before it last started at `activeSince`; all of it once stopped. */
+  activeMs: number;
+  activeSince: number;
   /** When a usable fix last came, or recording last started. */
   signalAt: number;
   sketch: Segments;
@@ -57,6 +61,7 @@ export class Recorder {
   private segment: { autoPause: AutoPause; end: Fix } | undefined;
   private readonly strides: Stride[] = [];
   private movingMs = 0;
+  private activeMs = 0;
   private clockAt;
   private signalAt;
   private activeSince;
@@ -82,6 +87,9 @@ export class Recorder {
       movingMs: this.movingMs,
       clockAt: this.clockAt,
       paceSecPerKm: this.pace.currentSecPerKm,
+      lastSplit: this.pace.splitSeconds.map((seconds, index) => ({ km: index + 1, seconds })).at(-1) ?? null,
+      activeMs: this.activeMs,
+      activeSince: this.activeSince,
       signalAt: this.signalAt,
       sketch: this.trail.sketch,
     };
@@ -119,6 +127,7 @@ export class Recorder {
     if (this.phase === 'recording') {
       for (const trusted of this.jumps.close()) this.measure(trusted);
       this.endSegment(mark === 'interrupt' ? this.clockAt : t);
+      this.activeMs += this.clockAt - this.activeSince;
     }
     if (next === 'recording') this.clockAt = this.signalAt = this.activeSince = Math.max(t, this.clockAt);
     this.phase = next;

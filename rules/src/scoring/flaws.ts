@@ -2,8 +2,8 @@ import type { ActivityUpload, Flaw } from '../contract/activities';
 import type { ScoringFacts } from '../contract/points';
 import { decodeRoute, routeLengthM, type Segments } from '../route';
 
-const MIN_SCORING_DISTANCE_M = 500;
-const MAX_SCORING_SECONDS = 6 * 3600;
+export const MIN_SCORING_DISTANCE_M = 500;
+export const MAX_SCORING_SECONDS = 6 * 3600;
 
 const CLOCK_ERROR_MS = 15 * 60_000;
 /** About the world record for two kilometres. */
