@@ -3,7 +3,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 // Leaves Node's own fetch in place, so that screens can talk to the real backend.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const ES_MODULES = ['@rnmapbox', 'adhan', '@noble'];
+const ES_MODULES = ['@rnmapbox', 'adhan', '@noble', 'csv-stringify'];
 
 module.exports = {
   globalSetup: '<rootDir>/src/testing/startBackend.js',

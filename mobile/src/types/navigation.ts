@@ -1,4 +1,5 @@
 import type { BoardScope } from '@charity/rules/contract/leaderboards';
+import type { Training } from '@charity/rules/cues/training';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -22,23 +23,30 @@ export type StackParams = {
   Welcome: undefined;
   FirstHouse: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Record: TrainingTarget | undefined;
+  Record: Training | undefined;
   Finish: undefined;
+  Trim: undefined;
   History: undefined;
   Activity: { id: string };
   /** The id of a saved activity, or of the finished recording. */
   Story: { id: string };
   MyPoints: undefined;
+  HowPointsWork: undefined;
+  Progress: undefined;
   ChangeHouse: undefined;
   EditProfile: undefined;
   Friends: undefined;
   Reminders: undefined;
   CityPicker: undefined;
+  MatchMosque: undefined;
+  WeekTimes: undefined;
+  PrayerMethod: undefined;
   Plans: undefined;
   Programs: undefined;
   Program: { id: string };
   Transparency: undefined;
   DonationMonth: { month: string };
+  DonationStory: { month: string };
   Proof: { month: string; sha256: string };
 };
 
