@@ -1,14 +1,22 @@
-import { listActivities, saveActivity } from '@charity/rules/contract/activities';
+import { deleteActivity, listActivities, saveActivity } from '@charity/rules/contract/activities';
 import {
   editProgram,
   enrollInProgram,
   getProgram,
+  leaveProgram,
   listEditablePrograms,
   listPrograms,
+  markSession,
+  restartProgram,
 } from '@charity/rules/contract/programs';
 import { uploadOf } from '@charity/rules/testing/uploads';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { fileURLToPath } from 'node:url';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { CATALOGUE } from '../data/programs/catalogue';
+import { programs as programsTable } from '../db/schema/programs';
+import { restoreBackup } from '../db/restore';
 import { installPrograms } from '../services/programs/programContent';
+import { connectTestDatabase } from '../testing/database';
 import { inDays, subscribe } from '../testing/plans';
 import { startTestServer, type TestMember, type TestServer } from '../testing/server';
 
@@ -29,13 +37,17 @@ async function follower(id: string) {
   return member;
 }
 
-function runSession(member: TestMember, sessionId: string) {
+function runSession(member: TestMember, sessionId: string, figures = {}) {
   server.clock.advance({ days: 1 });
-  return member.call(saveActivity, { body: uploadOf({ startedAt: inDays(server, -0.1), sessionId }) });
+  return member.call(saveActivity, {
+    body: uploadOf({ startedAt: inDays(server, -0.1), sessionId, ...figures }),
+  });
 }
 
 const summaryOf = async (member: TestMember, id: string) =>
   (await member.call(listPrograms)).programs.find((program) => program.id === id);
+const doneIn = async (member: TestMember, id: string) =>
+  (await member.call(getProgram, { params: { id } })).enrollment?.completedSessionIds;
 const editable = async (id: string) =>
   (await operator.call(listEditablePrograms)).programs.find((program) => program.id === id);
 
@@ -59,6 +71,74 @@ test('a saved run completes its session once; any other id still saves and compl
   await expect(member.call(getProgram, { params: { id: 'ultra' } })).rejects.toMatchObject({ status: 404 });
 });
 
+test('a run completes its session from 80% of the target, and no longer once it is deleted', async () => {
+  const member = await follower('first-5k');
+  await runSession(member, 'first-5k-w1d1', { distanceM: 0, movingSeconds: 40 });
+  await runSession(member, 'first-5k-w1d1', { distanceM: 1599 });
+  expect(await doneIn(member, 'first-5k')).toEqual([]);
+  const { activity } = await runSession(member, 'first-5k-w1d1', { distanceM: 1600 });
+  expect(await doneIn(member, 'first-5k')).toEqual(['first-5k-w1d1']);
+  await member.call(deleteActivity, { params: { id: activity.id } });
+  expect(await doneIn(member, 'first-5k')).toEqual([]);
+});
+
+test('a session is marked done or not done, and a new run completes it again', async () => {
+  const member = await follower('first-5k');
+  const mark = (sessionId: string, done: boolean, id = 'first-5k') =>
+    member.call(markSession, { params: { id, sessionId }, body: { done } });
+  await runSession(member, 'first-5k-w1d1');
+  await Promise.all([mark('first-5k-w1d1', false), mark('first-5k-w1d3', true), mark('first-5k-w1d3', true)]);
+  expect(await doneIn(member, 'first-5k')).toEqual(['first-5k-w1d3']);
+  await mark('first-5k-w1d3', false);
+  await runSession(member, 'first-5k-w1d1');
+  expect(await doneIn(member, 'first-5k')).toEqual(['first-5k-w1d1']);
+
+  for (const id of ['first-5k-w1d7', 'marathon-w1d1'])
+    await expect(mark(id, true)).rejects.toMatchObject({ status: 404 });
+  await expect(mark('marathon-w1d1', true, 'marathon')).rejects.toMatchObject({
+    reply: { code: 'not_enrolled' },
+  });
+});
+
+test('restarting or leaving clears the progress of that program alone, and keeps the activities', async () => {
+  const member = await follower('first-5k');
+  const params = { id: 'first-5k' };
+  await member.call(enrollInProgram, { params: { id: 'ramadan' } });
+  for (const id of ['first-5k-w1d1', 'ramadan-w1d2']) await runSession(member, id);
+  await member.call(markSession, { params: { ...params, sessionId: 'first-5k-w2d1' }, body: { done: true } });
+  expect((await member.call(restartProgram, { params })).enrollment?.completedSessionIds).toEqual([]);
+
+  await runSession(member, 'first-5k-w1d1');
+  expect(await doneIn(member, params.id)).toEqual(['first-5k-w1d1']);
+  await member.call(leaveProgram, { params });
+  expect(await summaryOf(member, params.id)).toMatchObject({ progress: null });
+  expect((await member.call(enrollInProgram, { params })).enrollment?.completedSessionIds).toEqual([]);
+  expect(await doneIn(member, 'ramadan')).toEqual(['ramadan-w1d2']);
+  expect((await member.call(listActivities, { query: {} })).activities).toHaveLength(3);
+});
+
+test("release 1.0's programs are corrected, with every session's id and a runner's progress kept", async () => {
+  const database = await connectTestDatabase();
+  await restoreBackup(
+    database.db,
+    fileURLToPath(new URL('../db/fixtures/release-1.0.jsonl.gz', import.meta.url)),
+  );
+  const installed = () => database.db.select().from(programsTable).orderBy(programsTable.position);
+  const sessionIds = (rows) => rows.map(({ sessions }) => sessions.map(({ id }) => id));
+  const before = await installed();
+  const upgraded = await startTestServer({ now: '2027-01-16T12:00:00Z', openDatabase: async () => database });
+  onTestFinished(upgraded.close);
+
+  const after = await installed();
+  expect(after).not.toEqual(before);
+  expect(after).toEqual(
+    before.map((row) => (row.version > 0 ? row : { ...row, ...CATALOGUE[row.position] })),
+  );
+  expect(sessionIds(after)).toEqual(sessionIds(before));
+  const owner = await upgraded.signUp({ email: 'owner@example.com', houseId: null });
+  expect(await doneIn(owner, 'first-steps')).toEqual(['first-steps-w1d1']);
+});
+
 test('a lapsed plan loses the programs and the bonus, and keeps its history and progress', async () => {
   const member = await follower('first-5k');
   const params = { id: 'first-5k' };
@@ -78,8 +158,9 @@ test('a lapsed plan loses the programs and the bonus, and keeps its history and 
 test('an edit keeps progress, and outlasts the next start of the server', async () => {
   const member = await follower('first-10k');
   const params = { id: 'first-10k' };
-  await runSession(member, 'first-10k-w1d1');
-  await runSession(member, 'first-10k-w1d3');
+  const inFull = { distanceM: 5000, movingSeconds: 1800 };
+  await runSession(member, 'first-10k-w1d1', inFull);
+  await runSession(member, 'first-10k-w1d3', inFull);
   const before = await editable(params.id);
   const [moved, removed, ...others] = before.sessions;
   const sessions = [{ ...moved, week: 11, targetDistanceM: 4500 }, { ...removed, id: undefined }, ...others];
@@ -91,7 +172,7 @@ test('an edit keeps progress, and outlasts the next start of the server', async 
   expect(saved).toMatchObject({ version: 1, weeks: 11, enrolledCount: 1 });
   expect(saved.sessions.at(-1)).toMatchObject({ id: moved.id, targetDistanceM: 4500 });
   expect(await summaryOf(member, params.id)).toMatchObject({ progress: { completed: 1, total: 30 } });
-  await runSession(member, saved.sessions[0].id);
+  await runSession(member, saved.sessions[0].id, inFull);
   expect(await summaryOf(member, params.id)).toMatchObject({ progress: { completed: 2 } });
 });
 

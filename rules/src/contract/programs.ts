@@ -29,6 +29,8 @@ const sessionContent = z.object({
   /** The day of the program's week, from 1 to 7; the runner picks the weekday that it starts on. */
   day: z.int().min(1).max(7),
   kind: sessionKind,
+  /** The run that the program leads up to. Not a kind of its own, which release 1.0 of the app could not name. */
+  isGoal: z.boolean().optional(),
   targetDistanceM: z.int().min(100).max(100_000).nullable(),
   /** The whole session, warm-up included. */
   targetSeconds: z.int().min(60).max(21_600).nullable(),
@@ -93,7 +95,14 @@ const enrollment = z.object({ startedAt: instant, completedSessionIds: z.array(s
 const programSummary = programTitle.extend({
   locked: z.boolean(),
   /** Set once enrolled, and kept when the plan lapses. Rest days are not counted. */
-  progress: z.object({ completed: count, total: count }).nullable(),
+  progress: z
+    .object({
+      completed: count,
+      total: count,
+      /** When it was started, or a run for it was last received. */
+      activeAt: instant.optional(),
+    })
+    .nullable(),
 });
 export type ProgramSummary = z.infer<typeof programSummary>;
 
@@ -106,6 +115,7 @@ export const listPrograms = endpoint({
 });
 
 const followedProgram = z.object({ program, enrollment: enrollment.nullable() });
+export type FollowedProgram = z.infer<typeof followedProgram>;
 
 export const getProgram = endpoint({
   method: 'GET',
@@ -121,6 +131,34 @@ export const enrollInProgram = endpoint({
   path: '/programs/:id/enroll',
   access: 'member',
   summary: 'Start following a program; repeating it keeps the progress (403 solidaire_needed)',
+  params: programParams,
+  response: followedProgram,
+});
+
+export const markSession = endpoint({
+  method: 'PUT',
+  path: '/programs/:id/sessions/:sessionId',
+  access: 'member',
+  summary: 'Mark a session done or not done (403 solidaire_needed, 409 not_enrolled)',
+  params: programParams.extend({ sessionId: slug }),
+  body: z.object({ done: z.boolean() }),
+  response: followedProgram,
+});
+
+export const restartProgram = endpoint({
+  method: 'POST',
+  path: '/programs/:id/restart',
+  access: 'member',
+  summary: 'Follow a program from its start, with no session done; activities stay (403 solidaire_needed)',
+  params: programParams,
+  response: followedProgram,
+});
+
+export const leaveProgram = endpoint({
+  method: 'DELETE',
+  path: '/programs/:id/enroll',
+  access: 'member',
+  summary: 'Stop following a program and clear its progress; activities stay (403 solidaire_needed)',
   params: programParams,
   response: followedProgram,
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { intervals, slug, type Intervals } from '../contract/programs';
+import { intervals, slug } from '../contract/programs';
+import type { Workout } from '../programs';
 
 /** A link holds numbers as text, and a faulty one should cost its own figure only. */
 const figure = z.coerce.number().positive().optional().catch(undefined);
@@ -18,5 +19,10 @@ export const training = z.object({
 });
 export type Training = z.infer<typeof training>;
 
-export const intervalsOf = (session: Training): Intervals | undefined =>
-  session.repeats ? intervals.safeParse(session).data : undefined;
+export function workoutOf(session: Training): Workout {
+  return {
+    targetDistanceM: session.targetDistanceM ?? null,
+    targetSeconds: session.targetSeconds ?? null,
+    intervals: session.repeats ? (intervals.safeParse(session).data ?? null) : null,
+  };
+}

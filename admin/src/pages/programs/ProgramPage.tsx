@@ -20,7 +20,7 @@ function ProgramForm({ program }: { program: EditableProgram }) {
     key: `program/${program.id}`,
     label: program.title.en,
     saved: programValues(program),
-    schema: programSchema(program.version),
+    schema: programSchema(program),
     save: (body) =>
       call(editProgram, { params: { id: program.id }, body }).then(() => reread(listEditablePrograms)),
     onInvalid: (errors): void => {

@@ -12,7 +12,7 @@ export function ProgramsPage() {
   return (
     <Page
       title="Programs"
-      intro="The training programs that Solidaire unlocks. Editing one keeps every runner’s progress."
+      intro="The training programs that Solidaire unlocks. They are model-written, and no coach has reviewed them. Editing one keeps every runner’s progress, and stops later releases from correcting it."
     >
       <Loaded query={query}>
         {({ programs }) => (

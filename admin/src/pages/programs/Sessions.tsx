@@ -1,19 +1,17 @@
-import { MAX_PROGRAM_WEEKS, sessionKind, type ProgramEdit } from '@charity/rules/contract/programs';
+import { MAX_PROGRAM_WEEKS, type ProgramEdit } from '@charity/rules/contract/programs';
 import { add, trashOutline } from 'ionicons/icons';
 import { useFieldArray, useFormState, useWatch, type Control } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SelectField, TextField } from '../../components/form/fields';
 import { Notice } from '../../components/Notice';
-import { capitalized } from '../../utils/words';
-import { sessionValues, type ProgramValues } from './programValues';
+import { KIND_NAMES, sessionValues, type ProgramValues } from './programValues';
 
 type ProgramControl = Control<ProgramValues, unknown, ProgramEdit>;
 
 const upTo = (last: number) => Array.from({ length: last }, (_, index) => index + 1);
 const numbered = (last: number) =>
   upTo(last).map((number): [string, string] => [String(number), String(number)]);
-const KINDS = sessionKind.options.map((kind): [string, string] => [kind, capitalized(kind)]);
 
 function SessionFields({
   control,
@@ -35,7 +33,12 @@ function SessionFields({
         </Button>
       </div>
       <div className="columns narrow">
-        <SelectField control={control} name={`${at}.kind`} label="Kind" options={KINDS} />
+        <SelectField
+          control={control}
+          name={`${at}.kind`}
+          label="Kind"
+          options={Object.entries(KIND_NAMES)}
+        />
         <TextField control={control} name={`${at}.km`} label="Distance" unit="km" inputMode="decimal" />
         <TextField control={control} name={`${at}.minutes`} label="Duration" unit="min" />
         <SelectField
@@ -104,7 +107,7 @@ export function Sessions({
   return (
     <Card
       title="Sessions"
-      intro="A session that you edit or move stays done for those who have done it. One that you remove is gone from their program."
+      intro="A session that you edit or move stays done for those who have done it. One that you remove is gone from their program. The time that intervals leave in a session is timed as a warm-up, and a cool-down of about 5 minutes."
     >
       <fieldset className="chips">
         <legend>Week</legend>

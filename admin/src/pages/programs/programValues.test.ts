@@ -23,15 +23,26 @@ const program: EditableProgram = {
 };
 
 const read = (...sessions: SessionValues[]) =>
-  programSchema(3).safeParse({ ...programValues(program), sessions });
+  programSchema(program).safeParse({ ...programValues(program), sessions });
 
 test('a program that is opened and saved is unchanged, with its session ids', () => {
-  expect(programSchema(3).parse(programValues(program))).toEqual({ ...header, sessions: [content] });
+  expect(programSchema(program).parse(programValues(program))).toEqual({ ...header, sessions: [content] });
 });
 
 test('a new session has no id, and its distance may be typed with a comma', () => {
   const [added] = read({ ...sessionValues({ week: 2, day: 1 }), km: ' 2,3 ' }).data?.sessions ?? [];
   expect(added).toMatchObject({ id: undefined, targetDistanceM: 2300, targetSeconds: null, intervals: null });
+});
+
+test('race day stays race day', () => {
+  const race = { ...content, kind: 'long' as const, isGoal: true };
+  expect(read(sessionValues(race)).data?.sessions).toEqual([race]);
+});
+
+test('a session that a colleague removed meanwhile is saved as a new one', () => {
+  expect(read(sessionValues({ ...content, id: 'gone' })).data?.sessions).toEqual([
+    { ...content, id: undefined },
+  ]);
 });
 
 test.each([

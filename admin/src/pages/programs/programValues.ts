@@ -18,6 +18,16 @@ export const LEVEL_NAMES: Record<ProgramLevel, string> = {
   ramadan: 'Ramadan',
 };
 
+/** The run that a program leads up to is stored as a long run with a flag, and chosen like any other kind. */
+const kindChoice = z.enum([...sessionKind.options, 'goal']);
+export const KIND_NAMES: Record<z.infer<typeof kindChoice>, string> = {
+  easy: 'Easy',
+  interval: 'Interval',
+  long: 'Long',
+  goal: 'Race or goal',
+  rest: 'Rest',
+};
+
 const translated = z.object({ en: z.string(), fr: z.string() });
 
 /** "30" or "30:45", in seconds. */
@@ -37,7 +47,7 @@ const session = z.object({
   sessionId: z.string(),
   week: wholeNumber,
   day: wholeNumber,
-  kind: sessionKind,
+  kind: kindChoice,
   km: orEmpty(decimalNumber, null),
   minutes: orEmpty(minutes, null),
   intervals: z.object({
@@ -49,11 +59,14 @@ const session = z.object({
 });
 export type SessionValues = z.input<typeof session>;
 
-function toSessionEdit({ sessionId, km, minutes, intervals, ...rest }: z.output<typeof session>) {
+function toSessionEdit(typed: z.output<typeof session>, saved: TrainingSession[]) {
+  const { sessionId, kind, km, minutes, intervals, ...rest } = typed;
   const hasIntervals = Object.values(intervals).some((value) => value !== null);
   return {
     ...rest,
-    id: sessionId || undefined,
+    ...(kind === 'goal' ? { kind: 'long', isGoal: true } : { kind }),
+    // One that a colleague removed while it was being edited comes back as new.
+    id: saved.find(({ id }) => id === sessionId)?.id,
     targetDistanceM: km === null ? null : Math.round(km * 1000),
     targetSeconds: minutes,
     intervals: hasIntervals ? intervals : null,
@@ -79,12 +92,13 @@ function inFormTerms(issue: z.core.$ZodIssue): { path: PropertyKey[]; message: s
   return { path, message: issue.message };
 }
 
-/** Reads the form as an edit of the given version, by the contract's own rules. */
-export const programSchema = (version: number) =>
+/** Reads the form as an edit of the saved program, by the contract's own rules. */
+export const programSchema = ({ version, sessions: saved }: EditableProgram) =>
   z
     .object({ title: translated, level: programLevel, description: translated, sessions: z.array(session) })
     .transform((typed, context) => {
-      const edit = programEdit.safeParse({ ...typed, version, sessions: typed.sessions.map(toSessionEdit) });
+      const sessions = typed.sessions.map((each) => toSessionEdit(each, saved));
+      const edit = programEdit.safeParse({ ...typed, version, sessions });
       edit.error?.issues.forEach((issue) => context.addIssue({ code: 'custom', ...inFormTerms(issue) }));
       return edit.data ?? z.NEVER;
     });
@@ -98,7 +112,7 @@ export function sessionValues(
     sessionId: source.id ?? '',
     week: String(source.week),
     day: String(source.day),
-    kind: source.kind ?? 'easy',
+    kind: source.isGoal ? 'goal' : (source.kind ?? 'easy'),
     km: targetDistanceM ? String(targetDistanceM / 1000) : '',
     minutes: targetSeconds ? toMinutes(targetSeconds) : '',
     intervals: {

@@ -3,7 +3,7 @@ import { byRepeats, byTime, layOut } from './sessions';
 
 const walkRun = byRepeats(NOTES.walkRun, 10);
 const jog = byTime('easy', NOTES.steady);
-const goalMinutes = byTime('long', NOTES.goal);
+const goalMinutes = (minutes: number) => ({ ...byTime('long', NOTES.goal)(minutes), isGoal: true });
 
 export const firstSteps = layOut({
   id: 'first-steps',

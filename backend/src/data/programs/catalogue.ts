@@ -5,7 +5,7 @@ import { marathon } from './marathon';
 import { ramadan } from './ramadan';
 import { faster10k, first10k } from './tenK';
 
-/** What a new database starts with, in the order shown. Model-written, and not reviewed by a coach. */
+/** In the order shown. A session's id is its week and day, so a correction must not move it. Model-written, and not reviewed by a coach. */
 export const CATALOGUE = [
   firstSteps,
   thirtyMinutes,

@@ -1,4 +1,7 @@
-import { easy, fast, goal, layOut, long, tempo } from './sessions';
+import { NOTES } from './notes';
+import { byRepeats, easy, fast, goal, layOut, long, tempo } from './sessions';
+
+const strides = byRepeats(NOTES.strides, 10);
 
 export const first5k = layOut({
   id: 'first-5k',
@@ -10,11 +13,11 @@ export const first5k = layOut({
   },
   days: [1, 3, 6],
   schedule: [
-    [easy(2), fast(4, 20, 100), long(2.5)],
-    [easy(2.5), fast(4, 30, 90), long(3)],
-    [easy(2.5), fast(6, 30, 90), long(3.5)],
-    [easy(2), fast(4, 30, 90), long(3)],
-    [easy(3), fast(5, 45, 90), long(4)],
+    [easy(2), strides(4, 20, 100), long(2.5)],
+    [easy(2.5), strides(4, 30, 90), long(3)],
+    [easy(2.5), strides(6, 30, 90), long(3.5)],
+    [easy(2), fast(3, 30, 90), long(3)],
+    [easy(3), fast(4, 45, 90), long(4)],
     [easy(3), fast(6, 60, 90), long(4.5)],
     [easy(3.5), tempo(3, 180, 120), long(4.5)],
     [easy(3), fast(3, 30, 90), goal(5)],

@@ -1,7 +1,8 @@
 import { NOTES } from './notes';
-import { byDistance, easy, fast, goal, layOut, long, tempo } from './sessions';
+import { byDistance, byRepeats, easy, fast, goal, layOut, long, tempo } from './sessions';
 
 const fuelled = byDistance('long', NOTES.fuelled);
+const racePace = byRepeats(NOTES.marathonPace, 15);
 
 export const marathon = layOut({
   id: 'marathon',
@@ -21,15 +22,15 @@ export const marathon = layOut({
     [easy(8), fast(5, 180, 120), easy(6), fuelled(20)],
     [easy(8), tempo(3, 480, 120), easy(7), fuelled(22)],
     [easy(7), fast(6, 60, 90), easy(6), long(16)],
-    [easy(9), tempo(3, 480, 120), easy(7), fuelled(24)],
+    [easy(9), racePace(2, 900, 120), easy(7), fuelled(24)],
     [easy(9), fast(5, 240, 120), easy(8), fuelled(26)],
-    [easy(10), tempo(3, 600, 120), easy(8), fuelled(28)],
+    [easy(10), racePace(2, 1200, 120), easy(8), fuelled(28)],
     [easy(8), fast(8, 60, 60), easy(6), fuelled(19)],
     [easy(10), tempo(2, 900, 180), easy(8), fuelled(30)],
-    [easy(9), fast(5, 180, 120), easy(8), fuelled(22)],
+    [easy(8), racePace(2, 1800, 120), easy(6), fuelled(20)],
     [easy(10), tempo(2, 1200, 180), easy(8), fuelled(32)],
-    [easy(9), tempo(3, 480, 120), easy(7), fuelled(21)],
-    [easy(7), tempo(2, 480, 120), easy(5), long(14)],
+    [easy(9), racePace(2, 1200, 120), easy(7), fuelled(21)],
+    [easy(7), racePace(2, 600, 120), easy(5), long(14)],
     [easy(5), fast(4, 30, 90), easy(3), goal(42.2)],
   ],
 });

@@ -19,6 +19,10 @@ export const NOTES = {
     en: 'Walk for a few minutes before you start, then jog gently without a break if you can.',
     fr: 'Marchez quelques minutes avant de commencer, puis trottinez sans pause si vous le pouvez.',
   },
+  strides: {
+    en: 'Walk briskly for 5 minutes first and last. Run each effort a little faster than your easy pace, and walk or jog to recover.',
+    fr: 'Marchez d’un bon pas 5 minutes au début et à la fin. Courez chaque effort un peu plus vite que votre allure facile, et marchez ou trottinez pour récupérer.',
+  },
   fast: {
     en: 'Jog for 10 minutes first and 5 last. Run each effort fast but in control, and jog to recover.',
     fr: 'Trottinez 10 minutes au début et 5 à la fin. Courez chaque effort vite mais sans forcer, et trottinez pour récupérer.',
@@ -26,6 +30,10 @@ export const NOTES = {
   tempo: {
     en: 'Jog for 10 minutes first and 5 last. Run each effort at a pace that leaves breath for a few words, and jog to recover.',
     fr: 'Trottinez 10 minutes au début et 5 à la fin. Courez chaque effort à une allure qui permet de dire quelques mots, et trottinez pour récupérer.',
+  },
+  marathonPace: {
+    en: 'Jog for 10 minutes first and 5 last. Run each effort at the pace you plan for the marathon, no faster, and jog to recover.',
+    fr: 'Trottinez 10 minutes au début et 5 à la fin. Courez chaque effort à l’allure prévue pour le marathon, pas plus vite, et trottinez pour récupérer.',
   },
   goal: {
     en: 'The day you trained for. Start slower than you want to, and try nothing new.',

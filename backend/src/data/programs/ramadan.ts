@@ -36,7 +36,8 @@ export const ramadan = layOut({
   schedule: [
     [beforeIftar(20), beforeIftar(25), longAfterIftar(35)],
     [beforeIftar(25), effortsAfterIftar(5, 30, 90), longAfterIftar(40)],
-    [beforeIftar(30), effortsAfterIftar(5, 60, 90), longAfterIftar(40)],
+    // A night comes before its day, so the last ten nights begin at the iftar of day 20, this week's day 6.
+    [effortsAfterIftar(5, 60, 90), longAfterIftar(40), beforeIftar(25)],
     [beforeIftar(20), beforeIftar(20), beforeIftar(25)],
     [afterEid(25), afterEid(35)],
   ],

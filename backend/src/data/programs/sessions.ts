@@ -36,7 +36,7 @@ export const byRepeats =
 
 export const easy = byDistance('easy', NOTES.easy);
 export const long = byDistance('long', NOTES.long);
-export const goal = byDistance('long', NOTES.goal);
+export const goal = (km: number) => ({ ...byDistance('long', NOTES.goal)(km), isGoal: true });
 export const fast = byRepeats(NOTES.fast, 15);
 export const tempo = byRepeats(NOTES.tempo, 15);
 

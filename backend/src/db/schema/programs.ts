@@ -1,12 +1,12 @@
 import type { ProgramLevel, TrainingSession, Translated } from '@charity/rules/contract/programs';
-import { index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../columns';
 import { userColumn } from './users';
 
 export const programs = pgTable('programs', {
   id: text().primaryKey(),
   position: integer().notNull(),
-  /** Rises with each edit, so that two operators cannot overwrite each other. */
+  /** Rises with each edit, so that two operators cannot overwrite each other. At 0 it follows the catalogue. */
   version: integer().notNull().default(0),
   title: jsonb().$type<Translated>().notNull(),
   description: jsonb().$type<Translated>().notNull(),
@@ -23,8 +23,10 @@ export const enrollments = pgTable(
       .notNull()
       .references(() => programs.id),
     startedAt: instantColumn().notNull(),
-    /** Editing a program never touches this, so it may name sessions that are gone. */
+    /** Marked done by the runner, or by release 1.0; activities complete others. It may name sessions that are gone. */
     completedSessionIds: text().array().notNull().default([]),
+    /** Activities that no longer complete their session, since it was marked not done or the program restarted. */
+    dismissedActivityIds: uuid().array().notNull().default([]),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.programId] }),

@@ -1,5 +1,5 @@
 import type { EditableProgram, ProgramEdit } from '@charity/rules/contract/programs';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Context, Operator } from '../../core/context';
 import { invalid, notFound, refusal } from '../../core/refusals';
@@ -8,12 +8,25 @@ import { enrollments, programs } from '../../db/schema/programs';
 import type { Db } from '../../db/types';
 import { recordAudit } from '../operators/audit';
 
-/** Adds the programs that are missing. It is one statement, so servers may start together. */
+/**
+ * Adds the programs that are missing, and corrects those that no operator has edited. Sessions keep their ids,
+ * and so everyone's progress. It is one statement, so servers may start together.
+ */
 export async function installPrograms(db: Db): Promise<void> {
   await db
     .insert(programs)
     .values(CATALOGUE.map((program, position) => ({ ...program, position })))
-    .onConflictDoNothing();
+    .onConflictDoUpdate({
+      target: programs.id,
+      set: {
+        title: sql`excluded.title`,
+        description: sql`excluded.description`,
+        level: sql`excluded.level`,
+        weeks: sql`excluded.weeks`,
+        sessions: sql`excluded.sessions`,
+      },
+      setWhere: eq(programs.version, 0),
+    });
 }
 
 const selectEditable = (db: Db) =>
