@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { readSettings } from './settings';
 
@@ -55,6 +56,28 @@ test.each([
 ])('a bad %s is named, and its value is not repeated', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(name);
   expect(() => readSettings({ [name]: value })).not.toThrow('secret');
+});
+
+test("the reviewer's account is off by default, needs both settings, and is never an operator's", () => {
+  const reviewer = { REVIEWER_EMAIL: 'review@example.org', REVIEWER_CODE: '12345 67890 12345 67890' };
+  expect(readSettings(PRODUCTION).reviewer).toBeUndefined();
+  expect(readSettings({ ...PRODUCTION, ...reviewer }).reviewer.code).toBe('12345678901234567890');
+  expect(() => readSettings({ ...reviewer, REVIEWER_CODE: '' })).toThrow('REVIEWER_CODE');
+  expect(() => readSettings({ ...PRODUCTION, ...reviewer, REVIEWER_EMAIL: 'ANA@example.org' })).toThrow(
+    'REVIEWER_EMAIL',
+  );
+});
+
+test.each(['\n', '\r\n', '\\n', ' ', ''])('an Apple key is read with its line breaks as %j', (lineBreak) => {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const APPLE_PRIVATE_KEY = privateKey.export({ type: 'pkcs8', format: 'pem' }).replaceAll('\n', lineBreak);
+  const { apple } = readSettings({
+    APPLE_BUNDLE_ID: 'org.example',
+    APPLE_TEAM_ID: 'T',
+    APPLE_KEY_ID: 'K',
+    APPLE_PRIVATE_KEY,
+  });
+  expect(apple.signer.key.equals(privateKey)).toBe(true);
 });
 
 test('half of an Apple key is refused', () => {

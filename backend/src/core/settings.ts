@@ -7,6 +7,7 @@ import { StartupError } from './startupError';
 const LOCAL_OPERATOR = 'admin@example.com';
 const NEEDED_IN_PRODUCTION = ['DATABASE_URL', 'SMTP_URL', 'ADMIN_EMAILS'] as const;
 const APPLE_KEY_PARTS = ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'] as const;
+const REVIEWER_PARTS = ['REVIEWER_EMAIL', 'REVIEWER_CODE'] as const;
 
 const list = <T extends z.ZodType<string, string>>(item: T) =>
   z
@@ -26,8 +27,9 @@ const proxyAddress = z.union(
 
 const privateKey = z.string().transform((pem, context) => {
   try {
-    // An environment file often holds the key on one line.
-    return createPrivateKey(pem.replaceAll('\\n', '\n'));
+    // An environment file often holds the key on one line, its breaks dropped or written as \n.
+    const key = Buffer.from(pem.replace(/-----[A-Z ]+-----|\\[rn]/g, ''), 'base64');
+    return createPrivateKey({ key, format: 'der', type: 'pkcs8' });
   } catch {
     context.addIssue("Give the text of Apple's .p8 file.");
     return z.NEVER;
@@ -46,6 +48,12 @@ const environment = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use the form smtps://user:password@host:465.' }).optional(),
   MAIL_FROM: z.string().includes('@', 'Give an address, or "Name <address>".').optional(),
   ADMIN_EMAILS: list(email).optional(),
+  REVIEWER_EMAIL: email.optional(),
+  REVIEWER_CODE: z
+    .string()
+    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+    .regex(/^\d{20}$/, 'Use 20 random digits.')
+    .optional(),
   TRUSTED_PROXIES: list(proxyAddress).optional(),
   SANDBOX_PURCHASES: z.stringbool('Use true or false.').optional(),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(1200),
@@ -83,6 +91,9 @@ function missingSettings(given: Record<string, string>): string[] {
     ...(APPLE_KEY_PARTS.some((name) => name in given)
       ? missing(['APPLE_BUNDLE_ID', ...APPLE_KEY_PARTS], 'The other Apple settings need it.')
       : []),
+    ...(REVIEWER_PARTS.some((name) => name in given)
+      ? missing(REVIEWER_PARTS, "The reviewer's account needs it.")
+      : []),
   ];
 }
 
@@ -97,6 +108,9 @@ export function readSettings(variables: Record<string, string | undefined>) {
   const { data: env, error } = environment.safeParse(given);
   const problems = [
     ...missingSettings(given),
+    ...(env?.REVIEWER_EMAIL && (env.ADMIN_EMAILS ?? [LOCAL_OPERATOR]).includes(env.REVIEWER_EMAIL)
+      ? ["REVIEWER_EMAIL: Use an address that is not an operator's."]
+      : []),
     ...(error?.issues ?? []).map(({ path, message }) => `${String(path[0])}: ${message}`),
   ];
   if (!env || problems.length > 0)
@@ -114,6 +128,10 @@ export function readSettings(variables: Record<string, string | undefined>) {
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `Charity Running Tracker <${operatorEmails[0] ?? LOCAL_OPERATOR}>`,
     operatorEmails,
+    reviewer:
+      env.REVIEWER_EMAIL && env.REVIEWER_CODE
+        ? { email: env.REVIEWER_EMAIL, code: env.REVIEWER_CODE }
+        : undefined,
     trustedProxies: env.TRUSTED_PROXIES,
     sandboxPurchases: env.SANDBOX_PURCHASES ?? localMode,
     requestsPerMinute: env.RATE_LIMIT_PER_MINUTE,

@@ -60,7 +60,7 @@ export async function registerApi(app: FastifyInstance, ctx: Context, routes: Ro
       url: path,
       schema: schemaOf(route),
       bodyLimit: route.bodyLimit,
-      onRequest: admit,
+      onRequest: route.beforeBody ? [admit, route.beforeBody] : admit,
       handler: async (request, reply) => {
         const { params, query, body, caller } = request;
         return await route.handle(ctx, { params, query, body, user: caller, request, reply });

@@ -22,6 +22,8 @@ interface RouteOptions {
   bodyLimit?: number;
   /** It sends mail or decodes a picture, so an hour allows what a minute otherwise would. */
   isCostly?: boolean;
+  /** Runs once the caller is admitted, and before the body is read. */
+  beforeBody?: (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 }
 
 export interface Route extends RouteOptions {
