@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { change } from '../fund/changes';
 import { blocker, draft, terms } from '../fund/draft';
-import { byHouse, currency, decimal, figures, partner, sha256Hex, statedProof } from '../fund/statement';
+import { partnerProfile } from '../fund/partnerProfile';
+import { MAX_PLEDGE_DAYS, pledges } from '../fund/pledge';
+import { byHouse, currency, decimal, figures, sha256Hex, statedProof } from '../fund/statement';
 import { endpoint } from './endpoint';
 import { count, houseId, id, month, text, versioned } from './fields';
+import { publicText } from './publicText';
 import { publishedPage, takeDown } from './transparency';
 
 export const MAX_PROOFS_PER_PAYMENT = 10;
@@ -20,6 +23,16 @@ const website = z
     z.union([z.literal(''), z.httpUrl({ normalize: true })], 'Enter a web address, such as example.org.'),
   );
 
+export const typedPartner = z.object({
+  name: publicText(0, 100),
+  website,
+  registrationNumber: publicText(0, 60).default(''),
+  description: z.object({ en: publicText(0, 300), fr: publicText(0, 300) }).default({ en: '', fr: '' }),
+});
+
+const PLEDGE_RANGE = `Use a number of days from 1 to ${MAX_PLEDGE_DAYS}.`;
+export const pledgeDays = z.int(PLEDGE_RANGE).min(1, PLEDGE_RANGE).max(MAX_PLEDGE_DAYS, PLEDGE_RANGE);
+
 const params = z.object({ month });
 
 export const fundSettings = versioned.extend({
@@ -27,7 +40,8 @@ export const fundSettings = versioned.extend({
   baseSharePct: decimal.nullable(),
   solidaireExtraPct: decimal.nullable(),
   directAmount: decimal.nullable(),
-  partners: byHouse(partner.nullable()),
+  partners: byHouse(partnerProfile.nullable()),
+  pledges,
 });
 export type FundSettings = z.infer<typeof fundSettings>;
 
@@ -35,7 +49,7 @@ export const getFundSettings = endpoint({
   method: 'GET',
   path: '/admin/api/fund/settings',
   access: 'operator',
-  summary: 'Rates, the direct amount and partner charities',
+  summary: 'Rates, the direct amount, partner charities and the pledge',
   response: fundSettings,
 });
 
@@ -49,7 +63,9 @@ export const saveFundSettings = endpoint({
     baseSharePct: typedNumber,
     solidaireExtraPct: typedNumber,
     directAmount: typedNumber,
-    partners: byHouse(z.object({ name: text(0, 100), website })),
+    partners: byHouse(typedPartner),
+    /** Null withdraws the pledge; left out, it stands. */
+    publishWithinDays: pledgeDays.nullish(),
   }),
   response: fundSettings,
 });
@@ -135,10 +151,12 @@ export const savePayment = endpoint({
   params: params.extend({ id }),
   body: versioned.extend({
     houseId,
-    partner: text(1, 100),
+    partner: publicText(1, 100),
     amount: typedNumber,
     paidOn: z.iso.date('Enter the date of the payment.'),
-    reference: text(1, 100),
+    reference: publicText(1, 100),
+    purpose: publicText(0, 200).default(''),
+    note: publicText(0, 300).default(''),
     proofs: z
       .array(z.object({ sha256: sha256Hex, fileName: text(0, 255) }))
       .max(MAX_PROOFS_PER_PAYMENT, `Attach at most ${MAX_PROOFS_PER_PAYMENT} proofs.`),
@@ -161,8 +179,8 @@ export const saveNotes = endpoint({
   summary: 'Set the public reasons, and whether revenue and rates are shown; fields left out are kept',
   body: versioned.extend({
     showRevenue: z.boolean().optional(),
-    differenceReasons: byHouse(text(0, 500)).partial().optional(),
-    reason: text(0, 500).optional(),
+    differenceReasons: byHouse(publicText(0, 500)).partial().optional(),
+    reason: publicText(0, 500).optional(),
   }),
 });
 

@@ -3,7 +3,7 @@ import { houseId as houseIdField } from '../contract/fields';
 import { HOUSE_IDS, type HouseId } from '../houses';
 import { formatMoney, formatRate, type Currency } from './money';
 import type { Language } from '../format';
-import type { Figures, StatedPayment } from './statement';
+import type { Figures, Partner, StatedPayment } from './statement';
 
 const REVENUE_FIELDS = [
   'revenueAmount',
@@ -25,9 +25,12 @@ const RATE_FIELDS = ['baseSharePct', 'solidaireExtraPct'] as const;
 const TEXT_FIELDS = [
   'partner',
   'website',
+  'registrationNumber',
   'payee',
   'paidOn',
   'reference',
+  'purpose',
+  'note',
   'proof',
   'differenceReason',
 ] as const;
@@ -60,10 +63,19 @@ function paymentChanges(houseId: HouseId, before?: StatedPayment, after?: Stated
   return [
     ...amount,
     ...changed('payee', houseId, before.partner, after.partner),
-    ...changed('paidOn', houseId, before.paidOn, after.paidOn),
-    ...changed('reference', houseId, before.reference, after.reference),
+    ...(['paidOn', 'reference', 'purpose', 'note'] as const).flatMap((field) =>
+      changed(field, houseId, before[field], after[field]),
+    ),
     ...onlyIn(before, after).flatMap(({ sha256 }) => changed('proof', houseId, sha256, null)),
     ...onlyIn(after, before).flatMap(({ sha256 }) => changed('proof', houseId, null, sha256)),
+  ];
+}
+
+export function partnerChanges(houseId: HouseId, before: Partner, after: Partner): Change[] {
+  return [
+    ...changed('partner', houseId, before.name, after.name),
+    ...changed('website', houseId, before.website, after.website),
+    ...changed('registrationNumber', houseId, before.registrationNumber, after.registrationNumber),
   ];
 }
 
@@ -76,8 +88,7 @@ function houseChanges(houseId: HouseId, before: Figures, after: Figures): Change
   return [
     ...changed('perHouse', houseId, before.perHouse[houseId], after.perHouse[houseId]),
     ...changed('solidaireDirect', houseId, before.solidaireDirect[houseId], after.solidaireDirect[houseId]),
-    ...changed('partner', houseId, before.partners[houseId].name, after.partners[houseId].name),
-    ...changed('website', houseId, before.partners[houseId].website, after.partners[houseId].website),
+    ...partnerChanges(houseId, before.partners[houseId], after.partners[houseId]),
     ...[...new Set([...old.keys(), ...now.keys()])].flatMap((id) =>
       paymentChanges(houseId, old.get(id), now.get(id)),
     ),

@@ -26,11 +26,20 @@ export const statedPayment = z.object({
   amount: decimal,
   paidOn: z.iso.date(),
   reference: z.string(),
+  /** What the donation was for. */
+  purpose: z.string().optional(),
+  /** Why the receipt shows another amount, say: a bank fee, or another currency. */
+  note: z.string().optional(),
   proofs: z.array(statedProof),
 });
 export type StatedPayment = z.infer<typeof statedPayment>;
 
-export const partner = z.object({ name: z.string(), website: z.string().nullable() });
+export const partner = z.object({
+  name: z.string(),
+  website: z.string().nullable(),
+  registrationNumber: z.string().optional(),
+});
+export type Partner = z.infer<typeof partner>;
 
 /** The operator's own figures. Unless shown they are absent, so that not even a hash can be guessed against. */
 const revenue = z.object({
@@ -58,9 +67,19 @@ export type Figures = z.infer<typeof figures>;
 
 export const revisionKind = z.enum(['original', 'correction', 'late_payment']);
 
-/** Published statements are hashed as they stand: a new field needs a new `format`, beside this one. */
+/**
+ * Statements are hashed as they stand, so a reader that drops a field it does not know would report a forgery. A new
+ * field therefore needs a new format, and a statement takes the lowest one that holds it.
+ */
+export function formatFor({ payments, partners }: Figures): Statement['format'] {
+  const hasDetails =
+    payments.some(({ purpose, note }) => purpose ?? note) ||
+    Object.values(partners).some(({ registrationNumber }) => registrationNumber);
+  return hasDetails ? 2 : 1;
+}
+
 export const statement = figures.extend({
-  format: z.literal(1),
+  format: z.literal([1, 2]),
   /** The place in the one chain that runs through all months, from 1. */
   sequence: z.int().min(1),
   previousHash: sha256Hex.nullable(),

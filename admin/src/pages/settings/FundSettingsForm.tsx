@@ -1,5 +1,13 @@
-import { getFundSettings, saveFundSettings, type FundSettings } from '@charity/rules/contract/fund';
+import {
+  getFundSettings,
+  pledgeDays,
+  saveFundSettings,
+  typedPartner,
+  type FundSettings,
+} from '@charity/rules/contract/fund';
 import { CURRENCIES } from '@charity/rules/fund/money';
+import { pledgedDays } from '@charity/rules/fund/pledge';
+import { byHouse } from '@charity/rules/fund/statement';
 import { parseAmount, parsePercent } from '@charity/rules/fund/typedNumbers';
 import { HOUSE_IDS, perHouse } from '@charity/rules/houses';
 import { useWatch } from 'react-hook-form';
@@ -10,12 +18,17 @@ import { House } from '../../components/House';
 import { useKeptForm } from '../../hooks/useKeptForm';
 import { setReply } from '../../queries/client';
 import { call } from '../../services/api';
-import { orEmpty, parsedBy } from '../../utils/typedFields';
+import { orEmpty, parsedBy, wholeNumber } from '../../utils/typedFields';
 
 const rate = orEmpty(parsedBy(parsePercent), '');
 const schema = saveFundSettings.body
   .omit({ version: true })
-  .extend({ baseSharePct: rate, solidaireExtraPct: rate })
+  .extend({
+    partners: byHouse(typedPartner.required()),
+    baseSharePct: rate,
+    solidaireExtraPct: rate,
+    publishWithinDays: orEmpty(wholeNumber.pipe(pledgeDays), null),
+  })
   .superRefine(({ directAmount, currency }, context) => {
     const parsed = parseAmount(directAmount, currency);
     if (directAmount.trim() && !parsed.ok)
@@ -39,7 +52,10 @@ export function FundSettingsForm({ settings }: { settings: FundSettings }) {
       partners: perHouse((houseId) => ({
         name: settings.partners[houseId]?.name ?? '',
         website: settings.partners[houseId]?.website ?? '',
+        registrationNumber: settings.partners[houseId]?.registrationNumber ?? '',
+        description: settings.partners[houseId]?.description ?? { en: '', fr: '' },
       })),
+      publishWithinDays: String(pledgedDays(settings.pledges) ?? ''),
     },
     schema,
     save: async (body) =>
@@ -78,7 +94,7 @@ export function FundSettingsForm({ settings }: { settings: FundSettings }) {
             name="directAmount"
             label="Direct amount"
             currency={currency}
-            hint="Each month, per paid Solidaire subscriber, to their House."
+            hint="For each paid month of Solidaire, to the subscriber’s House."
           />
           <SelectField
             control={control}
@@ -87,10 +103,18 @@ export function FundSettingsForm({ settings }: { settings: FundSettings }) {
             options={CURRENCY_OPTIONS}
             hint="Amounts are never converted."
           />
+          <TextField
+            control={control}
+            name="publishWithinDays"
+            label="Publish each month within (optional)"
+            unit="days"
+            inputMode="numeric"
+            hint="A public pledge, counted from the month’s end. A month that misses it is shown as late. Once a month has ended under a pledge, it keeps that one."
+          />
         </div>
         <h3>Partner charities</h3>
         {HOUSE_IDS.map((houseId) => (
-          <fieldset key={houseId} className="columns">
+          <fieldset key={houseId} className="columns pairs">
             <legend>
               <House houseId={houseId} />
             </legend>
@@ -100,6 +124,26 @@ export function FundSettingsForm({ settings }: { settings: FundSettings }) {
               name={`partners.${houseId}.website`}
               label="Website (optional)"
               inputMode="url"
+            />
+            <TextField
+              control={control}
+              name={`partners.${houseId}.description.en`}
+              label="What it does, in English (optional)"
+              lang="en"
+              rows={2}
+            />
+            <TextField
+              control={control}
+              name={`partners.${houseId}.description.fr`}
+              label="What it does, in French (optional)"
+              lang="fr"
+              rows={2}
+            />
+            <TextField
+              control={control}
+              name={`partners.${houseId}.registrationNumber`}
+              label="Registration number (optional)"
+              hint="With the register’s name, so that runners can look it up."
             />
           </fieldset>
         ))}

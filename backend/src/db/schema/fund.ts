@@ -1,11 +1,18 @@
 import type { FundSettings } from '@charity/rules/contract/fund';
 import type { Draft, Terms } from '@charity/rules/fund/draft';
+import type { PartnerProfile } from '@charity/rules/fund/partnerProfile';
+import type { Partner } from '@charity/rules/fund/statement';
+import type { HouseId } from '@charity/rules/houses';
 import { integer, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core';
+
+/** Release 1.0 stored no pledge and no descriptions. */
+type StoredSettings = Omit<FundSettings, 'version' | 'partners' | 'pledges'> &
+  Partial<Pick<FundSettings, 'pledges'>> & { partners: Record<HouseId, Partner | PartnerProfile | null> };
 
 /** One row for each save; the highest version holds. */
 export const fundSettings = pgTable('fund_settings', {
   version: integer().primaryKey(),
-  values: jsonb().$type<Omit<FundSettings, 'version'>>().notNull(),
+  values: jsonb().$type<StoredSettings>().notNull(),
 });
 
 /** The treasurer's side of a month. Nothing public is ever read from here. */

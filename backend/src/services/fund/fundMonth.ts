@@ -44,7 +44,7 @@ function proofsOf(revisions: Sealed[], takeDowns: TakeDowns): FundMonth['publish
     .flatMap(({ houseId, proofs }) =>
       proofs.map((proof) => ({ ...proof, houseId, takenDown: takeDowns.get(proof.sha256) ?? null })),
     );
-  return [...new Map(cited.map((proof) => [proof.sha256, proof])).values()];
+  return [...new Map(cited.map((proof) => [`${proof.houseId}/${proof.sha256}`, proof])).values()];
 }
 
 /** All that the treasurer sees of a month. */

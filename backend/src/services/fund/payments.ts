@@ -50,7 +50,7 @@ export function recordPayment(ctx: Context, call: MonthCall, id: string, typed: 
     from: ['closed', 'revising'],
     async apply(fundMonth, tx) {
       const { draft, published } = fundMonth;
-      const { houseId, partner, paidOn, reference } = typed;
+      const { houseId, partner, paidOn, reference, purpose, note } = typed;
       const isSettled = published && isZero(balancesOf(published.latest).houses[houseId].shortfall);
       if (isSettled || isPublished(fundMonth, id)) refuseInLatePayment(fundMonth);
       const amount = accepted('amount', parseAmount(typed.amount, fundMonth.currency));
@@ -65,6 +65,8 @@ export function recordPayment(ctx: Context, call: MonthCall, id: string, typed: 
         amount,
         paidOn,
         reference,
+        ...(purpose && { purpose }),
+        ...(note && { note }),
         proofs: await citedProofs(tx, typed.proofs, before),
       };
       const payments = before

@@ -5,7 +5,7 @@ import type { PublishedPage } from '@charity/rules/contract/transparency';
 import { balancesOf } from '@charity/rules/fund/balances';
 import { terms as termsSchema, type Terms } from '@charity/rules/fund/draft';
 import { isZero } from '@charity/rules/fund/money';
-import { hashOf, statementText, type Statement } from '@charity/rules/fund/statement';
+import { formatFor, hashOf, statementText, type Statement } from '@charity/rules/fund/statement';
 import { perHouse } from '@charity/rules/houses';
 import { desc, inArray } from 'drizzle-orm';
 import type { Context } from '../../core/context';
@@ -34,7 +34,7 @@ async function nextStatement(
   const [head] = await db.select().from(statements).orderBy(desc(statements.sequence)).limit(1);
   const stated: Statement = {
     ...present(figures),
-    format: 1,
+    format: formatFor(present(figures)),
     sequence: (head?.sequence ?? 0) + 1,
     previousHash: head?.hash ?? null,
     month,

@@ -1,8 +1,10 @@
 import type { CheckedInputOf } from '@charity/rules/contract/endpoint';
 import type { FundSettings, saveFundSettings } from '@charity/rules/contract/fund';
+import { pledgedDays, withPledge } from '@charity/rules/fund/pledge';
 import { ratesExceedRevenue } from '@charity/rules/fund/pool';
 import { parseAmount, parsePercent, type Parsed } from '@charity/rules/fund/typedNumbers';
 import { perHouse } from '@charity/rules/houses';
+import { monthOf } from '@charity/rules/months';
 import { desc } from 'drizzle-orm';
 import type { Context, Operator } from '../../core/context';
 import { invalid, requireVersion } from '../../core/refusals';
@@ -18,6 +20,7 @@ const UNSET: FundSettings = {
   solidaireExtraPct: null,
   directAmount: null,
   partners: perHouse(() => null),
+  pledges: [],
 };
 
 export function accepted(field: string, parsed: Parsed): string {
@@ -27,12 +30,17 @@ export function accepted(field: string, parsed: Parsed): string {
 
 export async function readFundSettings(db: Db): Promise<FundSettings> {
   const [row] = await db.select().from(fundSettings).orderBy(desc(fundSettings.version)).limit(1);
-  return row ? { ...row.values, version: row.version } : UNSET;
+  if (!row) return UNSET;
+  const partners = perHouse((houseId) => {
+    const stored = row.values.partners[houseId];
+    return stored && { description: { en: '', fr: '' }, ...stored };
+  });
+  return { ...UNSET, ...row.values, partners, version: row.version };
 }
 
 type TypedSettings = CheckedInputOf<typeof saveFundSettings>['body'];
 
-function parseSettings(typed: TypedSettings): Omit<FundSettings, 'version'> {
+function parseSettings(typed: TypedSettings): Omit<FundSettings, 'version' | 'pledges'> {
   const { currency } = typed;
   const read = (
     field: 'baseSharePct' | 'solidaireExtraPct' | 'directAmount',
@@ -44,9 +52,17 @@ function parseSettings(typed: TypedSettings): Omit<FundSettings, 'version'> {
     throw invalid('solidaireExtraPct', 'The two rates together cannot exceed 100%.');
   }
   const partners = perHouse((houseId) => {
-    const { name, website } = typed.partners[houseId];
-    if (website && !name) throw invalid(`partners.${houseId}.name`, "Enter this partner's name.");
-    return name ? { name, website: website || null } : null;
+    const { name, website, registrationNumber, description } = typed.partners[houseId];
+    if (name)
+      return {
+        name,
+        website: website || null,
+        ...(registrationNumber && { registrationNumber }),
+        description,
+      };
+    if (website || registrationNumber || description.en || description.fr)
+      throw invalid(`partners.${houseId}.name`, "Enter this partner's name.");
+    return null;
   });
   const directAmount = read('directAmount', (text) => parseAmount(text, currency));
   return { currency, baseSharePct, solidaireExtraPct, directAmount, partners };
@@ -60,11 +76,16 @@ export function updateFundSettings(
   return inFundTransaction(ctx.db, async (tx) => {
     const { version, ...before } = await readFundSettings(tx);
     requireVersion(version, typed.version);
-    const after = parseSettings(typed);
+    const at = ctx.clock.now();
+    const { publishWithinDays = pledgedDays(before.pledges) } = typed;
+    const after = {
+      ...parseSettings(typed),
+      pledges: withPledge(before.pledges, publishWithinDays, monthOf(at)),
+    };
     await tx.insert(fundSettings).values({ version: version + 1, values: after });
     await recordAudit(tx, {
       operator,
-      at: ctx.clock.now(),
+      at,
       action: 'fund_settings_changed',
       subject: 'fund',
       details: { before, after },
