@@ -6,7 +6,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 import { sha256 } from '../core/hash';
 import { citedHashes, pageOf, type Sealed, type TakeDowns } from '../services/fund/chain';
-import { csvLines } from '../services/fund/downloads';
+import { csvLines } from '../services/transparency/downloads';
 import { BadAnswer, CannotVerify, parsed, type PublicServer } from './publicServer';
 
 type Chain = ReplyOf<typeof calls.getChain>;

@@ -30,7 +30,7 @@ interface Upload {
   claimedType?: string;
 }
 
-interface ProofFile {
+export interface ProofFile {
   bytes: Buffer;
   mediaType: ProofMediaType;
   name: string;

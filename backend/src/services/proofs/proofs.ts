@@ -1,15 +1,17 @@
 import type { TakeDown } from '@charity/rules/contract/transparency';
 import type { StatedProof } from '@charity/rules/fund/statement';
-import { and, eq, lt, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, notExists, sql } from 'drizzle-orm';
 import type { Context, Operator } from '../../core/context';
 import { sha256 as hashOf } from '../../core/hash';
 import { notFound, refusal } from '../../core/refusals';
+import { batched } from '../../db/batched';
 import { fundMonths } from '../../db/schema/fund';
 import { proofs } from '../../db/schema/proofs';
 import type { Tx } from '../../db/types';
-import { recordAudit } from '../operators/audit';
-import { cleanProofFile } from './proofFiles';
 import { inFundTransaction } from '../fund/lock';
+import { recordAudit } from '../operators/audit';
+import { eraseChunks, streamChunks, writeChunks } from './proofChunks';
+import { cleanProofFile, type ProofFile } from './proofFiles';
 
 const UNCITED_LIFETIME_MS = 7 * 86_400_000;
 
@@ -26,21 +28,34 @@ async function eraseUncited(tx: Tx, now: Date): Promise<void> {
   await tx.delete(proofs).where(and(eq(proofs.isPublished, false), isOld, notExists(citingDrafts)));
 }
 
+/** Keeps a cleaned file under its hash. */
+export async function keepProof(
+  tx: Tx,
+  { bytes, mediaType }: Pick<ProofFile, 'bytes' | 'mediaType'>,
+  at: Date,
+): Promise<StatedProof> {
+  const proof = { sha256: hashOf(bytes), mediaType, sizeBytes: bytes.length };
+  const [known] = await tx
+    .update(proofs)
+    .set({ uploadedAt: at, needsCleaning: false })
+    .where(eq(proofs.sha256, proof.sha256))
+    .returning({ takenDown: proofs.takenDown });
+  if (known?.takenDown) throw takenDownRefusal();
+  if (known) return proof;
+  await tx.insert(proofs).values({ ...proof, uploadedAt: at });
+  await writeChunks(tx, proof.sha256, bytes);
+  return proof;
+}
+
 export async function storeProof(
   { db, clock }: Context,
   operator: Operator,
   upload: Parameters<typeof cleanProofFile>[0],
 ): Promise<StatedProof> {
-  const { bytes, mediaType } = await cleanProofFile(upload);
-  const proof = { sha256: hashOf(bytes), mediaType, sizeBytes: bytes.length };
+  const file = await cleanProofFile(upload);
   const at = clock.now();
   return inFundTransaction(db, async (tx) => {
-    const [stored] = await tx
-      .insert(proofs)
-      .values({ ...proof, bytes, uploadedAt: at })
-      .onConflictDoUpdate({ target: proofs.sha256, set: { uploadedAt: at } })
-      .returning({ takenDown: proofs.takenDown });
-    if (stored?.takenDown) throw takenDownRefusal();
+    const proof = await keepProof(tx, file, at);
     await eraseUncited(tx, at);
     const { sha256, ...details } = proof;
     await recordAudit(tx, { operator, at, action: 'proof_uploaded', subject: sha256, details });
@@ -48,16 +63,21 @@ export async function storeProof(
   });
 }
 
-/** A draft's proof does not exist as far as the public can tell. */
-export async function readProof({ db }: Context, sha256: string, reader: 'public' | 'operator') {
-  const [proof] = await db
+const findProof = batched(async (db, hashes: readonly string[]) => {
+  const found = await db
     .select()
     .from(proofs)
-    .where(and(eq(proofs.sha256, sha256), reader === 'public' ? eq(proofs.isPublished, true) : undefined));
-  if (!proof) throw notFound('proof');
-  if (!proof.bytes)
-    throw refusal(410, 'proof_taken_down', `This proof was taken down: ${proof.takenDown?.note}`);
-  return { bytes: proof.bytes, mediaType: proof.mediaType };
+    .where(inArray(proofs.sha256, [...hashes]));
+  return hashes.map((hash) => found.find(({ sha256 }) => sha256 === hash));
+});
+
+/** A draft's proof does not exist as far as the public can tell. */
+export async function readProof({ db }: Context, sha256: string, reader: 'public' | 'operator') {
+  const proof = await findProof(db, sha256);
+  if (!proof || (reader === 'public' && !proof.isPublished)) throw notFound('proof');
+  const { takenDown, mediaType, sizeBytes } = proof;
+  if (takenDown) throw refusal(410, 'proof_taken_down', `This proof was taken down: ${takenDown.note}`);
+  return { mediaType, sizeBytes, content: streamChunks(db, sha256, sizeBytes) };
 }
 
 export function takeDown(
@@ -73,7 +93,8 @@ export function takeDown(
     if (proof.takenDown) return proof.takenDown;
     const at = clock.now();
     const takenDown = { note, takenDownAt: at.toISOString() };
-    await tx.update(proofs).set({ bytes: null, takenDown }).where(isThisProof);
+    await tx.update(proofs).set({ takenDown }).where(isThisProof);
+    await eraseChunks(tx, sha256);
     await recordAudit(tx, { operator, at, action: 'proof_taken_down', subject: sha256, details: { note } });
     return takenDown;
   });

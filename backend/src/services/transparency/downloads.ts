@@ -3,7 +3,7 @@ import { HOUSE_IDS, HOUSE_NAMES } from '@charity/rules/houses';
 import { stringify } from 'csv-stringify/sync';
 import type { Context } from '../../core/context';
 import { notFound } from '../../core/refusals';
-import { readLatestStatements, readStatements, type Sealed } from './chain';
+import { readLatestStatements, readStatements, type Sealed } from '../fund/chain';
 
 // prettier-ignore
 const COLUMNS = [
