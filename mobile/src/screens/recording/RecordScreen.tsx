@@ -1,4 +1,4 @@
-import { activityUpload } from '@charity/rules/contract/activities';
+import { training } from '@charity/rules/cues/training';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,25 +6,13 @@ import { ActivityIndicator } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { useRecordingStore } from '../../stores/recordingStore';
-import type { ScreenProps, TrainingTarget } from '../../types/navigation';
+import type { ScreenProps } from '../../types/navigation';
 import { BeforeStart } from './BeforeStart';
 import { LiveRecording } from './LiveRecording';
 import { UnreadableRecording } from './UnreadableRecording';
 
-/** It can come from a link, and an id that the server refuses would hold up the whole activity. */
-function trainingFrom(params: TrainingTarget | undefined) {
-  const sessionId = activityUpload.shape.sessionId.safeParse(params?.sessionId).data;
-  if (!params || !sessionId) return undefined;
-  const target = (value?: number) => (Number.isFinite(value) ? value : undefined);
-  return {
-    ...params,
-    targetDistanceM: target(params.targetDistanceM),
-    targetSeconds: target(params.targetSeconds),
-  };
-}
-
 /** Apart from the header, which need not be redrawn with every fix. */
-function Body({ params }: { params: TrainingTarget | undefined }) {
+function Body({ params }: { params: unknown }) {
   const { t } = useTranslation();
   const { status, recording } = useRecordingStore();
   if (status === 'loading') return <ActivityIndicator aria-label={t('common.loading')} style={{ flex: 1 }} />;
@@ -41,7 +29,7 @@ function Body({ params }: { params: TrainingTarget | undefined }) {
   return recording ? (
     <LiveRecording recording={recording} />
   ) : (
-    <BeforeStart training={trainingFrom(params)} />
+    <BeforeStart training={training.safeParse(params).data} />
   );
 }
 

@@ -1,29 +1,28 @@
-import type { Fix } from '@charity/rules/recording/fix';
-import { currentAccountId, onAccountChange, readStoredAccountId } from '../session';
+import { activityTitle } from '@charity/rules/contract/activities';
+import { createStore } from 'zustand/vanilla';
+import { currentAccountId, onAccountChange } from '../session';
+import { deliverQueue } from '../sync/deliverQueue';
+import type { Header } from './header';
 import { stopUpdates } from './locationSource';
 import { Tracker, type TrackerState } from './tracker';
 
-const listeners = new Set<() => void>();
+const LOADING: TrackerState = { status: 'loading', recording: null };
 let tracker: Tracker | null = null;
 
-export function trackerState(): TrackerState {
-  return tracker?.state ?? { status: 'loading', recording: null };
-}
+/** Hears every change of the recording, also with the phone locked and no screen mounted. */
+export const trackerStore = createStore(() => LOADING);
 
-export function onTrackerChange(listener: () => void): void {
-  listeners.add(listener);
-}
+const publish = () => trackerStore.setState(tracker?.state ?? LOADING);
 
-function announce(): void {
-  for (const listener of listeners) listener();
-}
+/** Null in a process that has not opened the recording yet. */
+export const openTracker = () => tracker;
 
 /** The screens and the background task share one tracker, whichever of them asks first. */
-function trackerOf(accountId: string): Tracker {
+export function trackerOf(accountId: string): Tracker {
   if (tracker?.accountId !== accountId) {
-    tracker = new Tracker(accountId, announce);
+    tracker = new Tracker(accountId, publish);
     void tracker.load();
-    announce();
+    publish();
   }
   return tracker;
 }
@@ -34,10 +33,22 @@ export function currentTracker(): Tracker {
   return trackerOf(accountId);
 }
 
-/** For the background task, which may run before any launch has restored the session. */
-export async function receiveFixes(fixes: readonly Fix[], unattended: boolean): Promise<void> {
-  const accountId = tracker?.accountId ?? (await readStoredAccountId());
-  await (accountId === null ? stopUpdates() : trackerOf(accountId).receive(fixes, unattended));
+/** Keeps a note with the recording, through any kill. It needs no session. */
+export async function noteRecording(note: Pick<Header, 'cues'>): Promise<void> {
+  await tracker?.amend(note);
+}
+
+/** Finishes and saves the recording with no screen, then tries to send it. False if there is none. */
+export async function rescueRecording(): Promise<boolean> {
+  const rescuer = tracker;
+  if (!rescuer?.state.recording) return false;
+  const { title, type } = rescuer.state.recording.header;
+  await rescuer.finish();
+  await rescuer.save({ type, title: activityTitle.safeParse(title).data ?? '' });
+  deliverQueue(rescuer.accountId).catch((error: unknown) =>
+    console.warn('The activity waits to be sent', error),
+  );
+  return true;
 }
 
 onAccountChange((accountId) => {
@@ -45,7 +56,7 @@ onAccountChange((accountId) => {
     tracker.close();
     tracker = null;
     stopUpdates().catch((error: unknown) => console.warn('Location updates did not stop', error));
-    announce();
+    publish();
   }
   if (accountId !== null) trackerOf(accountId);
 });

@@ -11,10 +11,13 @@ export interface DeviceLocation {
     accuracy: number | null;
     altitude: number | null;
     altitudeAccuracy: number | null;
+    speed: number | null;
   };
+  /** Only Android tells. */
+  mocked?: boolean;
 }
 
-export function fixOf({ timestamp, coords }: DeviceLocation): Fix {
+export function fixOf({ timestamp, coords, mocked }: DeviceLocation, receivedAt = Date.now()): Fix {
   // With no altitude, iOS reports a negative accuracy for it, and Android an altitude and accuracy of 0.
   const { altitude, altitudeAccuracy } = coords;
   const noAltitude = (altitudeAccuracy ?? 0) < 0 || (altitude === 0 && altitudeAccuracy === 0);
@@ -24,5 +27,8 @@ export function fixOf({ timestamp, coords }: DeviceLocation): Fix {
     lon: coords.longitude,
     accuracyM: coords.accuracy ?? undefined,
     altitudeM: noAltitude ? undefined : (altitude ?? undefined),
+    speedMps: coords.speed ?? undefined,
+    receivedAt,
+    mocked,
   };
 }

@@ -7,6 +7,12 @@ import { fixOf, type LocationAccess } from './locationFix';
 
 export const LOCATION_TASK = 'record-activity';
 
+/**
+ * How long fixes are gathered while the screen is off. On Android each delivery is a job, and from Android 16
+ * jobs are rationed even beside a foreground service. A kill loses what has been gathered, so it is kept short.
+ */
+export const BATCH_MS = Platform.OS === 'android' ? 10_000 : 0;
+
 /** Android otherwise reports only after some metres of movement, which would look like a lost signal. */
 const EVERY_SECOND = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -48,6 +54,7 @@ export async function watchSignal(onFix: (fix: Fix) => void): Promise<() => void
 export function startUpdates(_onFixes: (fixes: Fix[]) => void): Promise<void> {
   return Location.startLocationUpdatesAsync(LOCATION_TASK, {
     ...EVERY_SECOND,
+    deferredUpdatesInterval: BATCH_MS,
     activityType: Location.ActivityType.Fitness,
     // On iOS this defaults to true, and updates paused in the background never start again.
     pausesUpdatesAutomatically: false,

@@ -1,18 +1,25 @@
 import type { ActivityUpload } from '@charity/rules/contract/activities';
 import { asStored } from '@charity/rules/recording/codec';
 import { finishedRecording, type FinishedRecording } from '@charity/rules/recording/finish';
-import type { Entry, Fix, Mark } from '@charity/rules/recording/fix';
+import { CLOSING_FIX_WAIT_MS, type Entry, type Fix, type Mark } from '@charity/rules/recording/fix';
+import { nextLatestFix, type LatestFix } from '@charity/rules/recording/live';
 import { Recorder, type Reading } from '@charity/rules/recording/recorder';
-import { queueUpload } from '../sync/uploadQueue';
-import { Journal, type Header } from './journal';
+import type { Totals } from '@charity/rules/recording/totals';
+import { NO_TRIM, trimmed } from '@charity/rules/recording/trim';
+import { BRIDGED_DOWNTIME_MS, downtimeBefore, lastAliveAt } from './downtime';
+import type { Header } from './header';
+import { Journal } from './journal';
 
 export interface RecordingSnapshot {
   header: Header;
   reading: Reading;
   /** Usable or not. */
-  latestFix: Fix | null;
+  latestFix: LatestFix | null;
+  /** Under the header's type and trim. */
   finished: FinishedRecording | null;
-  /** Found on the device at launch, and not touched since. */
+  /** The finished activity before any trim. */
+  untrimmed: Totals | null;
+  /** Found on the device at launch, and the runner has yet to say what becomes of it. */
   recovered: boolean;
   /** The newest part exists only in memory. */
   writeFailed: boolean;
@@ -22,59 +29,101 @@ export type SaveEdit = Pick<ActivityUpload, 'title' | 'type'>;
 
 /** One activity, from Start until it is saved or discarded: the recorder, with every entry stored as it comes. */
 export class Recording {
-  private readonly recorder;
-  private latestFix: Fix | null = null;
+  recovered = false;
+  private recorder;
+  private latestFix: LatestFix | null = null;
   private finished: FinishedRecording | null = null;
-  private recovered = false;
+  private untrimmed: Totals | null = null;
   private writeFailed = false;
+  private finishedAt = -Infinity;
+  /** The app died while it was running. Nothing is written about that until the gap's length is known. */
+  private cutOff = false;
 
   private constructor(
-    private readonly accountId: string,
     private readonly journal: Journal,
+    private readonly entries: Entry[],
     private readonly onChange: () => void,
   ) {
-    this.recorder = new Recorder(journal.header.type, journal.header.startedAt);
+    this.recorder = this.replay();
+    this.total();
   }
 
   /** Nothing is stored until `flush`, or the first fixes. */
   static begin(accountId: string, header: Header, onChange: () => void): Recording {
-    return new Recording(accountId, Journal.create(accountId, header), onChange);
+    return new Recording(Journal.create(accountId, header), [], onChange);
   }
 
-  /** Replays what the device holds. One that was under way comes back interrupted at its last stored fix. */
-  static async recover(accountId: string, onChange: () => void): Promise<Recording | null> {
-    const stored = await Journal.open(accountId);
-    if (!stored) return null;
-    const recording = new Recording(accountId, stored.journal, onChange);
-    for (const entry of stored.entries) recording.recorder.add(entry);
+  /** Replays what the device holds. One that was running comes back interrupted at its last stored fix. */
+  static async recover(journal: Journal, onChange: () => void): Promise<Recording> {
+    const recording = new Recording(journal, await journal.readEntries(), onChange);
     const { phase, clockAt } = recording.recorder.reading;
-    const mark = stored.journal.header.simulated ? 'finish' : 'interrupt';
-    if (phase === 'recording') recording.add({ mark, t: clockAt });
-    recording.settle();
+    recording.cutOff = phase === 'recording';
+    if (recording.cutOff && journal.header.simulated) await recording.mark('finish', clockAt);
     recording.recovered = true;
     return recording;
   }
 
   get snapshot(): RecordingSnapshot {
-    const { latestFix, finished, recovered, writeFailed } = this;
+    const { latestFix, finished, untrimmed, recovered, writeFailed } = this;
     const { header } = this.journal;
-    return { header, reading: this.recorder.reading, latestFix, finished, recovered, writeFailed };
+    const reading: Reading = { ...this.recorder.reading, ...(this.cutOff && { phase: 'interrupted' }) };
+    return { header, reading, latestFix, finished, untrimmed, recovered, writeFailed };
   }
 
-  /** Resolves once they are stored. Batches may overlap, and come in any order within themselves. */
+  /** Whether location updates should go on. They do during a pause, so that the fix is warm on resuming. */
+  get needsFixes(): boolean {
+    const { header, reading } = this.snapshot;
+    if (header.sealed || header.simulated) return false;
+    if (reading.phase === 'finished')
+      return reading.awaitsFix && Date.now() - this.finishedAt < CLOSING_FIX_WAIT_MS;
+    return reading.phase === 'recording' || (reading.phase === 'paused' && !this.recovered);
+  }
+
+  /** Null unless the app died while it was running, and this is the first fix since. */
+  downtimeBefore(fix: Fix): number | null {
+    return this.cutOff ? downtimeBefore(fix, this.journal) : null;
+  }
+
+  /** Goes on after the app's death, from `t`. The ground covered in a long downtime is left out. */
+  carryOn(downtimeMs: number, t: number): void {
+    this.cutOff = false;
+    if (downtimeMs <= BRIDGED_DOWNTIME_MS) return;
+    this.add({ mark: 'interrupt', t });
+    this.add({ mark: 'resume', t });
+  }
+
+  /** Resolves once they are stored. Batches may overlap. */
   addFixes(fixes: readonly Fix[]): Promise<void> {
-    const timed = fixes.map(asStored).filter(({ t }) => Number.isFinite(t));
-    for (const fix of timed.sort((a, b) => a.t - b.t)) {
-      this.latestFix = fix;
+    const entryCount = this.entries.length;
+    for (const fix of fixes.map(asStored)) {
+      this.latestFix = nextLatestFix(this.latestFix, fix);
       if (this.recorder.wants(fix)) this.add(fix);
+      else this.journal.skip(fix);
     }
+    if (this.entries.length > entryCount) this.total();
     return this.flush();
   }
 
-  mark(mark: Mark['mark'], t: number): Promise<void> {
+  mark(mark: Exclude<Mark['mark'], 'interrupt'>, t: number): Promise<void> {
+    if (this.cutOff && mark === 'resume') this.carryOn(t - lastAliveAt(this.journal), t);
+    else if (this.cutOff) this.add({ mark: 'interrupt', t });
     this.add({ mark, t });
-    this.settle();
-    this.recovered = false;
+    // What was cut off the end would now come off the part still to be run.
+    if (mark === 'resume') this.journal.amend({ trim: undefined });
+    if (mark === 'finish') this.finishedAt = t;
+    this.cutOff = this.recovered = false;
+    this.total();
+    return this.flush();
+  }
+
+  /** Another type measures every fix again, under that type's speed limit. */
+  amend(change: Partial<Header>): Promise<void> {
+    const before = this.journal.header;
+    this.journal.amend(change);
+    if (this.journal.header.type !== before.type) {
+      this.recorder = this.replay();
+      this.total();
+    } else if (this.journal.header.trim !== before.trim) this.applyTrim();
     return this.flush();
   }
 
@@ -93,31 +142,38 @@ export class Recording {
     this.onChange();
   }
 
-  /** Killed between its steps, the next launch saves again under the same id, which adds nothing. */
-  async save(edit: SaveEdit): Promise<ActivityUpload> {
+  /** Closes it for good, and gives what is to be uploaded. */
+  async seal(edit: SaveEdit): Promise<ActivityUpload> {
     if (!this.finished) throw new Error('Finish the activity before saving it.');
-    const upload = { ...this.finished.upload, ...edit };
-    this.journal.amend({ sealed: true });
-    await this.flush();
-    await queueUpload(this.accountId, upload);
-    await this.journal.erase();
-    return upload;
+    await this.amend({ ...edit, sealed: true });
+    return { ...this.finished.upload, ...edit };
   }
 
-  discard(): Promise<void> {
+  erase(): Promise<void> {
     return this.journal.erase();
   }
 
   private add(entry: Entry): void {
+    this.entries.push(entry);
     this.recorder.add(entry);
     this.journal.append(entry);
   }
 
-  private settle(): void {
-    const { header } = this.journal;
-    const details = { ...header, sessionId: header.training?.sessionId };
-    const over = this.recorder.reading.phase === 'finished';
-    this.finished = over ? finishedRecording(details, this.recorder.totals) : null;
+  private replay(): Recorder {
+    const recorder = new Recorder(this.journal.header.type, this.journal.header.startedAt);
+    for (const entry of this.entries) recorder.add(entry);
+    return recorder;
+  }
+
+  private total(): void {
+    this.untrimmed = this.recorder.reading.phase === 'finished' ? this.recorder.totals : null;
+    this.applyTrim();
+  }
+
+  private applyTrim(): void {
+    const { trim = NO_TRIM, training, ...header } = this.journal.header;
+    const details = { ...header, sessionId: training?.sessionId };
+    this.finished = this.untrimmed && finishedRecording(details, trimmed(this.untrimmed, trim));
   }
 }
 

@@ -1,8 +1,8 @@
 import { getScoringBasis } from '@charity/rules/contract/points';
+import type { Training } from '@charity/rules/cues/training';
 import { simulatedRun, type Stretch } from '@charity/rules/recording/simulation';
 import { api } from '../api';
 import { queuedUploads } from '../sync/uploadQueue';
-import { trackerState } from './currentTracker';
 import type { Tracker } from './tracker';
 
 const FRAMES = 60;
@@ -18,14 +18,14 @@ async function busyStretches(accountId: string): Promise<Stretch[]> {
 }
 
 /** Plays a made-up run through the real recorder and storage, in a few seconds. */
-export async function playSimulatedRun(tracker: Tracker): Promise<void> {
+export async function playSimulatedRun(tracker: Tracker, training?: Training): Promise<void> {
   const fixes = simulatedRun(await busyStretches(tracker.accountId), Date.now(), Math.random());
-  const recording = await tracker.startSimulated(fixes[0]?.t ?? 0);
+  const recording = await tracker.startSimulated(fixes[0]?.t ?? 0, training);
   const perFrame = Math.ceil(fixes.length / FRAMES);
   for (let from = 0; from < fixes.length; from += perFrame) {
     await recording.addFixes(fixes.slice(from, from + perFrame));
     await new Promise((resolve) => setTimeout(resolve, FRAME_MS));
-    if (trackerState().recording?.header.id !== recording.snapshot.header.id) return;
+    if (tracker.state.recording?.header.id !== recording.snapshot.header.id) return;
   }
   await recording.mark('finish', fixes.at(-1)?.t ?? 0);
 }

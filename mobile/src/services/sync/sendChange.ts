@@ -1,6 +1,7 @@
 import {
   deleteActivity,
   editActivity,
+  getActivity,
   saveActivity,
   type ActivityEdit,
   type ActivityWithShare,
@@ -24,16 +25,20 @@ function editBeyond(edit: ActivityEdit = {}, held: ActivityEdit = {}): ActivityE
 
 /** A 404 to an upload comes from a wrong server, not from a deletion, so the run is kept. */
 function meansGone({ reply }: ApiError, sent: QueuedChange): boolean {
-  return reply.code === 'activity_deleted' || (reply.code === 'not_found' && !sent.upload);
+  return (
+    reply.code === 'activity_deleted' || (reply.code === 'not_found' && (!sent.upload || !!sent.delivered))
+  );
 }
 
-async function request(accountId: string, { id, upload, edit = {}, deleted }: QueuedChange) {
+async function request(accountId: string, { id, upload, edit = {}, deleted, delivered }: QueuedChange) {
   if (deleted) return apiAs(accountId, deleteActivity, { params: { id } }).then(() => null);
+  // Sending an edit again could undo a later one from another device.
+  if (delivered) return apiAs(accountId, getActivity, { params: { id } });
   if (upload) return apiAs(accountId, saveActivity, { body: { ...upload, ...edit } });
   return apiAs(accountId, editActivity, { params: { id }, body: edit });
 }
 
-async function sendOnce(accountId: string, sent: QueuedChange, onAnswer: OnAnswer): Promise<void> {
+async function sendOnce(accountId: string, sent: QueuedChange, onAnswer?: OnAnswer): Promise<void> {
   const { id } = sent;
   let saved: ActivityWithShare | null = null;
   try {
@@ -47,18 +52,22 @@ async function sendOnce(accountId: string, sent: QueuedChange, onAnswer: OnAnswe
       });
     }
   }
-  onAnswer(id, saved);
-  const held = sent.upload ? saved?.activity : sent.edit;
-  await updateChange(accountId, id, ({ deleted, edit }) =>
-    saved ? { id, deleted, edit: editBeyond(edit, held) } : { id },
-  );
+  onAnswer?.(id, saved);
+  const held = sent.upload && !sent.delivered ? saved?.activity : sent.edit;
+  await updateChange(accountId, id, (stored) => {
+    const left = saved ? { id, deleted: stored.deleted, edit: editBeyond(stored.edit, held) } : { id };
+    return onAnswer || left.deleted || left.edit ? left : { ...stored, delivered: true };
+  });
 }
 
-/** Sends one activity's row until it is empty or refused. Rejects if it should be tried again later. */
-export async function sendChange(accountId: string, id: string, onAnswer: OnAnswer): Promise<void> {
+/**
+ * Sends one activity's row until it is empty or refused, or with no `onAnswer`, until it is delivered.
+ * Rejects if it should be tried again later.
+ */
+export async function sendChange(accountId: string, id: string, onAnswer?: OnAnswer): Promise<void> {
   for (;;) {
     const change = await readChange(accountId, id);
-    if (!change || change.refusal) return;
+    if (!change || change.refusal || (change.delivered && !onAnswer)) return;
     await sendOnce(accountId, change, onAnswer);
   }
 }
