@@ -1,6 +1,15 @@
 import { registerRootComponent } from 'expo';
-import './src/services/reminders/topUpTask';
-import { App } from './App';
+import { createElement } from 'react';
+import type * as Screens from './App';
 import './src/services/recording/locationTask';
+import './src/services/reminders/topUpTask';
+import './src/services/sync/uploadTask';
 
-registerRootComponent(App);
+/** A launch in the background draws nothing, and so loads only the tasks above: no screen, and no Mapbox. */
+function Root() {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- `import()` would delay the first screen.
+  const { App } = require('./App') as typeof Screens;
+  return createElement(App);
+}
+
+registerRootComponent(Root);

@@ -10,10 +10,20 @@
   };
   Object.defineProperty(navigator, 'geolocation', { value: geolocation });
 
+  // An hour of fixes is played in a moment, so the clock shows each one's own time of arrival.
   window.emitFixes = (fixes) => {
-    for (const { t, lat, lon, accuracyM = 5, altitudeM = null } of fixes) {
-      const coords = { latitude: lat, longitude: lon, accuracy: accuracyM, altitude: altitudeM };
+    const { now } = Date;
+    for (const { t, lat, lon, accuracyM = 5, altitudeM = null, speedMps = null, receivedAt = t } of fixes) {
+      const coords = {
+        latitude: lat,
+        longitude: lon,
+        accuracy: accuracyM,
+        altitude: altitudeM,
+        speed: speedMps,
+      };
+      Date.now = () => receivedAt;
       for (const onPosition of watches.values()) onPosition({ timestamp: t, coords });
     }
+    Date.now = now;
   };
 })();

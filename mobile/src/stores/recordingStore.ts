@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { isInBackground, onForeground } from '../services/foreground';
 import { currentTracker, trackerStore } from '../services/recording/currentTracker';
 import type { RecordingEdit } from '../services/recording/header';
+import { askToNotify } from '../services/recording/notifications';
 import type { SaveEdit } from '../services/recording/recording';
 import { playSimulatedRun } from '../services/recording/simulate';
 
@@ -21,9 +22,13 @@ onForeground(show);
 /** Null unless an activity is finished and waits to be saved. */
 export const useFinishedRecording = () => useRecordingStore(({ recording }) => recording?.finished ?? null);
 
+export async function startRecording(type: ActivityType, training?: Training, here?: Fix): Promise<void> {
+  await currentTracker().start(type, training, here);
+  // Only now: Android starts no location service while its permission dialog covers the app.
+  askToNotify().catch((error: unknown) => console.warn('Notifications are unavailable', error));
+}
+
 export const reloadRecording = () => currentTracker().load();
-export const startRecording = (type: ActivityType, training?: Training, here?: Fix) =>
-  currentTracker().start(type, training, here);
 export const simulateRecording = (training?: Training) => playSimulatedRun(currentTracker(), training);
 export const pauseRecording = () => currentTracker().pause();
 /** Also the way back into the run after Finish. */

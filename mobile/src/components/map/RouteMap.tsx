@@ -23,20 +23,16 @@ export function RouteMap({ segments, runner, empty, coveredTop = 0, style }: Pro
   const { t } = useTranslation();
   const styles = useStyles();
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const [tiles, setTiles] = useState<'loading' | 'shown' | 'failed'>(HAS_STREET_MAP ? 'loading' : 'failed');
+  // Mapbox reports an error for each tile that fails, also on a map that is fine, so only success is heeded.
+  const [loaded, setLoaded] = useState(false);
   const hasLine = segments.length > 0;
   const top = Math.min(coveredTop, size.height / 4);
   return (
     <View style={[styles.frame, style]}>
-      {tiles !== 'failed' && (hasLine || runner) && (
-        <StreetMap
-          segments={segments}
-          runner={runner}
-          onLoad={() => setTiles((now) => (now === 'loading' ? 'shown' : now))}
-          onError={() => setTiles('failed')}
-        />
+      {HAS_STREET_MAP && (hasLine || runner) && (
+        <StreetMap segments={segments} runner={runner} onLoad={() => setLoaded(true)} />
       )}
-      {tiles !== 'shown' && (
+      {!loaded && (
         <View
           accessible
           role="img"

@@ -35,7 +35,6 @@ interface Props {
   /** Keeps this position in the centre; otherwise the whole route is framed. */
   runner?: Position;
   onLoad: () => void;
-  onError: () => void;
 }
 
 /** Longitudes run on past 180°, so that a route over the date line is not drawn around the world. */
@@ -80,7 +79,7 @@ const Line = memo(function Line({ lines }: { lines: LonLat[][] }) {
 });
 
 /** It cannot be panned, so it never fights a scrolling page or a wet thumb. Mapbox's logo and credits stay on. */
-export function StreetMap({ segments, runner, onLoad, onError }: Props) {
+export function StreetMap({ segments, runner, onLoad }: Props) {
   const palette = usePalette();
   const lines = useMemo(() => linesOf(segments), [segments]);
   const here: LonLat | undefined = runner && [runner.lon, runner.lat];
@@ -97,7 +96,6 @@ export function StreetMap({ segments, runner, onLoad, onError }: Props) {
       // A surface view ignores the rounded corners of its card.
       surfaceView={false}
       onDidFinishLoadingMap={onLoad}
-      onMapLoadingError={onError}
     >
       <Camera
         {...view}

@@ -1,4 +1,5 @@
 import { activityType, type ActivityType } from '@charity/rules/contract/activities';
+import type { Training } from '@charity/rules/cues/training';
 import { gpsSignal } from '@charity/rules/recording/live';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
@@ -16,10 +17,11 @@ import { useLatestFix } from '../../hooks/useLatestFix';
 import { useLocationAccess } from '../../hooks/useLocationAccess';
 import { useNow } from '../../hooks/useNow';
 import { useFeatures } from '../../queries/features';
-import type { Training } from '../../services/recording/journal';
 import { simulateRecording, startRecording } from '../../stores/recordingStore';
 import { PrayerSoonNotice } from '../reminders/PrayerSoonNotice';
 import { AccessProblem } from './AccessProblem';
+import { ClockNotice } from './ClockNotice';
+import { MockedNotice } from './MockedNotice';
 
 const NO_ROUTE = [] as const;
 const HINTS = { none: 'waiting', weak: 'weak', fair: 'ready', strong: 'ready' } as const;
@@ -34,7 +36,8 @@ export function BeforeStart({ training }: { training?: Training }) {
   const hint = HINTS[signal];
   const simulates = useFeatures()?.localMode;
   const launch = useMutation({
-    mutationFn: (simulated: boolean) => (simulated ? simulateRecording() : startRecording(type, training)),
+    mutationFn: (simulated: boolean) =>
+      simulated ? simulateRecording(training) : startRecording(type, training, fix ?? undefined),
     networkMode: 'always',
     onError: showError,
   });
@@ -73,11 +76,14 @@ export function BeforeStart({ training }: { training?: Training }) {
     >
       {access && access !== 'granted' ? (
         <AccessProblem access={access} onAskAgain={askAgain} />
+      ) : fix?.mocked ? (
+        <MockedNotice />
       ) : (
         <AppText variant="small" tone="muted" centered>
           {t(`recording.hints.${hint === 'ready' && Platform.OS === 'web' ? 'readyInBrowser' : hint}`)}
         </AppText>
       )}
+      <ClockNotice />
       {training && <TrainingCard training={training} />}
       <PrayerSoonNotice position={fix} />
       <Segmented

@@ -10,6 +10,13 @@ import { useFormat } from '../../i18n/useFormat';
 import { canResume } from '../../services/recording/recording';
 import { finishRecording, resumeRecording, useRecordingStore } from '../../stores/recordingStore';
 
+const STORIES = {
+  recording: 'running',
+  paused: 'interrupted',
+  interrupted: 'interrupted',
+  finished: 'unsaved',
+} as const;
+
 /** Offers, at launch, the activity that the app was closed on. Only Discard, on Finish, can remove it. */
 export function RecoveryPrompt() {
   const { t } = useTranslation();
@@ -32,22 +39,29 @@ export function RecoveryPrompt() {
   };
 
   const { header, reading, finished } = recording;
-  const story = finished ? 'unsaved' : 'interrupted';
+  const { distanceM, movingSeconds } = finished?.upload ?? {
+    ...reading,
+    movingSeconds: reading.movingMs / 1000,
+  };
+  const story = STORIES[reading.phase];
   return (
     <Dialog
       title={t(`recording.recovery.${story}.title`)}
-      message={t(`recording.recovery.${story}.message`, { when: format.dateTime(header.startedAt) })}
+      message={t(`recording.recovery.${story}.message`, {
+        when: format.dateTime(header.startedAt),
+        until: format.time(reading.clockAt),
+      })}
       onClose={() => setClosed(true)}
     >
       <StatRow
         stats={[
-          { label: t('common.distance'), value: format.distance(reading.distanceM) },
-          { label: t('common.time'), value: formatElapsed(reading.movingMs / 1000) },
+          { label: t('common.distance'), value: format.distance(distanceM) },
+          { label: t('common.time'), value: formatElapsed(movingSeconds) },
         ]}
       />
       {canResume(recording) && (
         <Button
-          label={t('recording.resume')}
+          label={t('recording.recovery.resume')}
           look={finished ? 'secondary' : 'primary'}
           onPress={choose(resumeRecording, 'Record')}
         />

@@ -34,7 +34,7 @@ export function currentTracker(): Tracker {
 }
 
 /** Keeps a note with the recording, through any kill. It needs no session. */
-export async function noteRecording(note: Pick<Header, 'cues'>): Promise<void> {
+export async function noteRecording(note: Pick<Header, 'cues' | 'askedInVehicleAt'>): Promise<void> {
   await tracker?.amend(note);
 }
 

@@ -19,6 +19,7 @@ export const header = z.object({
   trim: (z.object({ startM: z.number(), endM: z.number() }) satisfies z.ZodType<Trim>).optional(),
   /** What the voice has said. */
   cues: said.optional(),
+  askedInVehicleAt: z.number().optional(),
   /** Neither paused nor finished. The entries say so too, but only to whoever reads them all. */
   running: z.boolean().optional(),
   /** The times of the last fix that was not worth storing. It shows that the app was alive. */
@@ -27,4 +28,4 @@ export const header = z.object({
 export type Header = z.infer<typeof header>;
 
 /** What the runner can change until the activity is saved. */
-export type RecordingEdit = Partial<Pick<Header, 'title' | 'type' | 'trim'>>;
+export type RecordingEdit = Partial<Pick<Header, 'title' | 'type' | 'trim' | 'training'>>;

@@ -2,19 +2,32 @@ import { LONG_STILL_MS } from '@charity/rules/recording/live';
 import * as Notifications from 'expo-notifications';
 import { i18n } from '../../i18n/i18n';
 
-// Reminders leave alone whatever has an identifier that starts with "recording-".
-const QUESTION_ID = 'recording-left-running';
-const RESTART_ID = 'recording-restart';
-const CHANNEL_ID = 'recording-alerts';
+const SUBJECTS = ['still', 'vehicle', 'stopped', 'resumed'] as const;
+type Subject = (typeof SUBJECTS)[number];
 
-export type Question = 'still' | 'vehicle';
+/** Reminders leave alone whatever has an identifier that starts so. */
+const identifierOf = (subject: Subject) => `recording-${subject}`;
+const channelId = 'recording-alerts';
 
-async function post(identifier: string, subject: Question | 'stopped' | 'resumed', at?: number) {
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+/** Android 13 shows its permission prompt only once a channel exists. Does nothing on iOS. */
+const nameChannel = () =>
+  Notifications.setNotificationChannelAsync(channelId, {
     name: i18n.t('recording.alerts.channel'),
     importance: Notifications.AndroidImportance.HIGH,
   });
-  const when = at && { type: Notifications.SchedulableTriggerInputTypes.DATE, date: new Date(at) };
+
+/** Shows the system's dialog, if the runner has not settled the matter. */
+export async function askToNotify(): Promise<void> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain) return;
+  await nameChannel();
+  await Notifications.requestPermissionsAsync();
+}
+
+/** At once, or at `at`. It takes the place of the last one on its subject, shown or still to come. */
+export async function notify(subject: Subject, at?: number): Promise<void> {
+  const identifier = identifierOf(subject);
+  await Promise.all([nameChannel(), Notifications.dismissNotificationAsync(identifier)]);
   await Notifications.scheduleNotificationAsync({
     identifier,
     content: {
@@ -22,25 +35,13 @@ async function post(identifier: string, subject: Question | 'stopped' | 'resumed
       body: i18n.t(`recording.alerts.${subject}.body`, { minutes: LONG_STILL_MS / 60_000 }),
       sound: true,
     },
-    trigger: { channelId: CHANNEL_ID, ...(when || {}) },
+    trigger: at
+      ? { channelId, type: Notifications.SchedulableTriggerInputTypes.DATE, date: new Date(at) }
+      : { channelId },
   });
 }
 
-/** Shows the system's dialog, if the runner has not settled the matter. */
-export async function askToNotify(): Promise<void> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
-}
-
-export const notifyOfRestart = (outcome: 'stopped' | 'resumed') => post(RESTART_ID, outcome);
-
-/** Takes the place of the last question. The system holds it until `at`, so it comes even if the app has died. */
-export async function askWhetherFinished(question: Question, at?: number): Promise<void> {
-  await Notifications.dismissNotificationAsync(QUESTION_ID);
-  await post(QUESTION_ID, question, at);
-}
-
 export async function clearNotifications(): Promise<void> {
-  await Notifications.cancelScheduledNotificationAsync(QUESTION_ID);
-  await Promise.all([QUESTION_ID, RESTART_ID].map(Notifications.dismissNotificationAsync));
+  await Notifications.cancelScheduledNotificationAsync(identifierOf('still'));
+  await Promise.all(SUBJECTS.map((subject) => Notifications.dismissNotificationAsync(identifierOf(subject))));
 }

@@ -11,7 +11,7 @@ import { BRIDGED_DOWNTIME_MS, RESUMED_DOWNTIME_MS } from './downtime';
 import type { Header } from './header';
 import { eraseJournal, Journal } from './journal';
 import { startUpdates, stopUpdates } from './locationSource';
-import { notifyOfRestart } from './notifications';
+import { notify } from './notifications';
 import { canResume, Recording, type RecordingSnapshot, type SaveEdit } from './recording';
 import { recordingLock } from './recordingLock';
 
@@ -142,7 +142,7 @@ export class Tracker {
       const news = fixes[0] && this.pickUp(fixes[0], unattended);
       if (this.recording?.needsFixes) await this.recording.addFixes(fixes);
       if (!this.recording?.needsFixes) await stopUpdates();
-      if (news && unattended) await notifyOfRestart(news);
+      if (news && unattended) await notify(news);
     });
   }
 
