@@ -1,26 +1,52 @@
-import { sql, type SQL } from 'drizzle-orm';
-import { PgDialect, type PgColumn } from 'drizzle-orm/pg-core';
+import { sql, type GetColumnData, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { oncePerDatabase } from './prepared';
 import type { Db } from './types';
 
-const dialect = new PgDialect({ casing: 'snake_case' });
-
-/** A hot statement, built once here and planned once a connection. It runs in or out of a transaction. */
-export function preparedSql<Values extends object, Row>(
+/** A hot read that the query builder cannot express, planned once a connection. Its rows come back as JSON. */
+export function preparedSql<Values extends Record<string, unknown>, Row>(
   name: string,
   build: (value: (key: keyof Values & string, type: string) => SQL) => SQL,
 ) {
-  const query = dialect.sqlToQuery(build((key, type) => sql`${sql.placeholder(key)}::${sql.raw(type)}`));
-  return async (db: Db, values: Values): Promise<Row[]> => {
-    const prepared = db._.session.prepareQuery(query, undefined, name, false);
-    const { rows } = (await prepared.execute(values as Record<string, unknown>)) as { rows: Row[] };
-    return rows;
+  const read = build((key, type) => sql`${sql.placeholder(key)}::${sql.raw(type)}`);
+  const query = oncePerDatabase((db) =>
+    db
+      .select({ row: sql<Row>`to_json(found)` })
+      .from(sql`(${read}) as found`)
+      .prepare(name),
+  );
+  return async (db: Db, values: Values) => (await query(db).execute(values)).map(({ row }) => row);
+}
+
+// A prepared statement has a fixed number of parameters and columns, so lists go in and come out as JSON.
+
+type Fields = Record<string, PgColumn | SQL>;
+type ValueOf<Field> = Field extends PgColumn ? GetColumnData<Field> : Field extends SQL<infer T> ? T : never;
+type RowOf<F extends Fields> = { [Key in keyof F]: ValueOf<F[Key]> };
+
+const listOf = <T>(fields: Record<string, T>, write: (name: SQL, field: T) => SQL) =>
+  sql.join(
+    Object.entries(fields).map(([key, field]) => write(sql`${sql.identifier(key)}`, field)),
+    sql`, `,
+  );
+
+/** Rows that a statement reads like a table, with the types of these columns. Pass it `values(rows)`. */
+export function givenRows<Columns extends Record<string, PgColumn>>(columns: Columns) {
+  const definitions = listOf(columns, (name, column) => sql`${name} ${sql.raw(column.getSQLType())}`);
+  const fields = Object.keys(columns).map((key) => [key, sql`given.${sql.identifier(key)}`]);
+  return {
+    table: sql`json_to_recordset(${sql.placeholder('rows')}::json) as given (${definitions})`,
+    row: Object.fromEntries(fields) as Record<keyof Columns, SQL>,
+    values: (rows: readonly RowOf<Columns>[]) => ({ rows: JSON.stringify(rows) }),
   };
 }
 
-/** A JSON array of objects as a table named `given`, whose columns have these keys and types. */
-export function givenRows(json: SQL, columns: Record<string, PgColumn>): SQL {
-  const definitions = Object.entries(columns).map(([key, column]) => `"${key}" ${column.getSQLType()}`);
-  return sql`json_to_recordset(${json}) as given(${sql.raw(definitions.join(', '))})`;
+/** A subquery whose rows arrive as one array. JSON has no dates, so select instants with `epochMs`. */
+export function selectList<F extends Fields>(fields: F, from: SQL) {
+  const selected = listOf(fields, (name, field) => sql`${field} as ${name}`);
+  return sql<
+    RowOf<F>[]
+  >`(select coalesce(json_agg(listed), '[]') from (select ${selected} ${from}) as listed)`;
 }
 
-export const epochMs = (column: SQL) => sql`(date_part('epoch', ${column}) * 1000)::int8`;
+export const epochMs = (column: PgColumn) => sql<number>`(date_part('epoch', ${column}) * 1000)::int8`;

@@ -64,8 +64,9 @@ test('a preview on the phone gives what the server then answers', async () => {
   const upload = uploadOf({ startedAt: '2027-01-15T08:00:00Z', movingSeconds: 1000 });
   const basis = await member.call(getScoringBasis);
   const preview = previewPoints(upload, { basis, nowMs: server.clock.now().getTime() });
-  const { activity, share } = await save(member, upload);
-  expect(preview).toEqual({ points: 53, pointLines: activity.pointLines, zeroReason: null });
+  const { activity, share, reasons } = await save(member, upload);
+  expect(preview).toMatchObject({ points: 53, pointLines: activity.pointLines, zeroReason: null, reasons });
+  expect(reasons).toMatchObject({ plan: 'solidaire', usualSecPerKm: 360, bonusesUsedUp: false });
   expect(previewShare(upload.startedAt, preview.points, 'sick', basis)).toEqual(share);
 });
 

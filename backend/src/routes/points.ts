@@ -1,13 +1,14 @@
 import { getMyPoints, getScoringBasis } from '@charity/rules/contract/points';
 import {
   getPointSettings,
+  listFutureActivities,
   listUserActivities,
   restoreActivity,
   setPointConfig,
   voidActivity,
 } from '@charity/rules/contract/pointsAdmin';
-import { readLinesForOperator } from '../services/activities/activities';
-import { setVoided } from '../services/activities/activityChanges';
+import { readFutureLines, readLinesForOperator } from '../services/activities/activities';
+import { restorePoints, voidPoints } from '../services/activities/voidAndRestore';
 import { changePointConfig, readPointSettings } from '../services/scoring/pointConfig';
 import { readMyPoints, readScoringBasis } from '../services/scoring/points';
 import { route } from './route';
@@ -18,10 +19,11 @@ export const pointRoutes = [
   route(getPointSettings, (ctx) => readPointSettings(ctx.db)),
   route(setPointConfig, (ctx, { user, body }) => changePointConfig(ctx, user, body)),
   route(listUserActivities, (ctx, { params, query }) => readLinesForOperator(ctx, params.id, query.cursor)),
+  route(listFutureActivities, (ctx, { query }) => readFutureLines(ctx, query.cursor)),
   route(voidActivity, (ctx, { user, params, body }) =>
-    setVoided(ctx, user, params.id, { ...body, voided: true }),
+    voidPoints(ctx, { operator: user, ...params, ...body }),
   ),
   route(restoreActivity, (ctx, { user, params, body }) =>
-    setVoided(ctx, user, params.id, { ...body, voided: false }),
+    restorePoints(ctx, { operator: user, ...params, ...body }),
   ),
 ];

@@ -92,6 +92,10 @@ function checkScores(stored: Stored): void {
         { id, zeroReason, points, lines: [distancePoints, pacePoints, planPoints, streakPoints] },
         { id, zeroReason: reasons[index], points: sum(lines), lines },
       );
+      const daysSince = (other: ActivityRow) =>
+        dayIn(row.timeZone, row.startedAt) - dayIn(row.timeZone, other.startedAt);
+      const startsStreak = !zeroReason && earlier.slice(-1).every((other) => daysSince(other) > 1);
+      deepStrictEqual({ id, startsStreak: row.startsStreak }, { id, startsStreak });
       if (row.startedAt >= row.receivedAt) return;
       const pick = picks.findLast(({ since }) => since <= row.startedAt) ?? picks[0];
       deepStrictEqual([id, row.houseIdAtTime], [id, pick?.houseId]);

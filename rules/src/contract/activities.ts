@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { pointConfig } from '../scoring/config';
 import { endpoint } from './endpoint';
-import { count, cursor, done, houseId, id, idParams, instant, month, share, text } from './fields';
+import { count, cursor, done, houseId, id, idParams, instant, month, planId, share, text } from './fields';
 
 export const MAX_TITLE_LENGTH = 60;
 
@@ -20,6 +21,18 @@ export type Flaw = z.infer<typeof flaw>;
 
 export const zeroReason = z.enum([...flaw.options, 'overlap', 'voided']);
 export type ZeroReason = z.infer<typeof zeroReason>;
+
+/** With the lines themselves, these explain why each was earned or not. */
+const pointReasons = z.object({
+  /** The parameters and the plan that stood at the start. */
+  config: pointConfig,
+  plan: planId,
+  /** The 30-day average that a run had to beat. Null for a walk or a hike, and with no run to compare. */
+  usualSecPerKm: count.nullable(),
+  /** Earlier activities of its day had taken the pace and streak bonuses. */
+  bonusesUsedUp: z.boolean(),
+});
+export type PointReasons = z.infer<typeof pointReasons>;
 
 // Each number of a polyline ends on a character below "_", and no coordinate needs more than seven.
 const BROKEN_POLYLINE = /[^?-~]|[_-~]{7}|[_-~]$/;
@@ -75,7 +88,8 @@ const scoredActivity = recording.extend({
   voidNote: z.string().nullable(),
 });
 
-const activity = scoredActivity.extend({ userId: id, status: z.literal('saved') });
+export const activity = scoredActivity.extend({ userId: id, status: z.literal('saved') });
+export type Activity = z.output<typeof activity>;
 
 export const activitySummary = scoredActivity
   .omit({ splitSeconds: true, polyline: true, segmentBreaks: true })
@@ -95,7 +109,12 @@ export type ShareChange = z.infer<typeof shareChange>;
 export const activityEdit = z.object({ title: activityTitle, type: activityType }).partial();
 export type ActivityEdit = z.output<typeof activityEdit>;
 
-const activityWithShare = z.object({ activity, share: shareChange });
+const activityWithShare = z.object({
+  activity,
+  share: shareChange,
+  /** Null when the activity earns nothing. Absent from what release 1.0 cached. */
+  reasons: pointReasons.nullish(),
+});
 export type ActivityWithShare = z.output<typeof activityWithShare>;
 
 export const saveActivity = endpoint({
@@ -125,6 +144,18 @@ export const getActivity = endpoint({
   params: idParams,
   response: activityWithShare,
 });
+
+export const GPX_MEDIA_TYPE = 'application/gpx+xml';
+export const gpxFileName = ({ type, startedAt, id }: ActivityLine) =>
+  `${type}-${startedAt.slice(0, 10)}-${id.slice(-6)}.gpx`;
+
+export const getActivityGpx = {
+  method: 'GET',
+  path: '/activities/:id/gpx',
+  access: 'member',
+  summary: "One own activity's route as GPX 1.1, without times",
+  params: idParams,
+} as const;
 
 export const editActivity = endpoint({
   method: 'PATCH',

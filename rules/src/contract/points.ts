@@ -15,6 +15,8 @@ export const getMyPoints = endpoint({
     points: count,
     distanceM: count,
     activityCount: count,
+    /** The same totals for each House that the month's activities count for. Absent from what release 1.0 cached. */
+    houses: z.array(z.object({ houseId, points: count, distanceM: count })).optional(),
     activities: z.array(activityLine),
     nextCursor: cursor.nullable(),
   }),
@@ -38,8 +40,12 @@ const scoringBasis = z.object({
   config: pointConfig,
   plan: planId,
   planExpiresAt: instant.nullable(),
+  /** The caller's plan periods of the last month. Absent from what release 1.0 cached. */
+  plans: z.array(z.object({ plan: planId, startsAtMs: z.number(), endsAtMs: z.number() })).optional(),
   /** Of the month that `asOf` is in. */
   housePoints: z.record(houseId, count),
+  /** The caller's first House and each change, oldest first. Absent from what release 1.0 cached. */
+  housePicks: z.array(z.object({ sinceMs: z.number(), houseId })).optional(),
   /** The caller's activities that can bear on a new one's bonuses. */
   recent: z.array(scoringFacts),
 });

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { pointConfig } from '../scoring/config';
-import { activityLine } from './activities';
+import { activityLine, type ZeroReason } from './activities';
 import { endpoint } from './endpoint';
-import { cursor, idParams, instant, text, versioned } from './fields';
+import { cursor, id, idParams, instant, text, versioned } from './fields';
 
 const pointSettings = versioned.extend({
   config: pointConfig,
@@ -38,6 +38,19 @@ export const listUserActivities = endpoint({
   response: z.object({ activities: z.array(activityLine), nextCursor: cursor.nullable() }),
 });
 
+export const listFutureActivities = endpoint({
+  method: 'GET',
+  path: '/admin/api/future-activities',
+  access: 'operator',
+  summary:
+    "Everyone's activities that earn nothing because they arrived dated in the future, newest first, 50 a page",
+  query: z.object({ cursor: cursor.optional() }),
+  response: z.object({
+    activities: z.array(activityLine.extend({ userId: id, username: z.string() })),
+    nextCursor: cursor.nullable(),
+  }),
+});
+
 export const voidDecision = z.object({ reason: text(1, 300) });
 
 export const voidActivity = endpoint({
@@ -50,11 +63,16 @@ export const voidActivity = endpoint({
   response: activityLine,
 });
 
+/** The others follow from the rules alone, so they cannot be a mistake. */
+export const isRestorable = (reason: ZeroReason | null) =>
+  reason === 'voided' || reason === 'future' || reason === 'too_fast' || reason === 'inconsistent';
+
 export const restoreActivity = endpoint({
   method: 'POST',
   path: '/admin/api/activities/:id/restore',
   access: 'operator',
-  summary: 'Undo a void; the reason goes to the audit log',
+  summary:
+    'Give back points lost as voided, future, too_fast or inconsistent (409 not_restorable); the reason is logged',
   params: idParams,
   body: voidDecision,
   response: activityLine,

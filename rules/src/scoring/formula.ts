@@ -1,4 +1,4 @@
-import { POINT_KINDS, type PointLine, type ZeroReason } from '../contract/activities';
+import { POINT_KINDS, type PointLine, type PointReasons, type ZeroReason } from '../contract/activities';
 import type { PlanId } from '../contract/fields';
 import type { ScoringFacts } from '../contract/points';
 import type { PointConfig } from './config';
@@ -14,31 +14,51 @@ export interface Score {
   /** All four kinds, in order; they sum to `points`. */
   pointLines: PointLine[];
   zeroReason: ZeroReason | null;
+  /** Null with a `zeroReason`. */
+  reasons: PointReasons | null;
+  /** It scores, and nothing did earlier on its day or on the day before. */
+  startsStreak: boolean;
 }
 
-type PointsByKind = Record<PointLine['kind'], number>;
-
-export function scoreFrom(byKind: PointsByKind, zeroReason: ZeroReason | null): Score {
-  const pointLines = POINT_KINDS.map((kind) => ({ kind, points: byKind[kind] }));
-  return { points: pointLines.reduce((sum, line) => sum + line.points, 0), pointLines, zeroReason };
+/** How an activity compares with those that scored before it. */
+export interface Comparison extends Pick<PointReasons, 'usualSecPerKm' | 'bonusesUsedUp'> {
+  isFasterThanUsual: boolean;
+  followsActiveDay: boolean;
+  startsStreak: boolean;
 }
 
-export function zeroScore(reason: ZeroReason): Score {
-  return scoreFrom({ distance: 0, pace: 0, plan: 0, streak: 0 }, reason);
+export const pointLinesOf = (byKind: Record<PointLine['kind'], number>): PointLine[] =>
+  POINT_KINDS.map((kind) => ({ kind, points: byKind[kind] }));
+
+export const pointsOfKind = (lines: readonly PointLine[], kind: PointLine['kind']) =>
+  lines.find((line) => line.kind === kind)?.points ?? 0;
+
+export function zeroScore(zeroReason: ZeroReason): Score {
+  const pointLines = pointLinesOf({ distance: 0, pace: 0, plan: 0, streak: 0 });
+  return { points: 0, pointLines, zeroReason, reasons: null, startsStreak: false };
 }
+
+/** Over 100 km, so that it is a whole number at any walk factor. */
+export const pointsPer100Km = (config: PointConfig, type: ScoringFacts['type']) =>
+  config.ptsPerKmRun * (type === 'run' ? 100 : Math.round(config.walkFactor * 100));
 
 /** Integers throughout, with one floor a line: in floats, 4.1 km × 100 would floor to 409. */
-export function earnedScore(activity: Scorable, bonuses: { pace: boolean; streak: boolean }): Score {
-  const { type, distanceM, config, plan } = activity;
-  const factorPct = type === 'run' ? 100 : Math.round(config.walkFactor * 100);
-  const distance = Math.floor((distanceM * config.ptsPerKmRun * factorPct) / 100_000);
-  return scoreFrom(
-    {
-      distance,
-      pace: bonuses.pace ? config.paceBonusPts : 0,
-      plan: plan === 'free' ? 0 : Math.floor((distance * config.planBonusPct[plan]) / 100),
-      streak: bonuses.streak ? config.streakBonusPts : 0,
-    },
-    null,
-  );
+export function earnedScore(
+  { type, distanceM, config, plan }: Pick<Scorable, 'type' | 'distanceM' | 'config' | 'plan'>,
+  { usualSecPerKm, bonusesUsedUp, isFasterThanUsual, followsActiveDay, startsStreak }: Comparison,
+): Score {
+  const distance = Math.floor((distanceM * pointsPer100Km(config, type)) / 100_000);
+  const pointLines = pointLinesOf({
+    distance,
+    pace: isFasterThanUsual && !bonusesUsedUp ? config.paceBonusPts : 0,
+    plan: plan === 'free' ? 0 : Math.floor((distance * config.planBonusPct[plan]) / 100),
+    streak: followsActiveDay && !bonusesUsedUp ? config.streakBonusPts : 0,
+  });
+  return {
+    points: pointLines.reduce((sum, line) => sum + line.points, 0),
+    pointLines,
+    zeroReason: null,
+    reasons: { config, plan, usualSecPerKm, bonusesUsedUp },
+    startsStreak,
+  };
 }

@@ -7,13 +7,15 @@ import { factsOf } from './flaws';
 import type { Scorable, Score } from './formula';
 import { scoreActivities, scoreOf } from './score';
 import { shareChangeOf } from './share';
+import { planAt } from './terms';
 
 // The phone's estimates, from the last basis that it fetched. Without one they are a new, free account's.
 
 function withTerms(facts: ScoringFacts, basis: ScoringBasis | undefined): Scorable {
   if (!basis) return { ...facts, config: DEFAULT_POINT_CONFIG, plan: 'free' };
-  const lapsed = basis.planExpiresAt !== null && Date.parse(basis.planExpiresAt) <= facts.startedAtMs;
-  return { ...facts, config: basis.config, plan: lapsed ? 'free' : basis.plan };
+  const endsAtMs = basis.planExpiresAt ? Date.parse(basis.planExpiresAt) : Infinity;
+  const plans = basis.plans ?? [{ plan: basis.plan, startsAtMs: 0, endsAtMs }];
+  return { ...facts, config: basis.config, plan: planAt(plans, facts.startedAtMs) };
 }
 
 /** Scores what the server has not seen, among what it has. An id in both takes its unsent facts. */

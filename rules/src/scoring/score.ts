@@ -1,10 +1,11 @@
 import { dayAt, zoneNamed } from '../clock';
+import { paceSecPerKm } from '../format';
 import { DAY_MS } from '../zones';
 import { earnedScore, zeroScore, type Scorable, type Score } from './formula';
+import { LONGEST_OVERLAP_MS, overlapped } from './overlaps';
 
-const PACE_WINDOW_MS = 30 * DAY_MS;
-/** A recording left open for days does not cancel the runs made meanwhile. */
-const LONGEST_OVERLAP_MS = DAY_MS;
+export const PACE_WINDOW_DAYS = 30;
+const PACE_WINDOW_MS = PACE_WINDOW_DAYS * DAY_MS;
 
 /**
  * An activity's score depends only on those that start within this reach of it: the pace window, and whatever
@@ -14,37 +15,22 @@ export const SCORE_REACH = { beforeMs: PACE_WINDOW_MS + LONGEST_OVERLAP_MS, afte
 
 const byStart = (a: Scorable, b: Scorable) => a.startedAtMs - b.startedAtMs || (a.id < b.id ? -1 : 1);
 
-/** The shorter of each two that overlap in time; of equals, the later. Takes them in order of start. */
-function overlapped(activities: Scorable[]): Set<Scorable> {
-  const losers = new Set<Scorable>();
-  let underWay: Scorable[] = [];
-  for (const activity of activities) {
-    underWay = underWay.filter(
-      (other) => Math.min(other.endedAtMs, other.startedAtMs + LONGEST_OVERLAP_MS) > activity.startedAtMs,
-    );
-    for (const other of underWay) losers.add(other.distanceM < activity.distanceM ? other : activity);
-    underWay.push(activity);
-  }
-  return losers;
-}
-
-/** The runs strictly faster than the runs of the 30 days before them, taken together. */
-function fasterThanUsual(scoring: Scorable[]): Set<Scorable> {
+/** For each run, the runs of the 30 days before it, taken together. */
+function usualEfforts(scoring: Scorable[]) {
   const runs = scoring.filter(({ type }) => type === 'run');
-  const faster = new Set<Scorable>();
-  const usual = { seconds: 0, metres: 0 };
-  let oldest = 0;
+  const usual = new Map<Scorable, { seconds: number; metres: number }>();
+  let [seconds, metres, oldest] = [0, 0, 0];
   for (const run of runs) {
     for (let old = runs[oldest]; old && old.startedAtMs < run.startedAtMs - PACE_WINDOW_MS;) {
-      usual.seconds -= old.movingSeconds;
-      usual.metres -= old.distanceM;
+      seconds -= old.movingSeconds;
+      metres -= old.distanceM;
       old = runs[++oldest];
     }
-    if (run.movingSeconds * usual.metres < usual.seconds * run.distanceM) faster.add(run);
-    usual.seconds += run.movingSeconds;
-    usual.metres += run.distanceM;
+    if (metres > 0) usual.set(run, { seconds, metres });
+    seconds += run.movingSeconds;
+    metres += run.distanceM;
   }
-  return faster;
+  return usual;
 }
 
 /** Scores one runner's activities, by id. The order they are given in makes no difference. */
@@ -61,7 +47,7 @@ export function scoreActivities(activities: readonly Scorable[]): Map<string, Sc
   for (const { id } of losers) scores.set(id, zeroScore('overlap'));
 
   const scoring = sound.filter((activity) => !losers.has(activity));
-  const faster = fasterThanUsual(scoring);
+  const efforts = usualEfforts(scoring);
   scoring.forEach((activity, index) => {
     const allowance = activity.config.bonusActivitiesPerDay;
     const zone = zoneNamed(activity.timeZone);
@@ -69,14 +55,16 @@ export function scoreActivities(activities: readonly Scorable[]): Map<string, Sc
     const today = dayOf(activity);
     // While today's allowance lasts, this many reach back to the last activity before today.
     const latestDays = scoring.slice(Math.max(0, index - allowance), index).map(dayOf);
-    const allowed = latestDays.filter((day) => day === today).length < allowance;
-    scores.set(
-      activity.id,
-      earnedScore(activity, {
-        pace: allowed && faster.has(activity),
-        streak: allowed && latestDays.includes(today - 1),
-      }),
-    );
+    const usual = efforts.get(activity);
+    const score = earnedScore(activity, {
+      usualSecPerKm: usual ? paceSecPerKm(usual.metres, usual.seconds) : null,
+      isFasterThanUsual:
+        !!usual && activity.movingSeconds * usual.metres < usual.seconds * activity.distanceM,
+      bonusesUsedUp: latestDays.filter((day) => day === today).length >= allowance,
+      followsActiveDay: latestDays.includes(today - 1),
+      startsStreak: latestDays.every((day) => day < today - 1),
+    });
+    scores.set(activity.id, score);
   });
   return scores;
 }

@@ -4,7 +4,7 @@ import { bigint, index, integer, pgTable, primaryKey, smallint, text } from 'dri
 import { houseColumn } from '../columns';
 import { userColumn } from './users';
 
-// All three tables are written by services/scoring/commit.ts alone, together with the scores that they sum.
+// All three tables are written by services/scoring/totals.ts alone, in one transaction with the scores they sum.
 
 /** All of a runner's points, or those earned for one House. */
 type Board = 'community' | HouseId;
@@ -26,10 +26,10 @@ export const runnerTotals = pgTable(
 );
 
 /**
- * A sum that every runner adds to is spread over several rows, and each connection adds to one of them.
+ * A sum that every runner adds to is spread over this many rows, and each transaction adds to one of them.
  * With a single row, each commit would wait for the one before. Only the sum over the slots means anything.
  */
-export const OWN_SLOT = sql`pg_backend_pid() % 8`;
+export const SLOT_COUNT = 8;
 
 export const houseTotals = pgTable(
   'house_totals',
@@ -57,6 +57,7 @@ export const rankBands = pgTable(
 
 /** Bands widen as points rise and runners thin out: 5 points wide at 100, 25 at 2,500. */
 export const bandOf = (points: SQL) => sql`floor(sqrt(16::float8 * (${points})))::int`;
+export const bandOfPoints = (points: number) => Math.floor(Math.sqrt(16 * points));
 
 /** The most points that a band holds. */
 export const topOfBand = (band: SQL) => sql`(((${band} + 1) * (${band} + 1) - 1) / 16)`;

@@ -1,98 +1,106 @@
 import type { ActivityUpload, ActivityWithShare } from '@charity/rules/contract/activities';
-import type { ScoringFacts } from '@charity/rules/contract/points';
-import { decodeRoute, routeThumbnail } from '@charity/rules/route';
-import { factsOf } from '@charity/rules/scoring/flaws';
-import { scoreOf } from '@charity/rules/scoring/score';
+import { monthOf } from '@charity/rules/months';
+import type { HousePoints } from '@charity/rules/scoring/share';
+import { houseAt } from '@charity/rules/scoring/terms';
 import type { Context } from '../../core/context';
 import { refusal } from '../../core/refusals';
-import { isUniqueViolation } from '../../db/errors';
-import type { ActivityRow } from '../../db/schema/activities';
-import type { Db } from '../../db/types';
+import { batched } from '../../db/batched';
+import type { Db, Tx } from '../../db/types';
 import { lockAccount } from '../accounts/accounts';
-import { activityDeleted, readActivity } from './activities';
+import { readHousePoints } from '../scoring/houseTotals';
+import { readLedger, readLedgers } from '../scoring/ledger';
+import { inRunnersTurn, lockFreeRunners } from '../scoring/runnerLocks';
+import { updateScores } from '../scoring/storedScore';
+import { addToTotals, deltaOf } from '../scoring/totals';
+import { findActivity } from './activities';
 import { toActivityWithShare } from './activityViews';
-import { completeSession } from '../programs/enrollments';
-import { commitChanges, lockNotHeld } from '../scoring/commit';
-import { readLedger, spanAround } from '../scoring/ledger';
-import { deltaOf, scoreChanges } from '../scoring/rescore';
-import { toStored } from '../scoring/storedScore';
+import {
+  insertActivities,
+  receiveUpload,
+  scoreUpload,
+  type ReceivedUpload,
+  type ScoredUpload,
+} from './newActivities';
 
 /** Within about a month either side of an upload. It bounds the cost of scoring one. */
-const MAX_NEARBY_ACTIVITIES = 5000;
+export const MAX_NEARBY_ACTIVITIES = 5000;
+/** From this many on, a runner's saves are slow enough to be kept apart from other runners'. */
+const MANY_NEARBY_ACTIVITIES = 300;
 
-const idTaken = () => refusal(409, 'id_taken', 'Another activity has this id.', { field: 'id' });
-
-interface ReceivedUpload {
-  userId: string;
-  upload: ActivityUpload;
-  facts: ScoringFacts;
-  thumbnail: string[];
-  receivedAt: Date;
-}
-
-/** One read and one write. Returns null if the user's points changed between the two. */
-async function attemptSave(db: Db, received: ReceivedUpload): Promise<ActivityWithShare | null> {
-  const { userId, upload, facts, thumbnail, receivedAt } = received;
-  const ledger = await readLedger(db, userId, spanAround(facts.startedAtMs), facts);
-  if (ledger.wasDeleted) throw activityDeleted();
-  if (ledger.ownerId === userId) return readActivity(db, userId, upload.id);
-  if (ledger.ownerId) throw idTaken();
-  const houseId = ledger.houseAtStart;
-  if (!houseId) throw refusal(409, 'house_needed', 'Pick a House before saving an activity.');
-  if (ledger.entries.length >= MAX_NEARBY_ACTIVITIES) {
-    const message = `An account holds at most ${MAX_NEARBY_ACTIVITIES} activities in two months.`;
-    throw refusal(409, 'too_many_activities', message);
-  }
-
-  const { fresh, changes } = scoreChanges(ledger, [
-    { ...facts, houseId, receivedAtMs: receivedAt.getTime() },
-  ]);
-  const added: ActivityRow = Object.assign(toStored(scoreOf(fresh, upload.id)), upload, {
-    userId,
-    startedAt: new Date(facts.startedAtMs),
-    endedAt: new Date(facts.endedAtMs),
-    receivedAt,
-    houseIdAtTime: houseId,
-    flaw: facts.flaw,
-    voidNote: null,
-    sessionId: upload.sessionId ?? null,
-    thumbnail,
-  });
-  if (upload.sessionId) await completeSession(db, userId, upload.sessionId);
-  changes.added = added;
-  changes.deltas.push(deltaOf(added, 1));
-  const housePoints = await commitChanges(db, { userId, version: ledger.version, changes });
-  return housePoints && toActivityWithShare(added, housePoints);
-}
-
-/** A clash of ids fails the whole statement, so each save that shared it goes on to try alone. */
-function saveWithoutLock(db: Db, received: ReceivedUpload): Promise<ActivityWithShare | null> {
-  return attemptSave(db, received).catch((error: unknown) => {
-    if (isUniqueViolation(error)) return null;
-    throw error;
+export function saveUpload({ db, clock }: Context, userId: string, upload: ActivityUpload) {
+  return inRunnersTurn(userId, async () => {
+    const received = receiveUpload(userId, upload, clock.now());
+    return (await saveWithOthers(db, received)) ?? saveAlone(db, received);
   });
 }
 
-async function saveUnderLock(db: Db, received: ReceivedUpload): Promise<ActivityWithShare> {
-  try {
-    return await db.transaction(async (tx) => {
-      await lockAccount(tx, received.userId);
-      const saved = await attemptSave(tx, received);
-      if (!saved) throw lockNotHeld();
-      return saved;
+/**
+ * The usual way. Uploads that arrive together, each from a different runner, share one transaction.
+ * One that would make the others wait, or that cannot simply be stored, is left for `saveAlone`.
+ */
+const saveWithOthers = batched((db, uploads: readonly ReceivedUpload[]) =>
+  db.transaction(async (tx) => {
+    const locked = await lockFreeRunners(
+      tx,
+      uploads.map(({ userId }) => userId),
+    );
+    const spans = uploads.map(({ span }) => span);
+    const ledgers = await readLedgers(tx, spans, MANY_NEARBY_ACTIVITIES);
+    const scored = uploads.flatMap((received, index) => {
+      const ledger = ledgers[index];
+      if (!locked.has(received.userId) || !ledger || ledger.entries.length >= MANY_NEARBY_ACTIVITIES)
+        return [];
+      const houseId = houseAt(ledger.housePicks, received.facts.startedAtMs);
+      return houseId ? scoreUpload(received, ledger, houseId) : [];
     });
-  } catch (error) {
-    throw isUniqueViolation(error) ? idTaken() : error;
-  }
+    const replies = await store(tx, scored);
+    return uploads.map(({ userId }) => replies.get(userId));
+  }),
+);
+
+/** Waits for the runner's lock, answers a repeat with what is stored, and gives each refusal its reason. */
+function saveAlone(db: Db, received: ReceivedUpload): Promise<ActivityWithShare> {
+  const { userId, upload, facts, span } = received;
+  return db.transaction(async (tx) => {
+    await lockAccount(tx, userId);
+    const repeated = await findActivity(tx, userId, upload.id);
+    if (repeated) return repeated;
+
+    const ledger = await readLedger(tx, span);
+    const houseId = houseAt(ledger.housePicks, facts.startedAtMs);
+    if (!houseId) throw refusal(409, 'house_needed', 'Pick a House before saving an activity.');
+    if (ledger.entries.length >= MAX_NEARBY_ACTIVITIES) {
+      const message = `An account holds at most ${MAX_NEARBY_ACTIVITIES} activities in two months.`;
+      throw refusal(409, 'too_many_activities', message);
+    }
+
+    const reply = (await store(tx, [scoreUpload(received, ledger, houseId)])).get(userId);
+    if (!reply) throw refusal(409, 'id_taken', 'Another activity has this id.', { field: 'id' });
+    return reply;
+  });
 }
 
-/** A runner seldom writes twice at once, so the lock and its three extra round trips are kept for when one does. */
-export async function saveUpload({ db, clock }: Context, userId: string, upload: ActivityUpload) {
-  const receivedAt = clock.now();
-  const route = decodeRoute(upload);
-  const facts = factsOf(upload, receivedAt.getTime(), route);
-  const received = { userId, upload, facts, thumbnail: routeThumbnail(route), receivedAt };
-  // Completing a training session is a second write, which needs the transaction.
-  const saved = upload.sessionId ? null : await saveWithoutLock(db, received);
-  return saved ?? saveUnderLock(db, received);
+/** Writes the activities, the scores that they change and the totals. Returns the reply for each runner stored. */
+async function store(tx: Tx, uploads: ScoredUpload[]): Promise<Map<string, ActivityWithShare>> {
+  const inserted = await insertActivities(
+    tx,
+    uploads.map(({ row }) => row),
+  );
+  const stored = uploads.filter(({ row }) => inserted.has(row.userId));
+  const changes = stored.flatMap((upload) => upload.changes);
+  await updateScores(
+    tx,
+    changes.map(({ score }) => score),
+  );
+  await addToTotals(tx, [...stored.map(({ row }) => deltaOf(row, 1)), ...changes.map(({ delta }) => delta)]);
+
+  const pointsByMonth = new Map<string, HousePoints>();
+  const replies = new Map<string, ActivityWithShare>();
+  for (const { row, reasons } of stored) {
+    const month = monthOf(row.startedAt);
+    const housePoints = pointsByMonth.get(month) ?? (await readHousePoints(tx, month));
+    pointsByMonth.set(month, housePoints);
+    replies.set(row.userId, toActivityWithShare(row, housePoints, reasons));
+  }
+  return replies;
 }

@@ -1,10 +1,15 @@
-import type { ActivityLine, ActivityWithShare } from '@charity/rules/contract/activities';
+import type {
+  Activity,
+  ActivityLine,
+  ActivityWithShare,
+  PointReasons,
+} from '@charity/rules/contract/activities';
 import { paceSecPerKm } from '@charity/rules/format';
 import { monthOf } from '@charity/rules/months';
 import { shareChangeOf, type HousePoints } from '@charity/rules/scoring/share';
 import { getTableColumns } from 'drizzle-orm';
 import { activities, type ActivityRow } from '../../db/schema/activities';
-import { fromStored } from '../scoring/storedScore';
+import { storedPointLines } from '../scoring/storedScore';
 
 const { polyline, segmentBreaks, splitSeconds, ...listColumns } = getTableColumns(activities);
 export { listColumns };
@@ -12,8 +17,7 @@ export { listColumns };
 type ListedRow = Pick<ActivityRow, keyof typeof listColumns>;
 
 /** Names each field, so that no trace of the route can slip into it. */
-export function toLine(row: ListedRow): ActivityLine {
-  const { points, pointLines, zeroReason } = fromStored(row);
+export function toLine(row: ListedRow): Required<ActivityLine> {
   return {
     id: row.id,
     type: row.type,
@@ -29,22 +33,32 @@ export function toLine(row: ListedRow): ActivityLine {
     houseIdAtTime: row.houseIdAtTime,
     month: monthOf(row.startedAt),
     voidNote: row.voidNote,
-    points,
-    pointLines,
-    zeroReason,
+    points: row.points,
+    pointLines: storedPointLines(row),
+    zeroReason: row.zeroReason,
   };
 }
 
-/** For its owner alone. `housePoints` are those of its month, and include it. */
-export function toActivityWithShare(row: ActivityRow, housePoints: HousePoints): ActivityWithShare {
+/** With its route, so for its owner alone. */
+export function toActivity(row: ActivityRow): Required<Activity> {
+  return Object.assign(toLine(row), {
+    userId: row.userId,
+    status: 'saved' as const,
+    splitSeconds: row.splitSeconds,
+    polyline: row.polyline,
+    segmentBreaks: row.segmentBreaks,
+  });
+}
+
+/** `housePoints` are those of its month, and include it. */
+export function toActivityWithShare(
+  row: ActivityRow,
+  housePoints: HousePoints,
+  reasons: PointReasons | null,
+): ActivityWithShare {
   return {
-    activity: Object.assign(toLine(row), {
-      userId: row.userId,
-      status: 'saved' as const,
-      splitSeconds: row.splitSeconds,
-      polyline: row.polyline,
-      segmentBreaks: row.segmentBreaks,
-    }),
+    activity: toActivity(row),
     share: shareChangeOf(housePoints, row.houseIdAtTime, row.points),
+    reasons,
   };
 }

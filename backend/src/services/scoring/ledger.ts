@@ -1,16 +1,20 @@
 import type { ScoringFacts } from '@charity/rules/contract/points';
 import type { HouseId } from '@charity/rules/houses';
 import { SCORE_REACH } from '@charity/rules/scoring/score';
-import type { ConfigChange, PlanSpan } from '@charity/rules/scoring/terms';
+import type { ConfigChange, HousePick, PlanSpan } from '@charity/rules/scoring/terms';
 import { sql } from 'drizzle-orm';
-import { signedOut } from '../../core/refusals';
-import { batched } from '../../db/batched';
-import { epochMs, preparedSql } from '../../db/preparedSql';
+import { oncePerDatabase } from '../../db/prepared';
+import { epochMs, givenRows, selectList } from '../../db/preparedSql';
+import { activities } from '../../db/schema/activities';
+import { houseHistory } from '../../db/schema/houseHistory';
+import { planPeriods } from '../../db/schema/planPeriods';
+import { pointConfigs } from '../../db/schema/pointConfigs';
 import type { Db } from '../../db/types';
-import type { StoredScore } from './storedScore';
+import { scoreColumns, type StoredScore } from './storedScore';
 
-/** The starts, both ends included, of the activities to be scored. */
+/** Whose activities are to be scored, and their earliest and latest start. */
 export interface Span {
+  userId: string;
   fromMs: number;
   toMs: number;
 }
@@ -20,94 +24,87 @@ export interface Entry extends ScoringFacts {
   houseId: HouseId;
 }
 
-/** All that the scores of one runner's activities in a span depend on, from one snapshot. */
+/** All that the scores of the activities in a span depend on, from one snapshot. */
 export interface Ledger {
-  userId: string;
   span: Span;
-  version: number;
   entries: (Entry & StoredScore)[];
   plans: PlanSpan[];
   configs: ConfigChange[];
-}
-
-/** What is known of an activity that is being uploaded. */
-interface UploadStatus {
-  /** Set when its id is in use. */
-  ownerId: string | null;
-  wasDeleted: true | null;
-  /** At its start; the first House if it started before the pick. */
-  houseAtStart: HouseId | null;
+  housePicks: HousePick[];
 }
 
 /** The activities whose score can change when one that starts at this instant comes, goes or changes. */
-export const spanAround = (startedAtMs: number): Span => ({
+export const spanAround = (userId: string, startedAtMs: number): Span => ({
+  userId,
   fromMs: startedAtMs - SCORE_REACH.afterMs,
   toMs: startedAtMs + SCORE_REACH.beforeMs,
 });
 
-interface LedgerRequest {
-  userId: string;
-  from: Date;
-  to: Date;
-  arrivingId?: string;
-  arrivingStart?: Date;
-}
+const asked = givenRows({ userId: activities.userId, from: activities.startedAt, to: activities.startedAt });
+const { userId, from, to } = asked.row;
 
-type Found = Pick<Ledger, 'entries' | 'plans' | 'configs'> & UploadStatus & { version: number | null };
-
-const selectLedgers = preparedSql<{ requests: string }, { found: Found[] }>(
-  'read_ledgers',
-  (value) => sql`
-    select json_agg(ledger) as found from (
-      select
-        (select score_version from users where id = "userId") as version,
-        (select coalesce(json_agg(entry), '[]') from (
-          select id, type, ${epochMs(sql`started_at`)} as "startedAtMs", ${epochMs(sql`ended_at`)} as "endedAtMs",
-            ${epochMs(sql`received_at`)} as "receivedAtMs", time_zone as "timeZone", distance_m as "distanceM",
-            moving_seconds as "movingSeconds", flaw, void_note is not null as voided, house_id_at_time as "houseId",
-            points, distance_points as "distancePoints", pace_points as "pacePoints", plan_points as "planPoints",
-            streak_points as "streakPoints", zero_reason as "zeroReason"
-          from activities where user_id = "userId" and started_at between "from" and "to"
-        ) entry) as entries,
-        (select coalesce(json_agg(span), '[]') from (
-          select plan, ${epochMs(sql`starts_at`)} as "startsAtMs", ${epochMs(sql`ends_at`)} as "endsAtMs"
-          from plan_periods where user_id = "userId" and ends_at > "from" and starts_at <= "to"
-        ) span) as plans,
-        (select coalesce(json_agg(change order by "effectiveAtMs" desc), '[]') from (
-          select ${epochMs(sql`effective_at`)} as "effectiveAtMs", config from point_configs
-          where effective_at <= "to"
-            and effective_at >= coalesce((select max(effective_at) from point_configs where effective_at <= "from"), "from")
-        ) change) as configs,
-        (select user_id from activities where id = "arrivingId") as "ownerId",
-        (select true from deleted_activities where user_id = "userId" and id = "arrivingId") as "wasDeleted",
-        coalesce(
-          (select house_id from house_history
-            where user_id = "userId" and since <= "arrivingStart" order by since desc limit 1),
-          (select house_id from house_history where user_id = "userId" order by since limit 1)
-        ) as "houseAtStart"
-      from json_to_recordset(${value('requests', 'json')})
-        as given("userId" uuid, "from" timestamptz, "to" timestamptz, "arrivingId" uuid, "arrivingStart" timestamptz)
-    ) ledger`,
+const entries = selectList(
+  {
+    id: activities.id,
+    type: activities.type,
+    startedAtMs: epochMs(activities.startedAt),
+    endedAtMs: epochMs(activities.endedAt),
+    receivedAtMs: epochMs(activities.receivedAt),
+    timeZone: activities.timeZone,
+    distanceM: activities.distanceM,
+    movingSeconds: activities.movingSeconds,
+    flaw: activities.flaw,
+    voided: sql<boolean>`${activities.voidNote} is not null`,
+    houseId: activities.houseIdAtTime,
+    ...scoreColumns,
+  },
+  // The limit is a subquery so that PostgreSQL plans once, instead of for each value.
+  sql`from ${activities} where ${activities.userId} = ${userId} and ${activities.startedAt} between ${from} and ${to}
+    limit (select ${sql.placeholder('maxEntries')}::int)`,
 );
 
-const findLedger = batched<LedgerRequest, Found>(async (db, requests) => {
-  const [row] = await selectLedgers(db, { requests: JSON.stringify(requests) });
-  return row?.found ?? [];
-});
+const plans = selectList(
+  {
+    plan: planPeriods.plan,
+    startsAtMs: epochMs(planPeriods.startsAt),
+    endsAtMs: epochMs(planPeriods.endsAt),
+  },
+  sql`from ${planPeriods}
+    where ${planPeriods.userId} = ${userId} and ${planPeriods.endsAt} > ${from} and ${planPeriods.startsAt} <= ${to}`,
+);
 
-export async function readLedger(
+const { effectiveAt, config } = pointConfigs;
+const standingSince = sql`(select max(${effectiveAt}) from ${pointConfigs} where ${effectiveAt} <= ${from})`;
+const configs = selectList(
+  { effectiveAtMs: epochMs(effectiveAt), config },
+  sql`from ${pointConfigs} where ${effectiveAt} between coalesce(${standingSince}, ${from}) and ${to}
+    order by ${effectiveAt} desc`,
+);
+
+const housePicks = selectList(
+  { sinceMs: epochMs(houseHistory.since), houseId: houseHistory.houseId },
+  sql`from ${houseHistory} where ${houseHistory.userId} = ${userId} order by ${houseHistory.since}`,
+);
+
+const selectLedgers = oncePerDatabase((db) =>
+  db.select({ entries, plans, configs, housePicks }).from(asked.table).prepare('read_ledgers'),
+);
+
+/** One for each span, in order. A ledger that holds `maxEntries` may have been cut short. */
+export async function readLedgers(
   db: Db,
-  userId: string,
-  span: Span,
-  arriving?: Pick<ScoringFacts, 'id' | 'startedAtMs'>,
-): Promise<Ledger & UploadStatus> {
-  const found = await findLedger(db, {
-    userId,
+  spans: Span[],
+  maxEntries: number | null = null,
+): Promise<Ledger[]> {
+  const reaches = spans.map((span) => ({
+    userId: span.userId,
     from: new Date(span.fromMs - SCORE_REACH.beforeMs),
     to: new Date(span.toMs + SCORE_REACH.afterMs),
-    arrivingId: arriving?.id,
-    arrivingStart: arriving && new Date(arriving.startedAtMs),
-  });
-  if (found.version === null) throw signedOut();
-  return Object.assign(found, { userId, span, version: found.version });
+  }));
+  const found = await selectLedgers(db).execute({ ...asked.values(reaches), maxEntries });
+  return found.map((ledger, index) => ({ ...ledger, span: spans[index] as Span }));
+}
+
+export async function readLedger(db: Db, span: Span): Promise<Ledger> {
+  return (await readLedgers(db, [span]))[0] as Ledger;
 }

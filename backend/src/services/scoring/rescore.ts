@@ -1,16 +1,17 @@
 import { monthOf } from '@charity/rules/months';
-import type { Scorable } from '@charity/rules/scoring/formula';
+import type { Scorable, Score } from '@charity/rules/scoring/formula';
 import { scoreActivities, scoreOf } from '@charity/rules/scoring/score';
 import { configAt, planAt } from '@charity/rules/scoring/terms';
-import { eq, sql } from 'drizzle-orm';
-import type { ActivityRow } from '../../db/schema/activities';
+import { eq } from 'drizzle-orm';
 import { runnerTotals } from '../../db/schema/totals';
-import { users } from '../../db/schema/users';
 import type { Tx } from '../../db/types';
-import { lockAccount } from '../accounts/accounts';
-import { commitChanges, lockNotHeld, type Changes, type Commit, type Delta } from './commit';
-import { readLedger, spanAround, type Entry, type Ledger, type Span } from './ledger';
-import { isSameScore, toStored } from './storedScore';
+import { readLedgers, type Entry, type Ledger, type Span } from './ledger';
+import { lockRunners } from './runnerLocks';
+import { isSameScore, toStored, updateScores, type NewScore } from './storedScore';
+import { addToTotals, type Delta } from './totals';
+
+/** Bounds the memory that scoring many runners again takes. */
+const LEDGERS_AT_ONCE = 200;
 
 function withTerms(entry: Entry, { configs, plans }: Ledger): Scorable {
   // A phone whose clock runs ahead must not be given parameters that were set after its upload.
@@ -19,75 +20,79 @@ function withTerms(entry: Entry, { configs, plans }: Ledger): Scorable {
   return Object.assign(entry, { config, plan: planAt(plans, entry.startedAtMs) });
 }
 
-/** Scores the ledger's span afresh, with an arriving activity if there is one, and lists what has changed. */
-export function scoreChanges(ledger: Ledger, arriving: Entry[] = []) {
-  const fresh = scoreActivities([...ledger.entries, ...arriving].map((entry) => withTerms(entry, ledger)));
-  const changes: Changes = { scores: [], deltas: [] };
-  for (const entry of ledger.entries) {
-    if (entry.startedAtMs < ledger.span.fromMs || entry.startedAtMs > ledger.span.toMs) continue;
-    const score = toStored(scoreOf(fresh, entry.id));
+/** By id. Only the scores within the ledger's span are right: the other entries are there to be compared with. */
+export function scoreLedger(ledger: Ledger, uploaded: Entry[] = []): Map<string, Score> {
+  return scoreActivities([...ledger.entries, ...uploaded].map((entry) => withTerms(entry, ledger)));
+}
+
+/** The stored scores of the ledger's span that differ from these, each with what that does to the totals. */
+export function changedScores({ entries, span }: Ledger, scores: Map<string, Score>) {
+  const changes: { score: NewScore; delta: Delta }[] = [];
+  for (const entry of entries) {
+    const { id, startedAtMs, houseId } = entry;
+    if (startedAtMs < span.fromMs || startedAtMs > span.toMs) continue;
+    const score = toStored(scoreOf(scores, id));
     if (isSameScore(score, entry)) continue;
-    changes.scores.push({ id: entry.id, ...score });
-    changes.deltas.push({
-      month: monthOf(entry.startedAtMs),
-      houseId: entry.houseId,
-      points: score.points - entry.points,
-      distanceM: 0,
-      activityCount: 0,
+    const amounts = { points: score.points - entry.points, distanceM: 0, activityCount: 0 };
+    const delta = { userId: span.userId, month: monthOf(startedAtMs), houseId, ...amounts };
+    changes.push({ score: { id, ...score }, delta });
+  }
+  return changes;
+}
+
+/**
+ * Scores the spans afresh, and adds what changed to the totals along with `deltas`. The spans must not overlap.
+ * Call it once, last in a transaction that holds these runners' locks.
+ */
+export async function rescore(tx: Tx, spans: Span[], deltas: Delta[] = []): Promise<void> {
+  const allDeltas = [deltas];
+  for (let first = 0; first < spans.length; first += LEDGERS_AT_ONCE) {
+    const ledgers = await readLedgers(tx, spans.slice(first, first + LEDGERS_AT_ONCE));
+    const changes = ledgers.flatMap((ledger) => changedScores(ledger, scoreLedger(ledger)));
+    await updateScores(
+      tx,
+      changes.map(({ score }) => score),
+    );
+    allDeltas.push(changes.map(({ delta }) => delta));
+  }
+  await addToTotals(tx, allDeltas.flat());
+}
+
+/** Call it once, last in the transaction that changes these users' plans between these instants. */
+export async function rescoreUsers(
+  tx: Tx,
+  periods: { userId: string; from: Date; to: Date }[],
+): Promise<void> {
+  const spans = new Map<string, Span>();
+  for (const { userId, from, to } of periods) {
+    const { fromMs = Infinity, toMs = -Infinity } = spans.get(userId) ?? {};
+    spans.set(userId, {
+      userId,
+      fromMs: Math.min(fromMs, from.getTime()),
+      toMs: Math.max(toMs, to.getTime()),
     });
   }
-  return { fresh, changes };
+  await lockRunners(tx, [...spans.keys()]);
+  await rescore(tx, [...spans.values()]);
 }
 
-/** What an activity adds to the totals, or with a sign of -1 takes from them. */
-export function deltaOf(row: ActivityRow, sign: 1 | -1): Delta {
-  return {
-    month: monthOf(row.startedAt),
-    houseId: row.houseIdAtTime,
-    points: sign * row.points,
-    distanceM: sign * row.distanceM,
-    activityCount: sign,
-  };
-}
+export const rescoreUser = (tx: Tx, userId: string, from: Date, to: Date) =>
+  rescoreUsers(tx, [{ userId, from, to }]);
 
-async function commitUnderLock(tx: Tx, commit: Commit): Promise<void> {
-  if (!(await commitChanges(tx, commit))) throw lockNotHeld();
-}
-
-async function rescoreSpan(tx: Tx, userId: string, span: Span, deltas: Delta[] = []): Promise<void> {
-  const ledger = await readLedger(tx, userId, span);
-  const { changes } = scoreChanges(ledger);
-  changes.deltas.push(...deltas);
-  await commitUnderLock(tx, { userId, version: ledger.version, changes });
-}
-
-/** Call it under `lockAccount`, after changing an activity or, with its negative delta, deleting one. */
-export function rescoreAround(tx: Tx, row: ActivityRow, deltas?: Delta[]): Promise<void> {
-  return rescoreSpan(tx, row.userId, spanAround(row.startedAt.getTime()), deltas);
-}
-
-/** Call it once, last in the transaction that changes the user's plan between these instants. */
-export async function rescoreUser(tx: Tx, userId: string, from: Date, to: Date): Promise<void> {
-  await lockAccount(tx, userId);
-  await rescoreSpan(tx, userId, { fromMs: from.getTime(), toMs: to.getTime() });
-}
-
-/** Makes any save of this user that is under way read again before it writes. */
-export async function outdateSaves(tx: Tx, userId: string): Promise<void> {
-  await tx
-    .update(users)
-    .set({ scoreVersion: sql`${users.scoreVersion} + 1` })
-    .where(eq(users.id, userId));
-}
-
-/** Takes a user's points out of every live total, ahead of the deletion of the account. */
+/** Takes a user's points out of every live total. Call it under `lockAccount`, ahead of deleting the account. */
 export async function withdrawTotals(tx: Tx, userId: string): Promise<void> {
-  const { scoreVersion } = await lockAccount(tx, userId);
   const totals = await tx.select().from(runnerTotals).where(eq(runnerTotals.userId, userId));
   const deltas = totals.flatMap(({ month, board, points, distanceM, activityCount }) =>
     board === 'community'
       ? []
-      : { month, houseId: board, points: -points, distanceM: -distanceM, activityCount: -activityCount },
+      : {
+          userId,
+          month,
+          houseId: board,
+          points: -points,
+          distanceM: -distanceM,
+          activityCount: -activityCount,
+        },
   );
-  await commitUnderLock(tx, { userId, version: scoreVersion, changes: { scores: [], deltas } });
+  await addToTotals(tx, deltas);
 }

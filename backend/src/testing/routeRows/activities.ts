@@ -15,10 +15,13 @@ export const ACTIVITIES_ROWS: RouteRow[] = [
   ],
   ['GET /activities', MEMBERS],
   ['GET /activities/:id', OWNER, (c) => withId(c.run)],
+  ['GET /activities/:id/gpx', OWNER, (c) => withId(c.run)],
   ['PATCH /activities/:id', OWNER, (c) => withId(c.run, { title: 'Mine', type: 'walk' })],
   ['DELETE /activities/:id', OWNER, (c) => withId(c.run)],
   ['GET /me/points', MEMBERS, () => ({ query: { month: '2027-01' } })],
   ['GET /me/scoring-basis', MEMBERS],
+  ['GET /me/progress', MEMBERS],
+  ['GET /admin/api/future-activities', OPERATOR],
   ['GET /admin/api/users/:id/activities', OPERATOR, (c) => withId(c.owner)],
   ['POST /admin/api/activities/:id/void', OPERATOR, (c) => withId(c.run, { reason: 'A ride' })],
   [

@@ -10,7 +10,7 @@ import { paceSecPerKm } from '@charity/rules/format';
 import type { HouseId } from '@charity/rules/houses';
 import { monthOf } from '@charity/rules/months';
 import { decodeRoute, routeThumbnail } from '@charity/rules/route';
-import { factsOf } from '@charity/rules/scoring/flaws';
+import { factsOf, MAX_SCORING_SECONDS, MIN_SCORING_DISTANCE_M } from '@charity/rules/scoring/flaws';
 import { previewScores } from '@charity/rules/scoring/preview';
 import { scoreOf } from '@charity/rules/scoring/score';
 import type { Queue } from './queueStorage';
@@ -61,13 +61,22 @@ function factsOfLine({ startedAt, endedAt, zeroReason, ...line }: ActivityLine):
 }
 
 /** Scores the given activities as they will stand once the queue has been sent. */
-function estimateScores(subjects: ScoringFacts[], { changes, basis }: LocalState) {
+function estimateScores(subjects: ScoringFacts[], { changes, basis }: Pick<LocalState, 'changes' | 'basis'>) {
   const recent = (basis?.recent ?? []).flatMap((facts) => {
     const change = changes.get(facts.id);
     return change?.deleted ? [] : { ...facts, type: change?.edit?.type ?? facts.type };
   });
   const unsent = [...uploadsIn(changes.values()).map(factsOfUpload), ...subjects];
   return previewScores(unsent, basis && { ...basis, recent });
+}
+
+/** What a recording would earn if it ended now. It has no route yet, so only its length can rule it out. */
+export function pointsSoFar(
+  live: Omit<ScoringFacts, 'flaw' | 'voided'>,
+  local: Pick<LocalState, 'changes' | 'basis'>,
+): number {
+  if (live.distanceM < MIN_SCORING_DISTANCE_M || live.movingSeconds > MAX_SCORING_SECONDS) return 0;
+  return scoreOf(estimateScores([{ ...live, flaw: null, voided: false }], local), live.id).points;
 }
 
 /** Activities that the server has not scored yet, with the points that it is expected to give. */
