@@ -1,5 +1,7 @@
+import type { Training } from '../cues/training';
 import { monthOf, monthStart } from '../months';
 import { METRES_PER_DEGREE } from '../route';
+import { CLOCK_ERROR_MS } from '../scoring/flaws';
 import type { Fix } from './fix';
 
 export interface Stretch {
@@ -7,6 +9,14 @@ export interface Stretch {
   endedAtMs: number;
 }
 
+interface Wishes {
+  /** A session whose target the run is to reach. */
+  training?: Pick<Training, 'targetDistanceM' | 'targetSeconds'>;
+  /** When the runner's plan began. An earlier run would miss its bonus. */
+  planSinceMs?: number | null;
+}
+
+const SPEED_MPS = 2.65;
 const MARGIN_MS = 5000;
 /** Still over the 500 m that earns points. */
 const SHORTEST_SECONDS = 240;
@@ -21,16 +31,39 @@ function latestFreeStart(busy: readonly Stretch[], seconds: number, now: number)
   return end - seconds * 1000;
 }
 
+/** The earliest start, after `from`, of a stretch that overlaps none of the busy ones. */
+function earliestFreeStart(busy: readonly Stretch[], seconds: number, from: number): number {
+  let start = from + MARGIN_MS;
+  for (const { startedAtMs, endedAtMs } of [...busy].sort((a, b) => a.startedAtMs - b.startedAtMs)) {
+    if (startedAtMs - MARGIN_MS < start + seconds * 1000) start = Math.max(start, endedAtMs + MARGIN_MS);
+  }
+  return start;
+}
+
+/** A plan just bought leaves no room in the past. Only the start must not be in the future, so the end may be. */
+function startOf(busy: readonly Stretch[], seconds: number, now: number, planSinceMs: number): number {
+  const past = latestFreeStart(busy, seconds, now);
+  const underPlan = earliestFreeStart(busy, seconds, planSinceMs);
+  return past < planSinceMs && underPlan < now + CLOCK_ERROR_MS ? underPlan : past;
+}
+
 /**
  * A made-up loop of a park, one fix a second; `variety`, from 0 to 1, changes its shape, length and pace.
- * It is placed where it will earn points: in the past, over no other activity, and in this month if it fits.
+ * It is placed where it will earn points: over no other activity, and in this month if it fits.
  */
-export function simulatedRun(busy: readonly Stretch[], now: number, variety: number): Fix[] {
-  const wanted = Math.round(1000 + 500 * variety);
+export function simulatedRun(
+  busy: readonly Stretch[],
+  now: number,
+  variety: number,
+  { training, planSinceMs }: Wishes = {},
+): Fix[] {
+  const target = Math.max(training?.targetSeconds ?? 0, (training?.targetDistanceM ?? 0) / SPEED_MPS);
+  const shortest = Math.max(Math.ceil(1.02 * target), SHORTEST_SECONDS);
+  const wanted = target > 0 ? shortest : Math.round(1000 + 500 * variety);
   const fitsMonth = (seconds: number) => latestFreeStart(busy, seconds, now) >= +monthStart(monthOf(now));
-  const seconds = [wanted, SHORTEST_SECONDS].find(fitsMonth) ?? wanted;
-  const startedAt = latestFreeStart(busy, seconds, now);
-  const radiusM = (2.65 * seconds) / (2 * Math.PI);
+  const seconds = [wanted, shortest].find(fitsMonth) ?? wanted;
+  const startedAt = startOf(busy, seconds, now, planSinceMs ?? 0);
+  const radiusM = (SPEED_MPS * seconds) / (2 * Math.PI);
   const lonScale = Math.cos((CENTRE.lat * Math.PI) / 180);
 
   return Array.from({ length: seconds + 1 }, (_, second) => {

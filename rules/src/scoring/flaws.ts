@@ -5,7 +5,7 @@ import { decodeRoute, routeLengthM, type Segments } from '../route';
 export const MIN_SCORING_DISTANCE_M = 500;
 export const MAX_SCORING_SECONDS = 6 * 3600;
 
-const CLOCK_ERROR_MS = 15 * 60_000;
+export const CLOCK_ERROR_MS = 15 * 60_000;
 /** About the world record for two kilometres. */
 const RIDE_SPEED_MPS = 7;
 const RIDE_DISTANCE_M = 2000;
