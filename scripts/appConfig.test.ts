@@ -1,3 +1,4 @@
+import { getConfig } from 'expo/config';
 import { execFileSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { beforeAll, expect, it } from 'vitest';
@@ -36,9 +37,30 @@ it('asks Android for what recording, reminders and the story need, and nothing e
 
 it('gives iOS its background modes and Apple sign-in, but no push', () => {
   const { infoPlist, entitlements } = config._internal.modResults.ios;
-  expect(infoPlist.UIBackgroundModes.toSorted()).toEqual(['fetch', 'location', 'processing']);
+  expect(infoPlist.UIBackgroundModes.toSorted()).toEqual(['audio', 'fetch', 'location', 'processing']);
   expect(entitlements).toEqual({ 'com.apple.developer.applesignin': ['Default'] });
   expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+});
+
+it('declares the scene without which iOS 27 ends the app at launch', () => {
+  const { UISceneConfigurations } = config._internal.modResults.ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
+
+// Introspection skips source files, so the plugins are run on the AppDelegate of Expo's own template.
+it('starts JavaScript on an iOS launch with no scene, however often the project is generated', async () => {
+  const template = [inRoot('node_modules/expo/template.tgz'), 'package/ios/HelloWorld/AppDelegate.swift'];
+  const { exp } = getConfig(inRoot('mobile'), { isModdedConfig: true });
+  let modResults = {
+    language: 'swift',
+    contents: execFileSync('tar', ['-xzOf', ...template], { encoding: 'utf8' }),
+  };
+  for (let pass = 0; pass < 2; pass++)
+    ({ modResults } = await exp.mods.ios.appDelegate({ ...exp, modResults, modRequest: {} }));
+  expect(modResults.contents).toContain('ExpoReactNativeFactoryProvider');
+  expect(modResults.contents.match(/startReactNative|initializeReactHost/g)).toEqual(['initializeReactHost']);
 });
 
 it('lays the app out left to right on any phone', () => {
@@ -47,7 +69,7 @@ it('lays the app out left to right on any phone', () => {
   expect([setting._, ios.infoPlist.ExpoLocalization_supportsRTL]).toEqual(['false', false]);
 });
 
-it('gives a reason, in English and French, for each thing that iOS will ask', () => {
+it('gives a reason, in English and French, for each permission that the iOS libraries name', () => {
   const { infoPlist } = config._internal.modResults.ios;
   // The development client adds this one, and strips it from release builds.
   const { NSLocalNetworkUsageDescription, ...shipped } = infoPlist;
@@ -57,6 +79,8 @@ it('gives a reason, in English and French, for each thing that iOS will ask', ()
     'NSLocationWhenInUseUsageDescription',
     'NSPhotoLibraryUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
+    'NSMotionUsageDescription',
+    'NSMicrophoneUsageDescription',
   ]);
-  expect(reasons).toHaveLength(3);
+  expect(reasons).toHaveLength(5);
 });

@@ -1,6 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
-import { rows } from './mocks/androidStorage';
+import { freeStorage, rows } from './mocks/androidStorage';
 import { keychain } from './mocks/secureStore';
 
 jest.mock('../config/server', () => ({ SERVER_URL: process.env.TEST_SERVER_URL }));
@@ -24,6 +24,8 @@ jest.mock('expo-notifications', () => require('./mocks/notifications'));
 jest.mock('expo-intent-launcher', () => require('./mocks/intentLauncher'));
 jest.mock('@react-native-community/datetimepicker', () => require('./mocks/dateTimePicker'));
 jest.mock('expo-background-task', () => require('./mocks/backgroundTask'));
+jest.mock('expo-speech', () => require('../services/voice/testing/speech'));
+jest.mock('expo-audio', () => require('../services/voice/testing/audio'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual('expo-apple-authentication'),
@@ -50,5 +52,6 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(() => {
   rows.clear();
+  freeStorage();
   keychain.clear();
 });

@@ -24,6 +24,11 @@ it('frames the route, joins no segments, keeps the credits and sends no telemetr
   expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
 });
 
+it('keeps the whole route in view while a part of it is shown', () => {
+  render(<RouteMap segments={SEGMENTS.slice(0, 1)} behind={SEGMENTS} />);
+  expect(camera().bounds).toEqual({ sw: [2, 48], ne: [2.03, 48.02] });
+});
+
 it('follows the runner of a live route', () => {
   render(<RouteMap segments={SEGMENTS} runner={at(48.5, 2.5)} />);
   expect(camera().centerCoordinate).toEqual([2.5, 48.5]);

@@ -8,6 +8,8 @@ import { HAS_STREET_MAP, StreetMap } from './StreetMap';
 
 interface Props {
   segments: Segments;
+  /** A longer route that this one is part of. It is drawn faint, and is what the view frames. */
+  behind?: Segments;
   /** For a live route: the street map follows this position. */
   runner?: Position;
   /** Stands in for the outline while there is no line yet. */
@@ -19,18 +21,18 @@ interface Props {
 }
 
 /** A route on a street map. Until the tiles load, and wherever they cannot, it is a plain outline. */
-export function RouteMap({ segments, runner, empty, coveredTop = 0, style }: Props) {
+export function RouteMap({ segments, behind, runner, empty, coveredTop = 0, style }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [size, setSize] = useState({ width: 0, height: 0 });
   // Mapbox reports an error for each tile that fails, also on a map that is fine, so only success is heeded.
   const [loaded, setLoaded] = useState(false);
-  const hasLine = segments.length > 0;
+  const hasLine = (behind ?? segments).length > 0;
   const top = Math.min(coveredTop, size.height / 4);
   return (
     <View style={[styles.frame, style]}>
       {HAS_STREET_MAP && (hasLine || runner) && (
-        <StreetMap segments={segments} runner={runner} onLoad={() => setLoaded(true)} />
+        <StreetMap segments={segments} behind={behind} runner={runner} onLoad={() => setLoaded(true)} />
       )}
       {!loaded && (
         <View
@@ -42,7 +44,13 @@ export function RouteMap({ segments, runner, empty, coveredTop = 0, style }: Pro
         >
           {hasLine && size.width > 0 && (
             <View style={{ marginTop: top }}>
-              <RouteOutline marked segments={segments} width={size.width} height={size.height - top} />
+              <RouteOutline
+                marked
+                segments={segments}
+                behind={behind}
+                width={size.width}
+                height={size.height - top}
+              />
             </View>
           )}
           {!hasLine && empty}

@@ -6,6 +6,7 @@ import { fitRoute } from './projection';
 
 interface Props {
   segments: Segments;
+  behind?: Segments;
   width: number;
   height: number;
   strokeWidth?: number;
@@ -14,8 +15,12 @@ interface Props {
   marked?: boolean;
 }
 
+const pathOf = (lines: [number, number][][]) =>
+  lines.map((line) => `M${line.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`).join('');
+
 export const RouteOutline = memo(function RouteOutline({
   segments,
+  behind = [],
   width,
   height,
   strokeWidth = 5,
@@ -23,10 +28,9 @@ export const RouteOutline = memo(function RouteOutline({
   marked,
 }: Props) {
   const palette = usePalette();
-  const lines = fitRoute(segments, width, height, strokeWidth * 4);
-  const path = lines
-    .map((line) => `M${line.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`)
-    .join('');
+  const fitted = fitRoute([...behind, ...segments], width, height, strokeWidth * 4);
+  const lines = fitted.slice(behind.length);
+  const pen = { fill: 'none', strokeWidth, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
   const dot = (point: [number, number] | undefined, fill: string) =>
     marked &&
     point && (
@@ -41,15 +45,10 @@ export const RouteOutline = memo(function RouteOutline({
     );
   return (
     <Svg width={width} height={height}>
-      <Path
-        testID="route-line"
-        d={path}
-        fill="none"
-        stroke={color ?? palette.accent}
-        strokeWidth={strokeWidth}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      {behind.length > 0 && (
+        <Path d={pathOf(fitted.slice(0, behind.length))} stroke={palette.fieldEdge} opacity={0.5} {...pen} />
+      )}
+      <Path testID="route-line" d={pathOf(lines)} stroke={color ?? palette.accent} {...pen} />
       {dot(lines[0]?.[0], palette.good)}
       {dot(lines.at(-1)?.at(-1), palette.brand)}
     </Svg>

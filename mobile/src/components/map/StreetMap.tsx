@@ -32,6 +32,7 @@ type LonLat = [number, number];
 
 interface Props {
   segments: Segments;
+  behind?: Segments;
   /** Keeps this position in the centre; otherwise the whole route is framed. */
   runner?: Position;
   onLoad: () => void;
@@ -68,22 +69,25 @@ function Dot({ id, at, color }: { id: string; at: LonLat | undefined; color: str
   );
 }
 
-const Line = memo(function Line({ lines }: { lines: LonLat[][] }) {
-  const lineColor = usePalette().accent;
+const Line = memo(function Line({ lines, faint }: { lines: LonLat[][]; faint?: boolean }) {
+  const { accent, fieldEdge } = usePalette();
+  const id = faint ? 'behind' : 'route';
+  const ink = faint ? { lineColor: fieldEdge, lineOpacity: 0.5 } : { lineColor: accent };
   const coordinates = lines.filter((line) => line.length > 1);
   return (
-    <ShapeSource id="route" shape={{ type: 'MultiLineString', coordinates }}>
-      <LineLayer id="route-line" style={{ lineColor, lineWidth: 6, lineCap: 'round', lineJoin: 'round' }} />
+    <ShapeSource id={id} shape={{ type: 'MultiLineString', coordinates }}>
+      <LineLayer id={`${id}-line`} style={{ ...ink, lineWidth: 6, lineCap: 'round', lineJoin: 'round' }} />
     </ShapeSource>
   );
 });
 
 /** It cannot be panned, so it never fights a scrolling page or a wet thumb. Mapbox's logo and credits stay on. */
-export function StreetMap({ segments, runner, onLoad }: Props) {
+export function StreetMap({ segments, behind, runner, onLoad }: Props) {
   const palette = usePalette();
   const lines = useMemo(() => linesOf(segments), [segments]);
+  const linesBehind = useMemo(() => behind && linesOf(behind), [behind]);
   const here: LonLat | undefined = runner && [runner.lon, runner.lat];
-  const view = here ? { centerCoordinate: here, zoomLevel: STREET_ZOOM } : framing(lines);
+  const view = here ? { centerCoordinate: here, zoomLevel: STREET_ZOOM } : framing(linesBehind ?? lines);
   return (
     <MapView
       style={StyleSheet.absoluteFill}
@@ -103,6 +107,7 @@ export function StreetMap({ segments, runner, onLoad }: Props) {
         maxZoomLevel={STREET_ZOOM + 1}
         animationDuration={here ? 800 : 0}
       />
+      {linesBehind && <Line faint lines={linesBehind} />}
       <Line lines={lines} />
       <Dot id="start" at={lines[0]?.[0]} color={palette.good} />
       <Dot id="end" at={here ?? lines.at(-1)?.at(-1)} color={palette.brand} />

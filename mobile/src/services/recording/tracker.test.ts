@@ -1,41 +1,12 @@
 import { asStored, readChunk } from '@charity/rules/recording/codec';
 import { course, COURSE_START, seededRandom, withNoise } from '@charity/rules/recording/testing/courses';
 import storage, { rows, storedBytes } from '../../testing/mocks/androidStorage';
-import { gps, resetGps } from '../../testing/mocks/location';
+import { gps } from '../../testing/mocks/location';
 import { queuedUploads, queueUpload } from '../sync/uploadQueue';
+import device from './fixtures/device-v1.json';
 import fixture from './fixtures/recording-v1.json';
-import { Tracker } from './tracker';
+import { clock, EDIT, launch, play, recordingRows, started } from './testing/trackers';
 
-const EDIT = { title: 'Morning', type: 'run' };
-let nowMs;
-
-beforeEach(() => {
-  resetGps();
-  jest.spyOn(Date, 'now').mockImplementation(() => nowMs);
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-});
-afterEach(() => jest.restoreAllMocks());
-
-/** A new process: it knows only what storage holds. */
-async function launch(accountId = 'runner') {
-  const tracker = new Tracker(accountId, () => {});
-  await tracker.load();
-  return tracker;
-}
-
-async function started() {
-  const tracker = await launch();
-  nowMs = COURSE_START - 3000;
-  await tracker.start('run');
-  return tracker;
-}
-
-async function play(tracker, fixes) {
-  nowMs = fixes.at(-1).t;
-  await tracker.receive(fixes);
-}
-
-const recordingRows = () => [...rows].filter(([key]) => key.includes('/recording/'));
 const storedFixes = () =>
   recordingRows()
     .flatMap(([key, text]) => (key.endsWith('header') ? [] : readChunk(text)))
@@ -49,7 +20,7 @@ it('killed and resumed twice, a run keeps its id and leaves out the dead time', 
   for (const rest of [fixes.slice(600, 1001), fixes.slice(1200)]) {
     tracker = await launch();
     expect(tracker.state.recording).toMatchObject({ recovered: true, reading: { phase: 'interrupted' } });
-    nowMs = rest[0].t;
+    clock.nowMs = rest[0].t;
     await tracker.resume();
     await play(tracker, rest);
   }
@@ -57,6 +28,56 @@ it('killed and resumed twice, a run keeps its id and leaves out the dead time', 
   await tracker.save(EDIT);
   expect(await queuedUploads('runner')).toMatchObject([{ id, distanceM: 3200, movingSeconds: 1280 }]);
   expect([recordingRows(), gps.updates.size]).toEqual([[], 0]);
+});
+
+it.each([1, 2, 3, 10])('with a new process every %i fixes, 3,000 m reads 3,000', async (count) => {
+  const fixes = course([750, 0, 4]);
+  await started();
+  for (let from = 0; from < fixes.length; from += count)
+    await (await launch()).receive(fixes.slice(from, from + count), true);
+  const tracker = await launch();
+  await tracker.finish();
+  expect(tracker.state.recording.finished.upload).toMatchObject({
+    distanceM: 3000,
+    movingSeconds: 750,
+    segmentBreaks: [],
+  });
+  expect(recordingRows()).toHaveLength(8);
+});
+
+it('keeps the title, type and trim chosen on Finish through a kill', async () => {
+  const tracker = await started({ type: 'walk' });
+  await play(tracker, course([500, 0, 4.2]));
+  await tracker.finish();
+  await tracker.amend({ type: 'run', title: 'Along the can', trim: { startM: 0, endM: 100 } });
+  const { header, finished, untrimmed } = (await launch()).state.recording;
+  expect([header.title, untrimmed.distanceM]).toEqual(['Along the can', 2100]);
+  expect(finished.upload).toMatchObject({ type: 'run', distanceM: 2000 });
+});
+
+it('goes back into the run after Finish, with nothing trimmed', async () => {
+  const fixes = course([400, 0, 2.5]);
+  const tracker = await started();
+  await play(tracker, fixes.slice(0, 201));
+  await tracker.finish();
+  await tracker.amend({ trim: { startM: 0, endM: 100 } });
+  await tracker.resume();
+  expect(gps.updates.size).toBe(1);
+  await play(tracker, fixes.slice(201));
+  await tracker.finish();
+  expect((await tracker.save(EDIT)).distanceM).toBeCloseTo(1000, -1);
+});
+
+it('finished with no signal, listens for the fix that closes the gap, and no longer', async () => {
+  const fixes = course([400, 0, 2.5], [5, 0, 0]);
+  const tracker = await started();
+  await play(tracker, fixes.slice(0, 341));
+  clock.nowMs = fixes[400].t;
+  await tracker.finish();
+  expect(gps.updates.size).toBe(1);
+  await play(tracker, fixes.slice(401));
+  expect(tracker.state.recording.finished.upload.distanceM).toBeCloseTo(1000, -1);
+  expect(gps.updates.size).toBe(0);
 });
 
 it('killed at 500 random points, loses no stored fix and doubles no activity', async () => {
@@ -111,7 +132,7 @@ it('killed at 500 random points, loses no stored fix and doubles no activity', a
     if (next.state.recording) {
       const kept = storedFixes();
       expect(kept).toEqual(fixes.slice(0, Math.max(kept.length, confirmed.fixCount)).map(asStored));
-      nowMs += 3_600_000;
+      clock.nowMs += 3_600_000;
       if (random() < 0.5) await next.resume();
       await next.finish();
       await next.save(EDIT);
@@ -164,12 +185,12 @@ it('shows a failed write, records on, and catches up once storage works again', 
   expect((await launch()).state.recording.reading.distanceM).toBe(900);
 });
 
-it('keeps the recording when the queue cannot take it, and lets it grow no more', async () => {
+it('killed while saving, keeps the recording and lets it grow no more', async () => {
   const tracker = await started();
   await play(tracker, course([300, 0, 3]));
   await tracker.finish();
-  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('SQLITE_FULL'));
-  await expect(tracker.save(EDIT)).rejects.toThrow('SQLITE_FULL');
+  jest.spyOn(storage, 'multiRemove').mockRejectedValueOnce(new Error('Killed'));
+  await expect(tracker.save(EDIT)).rejects.toThrow('Killed');
   const next = await launch();
   await next.resume();
   expect(next.state.recording.finished.upload.distanceM).toBe(900);
@@ -200,4 +221,23 @@ it('opens a recording stored by the first release', async () => {
     movingSeconds: 60,
     segmentBreaks: [expect.any(Number)],
   });
+});
+
+it('opens what the first release left: a run killed, resumed and paused, and an edited one unsent', async () => {
+  await storage.multiSet(Object.entries(device));
+  clock.nowMs = Date.parse('2027-01-06T07:00Z');
+  const tracker = await launch();
+  await tracker.finish();
+  await tracker.save(EDIT);
+  expect(await queuedUploads('runner')).toMatchObject([
+    { title: 'Le long du canal', distanceM: 1200, movingSeconds: 400, splitSeconds: [333] },
+    {
+      startedAt: '2027-01-05T07:00:00.000Z',
+      endedAt: '2027-01-05T07:10:20.000Z',
+      sessionId: 'beginner-1-1',
+      distanceM: 1000,
+      movingSeconds: 400,
+      segmentBreaks: [expect.any(Number), expect.any(Number)],
+    },
+  ]);
 });

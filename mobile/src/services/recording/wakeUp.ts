@@ -28,6 +28,8 @@ async function storeUnmeasured(accountId: string, fixes: readonly Fix[]): Promis
   // The tracker will meet the same fault, and knows what to do about it.
   const journal = await Journal.open(accountId).catch(() => null);
   if (!journal?.header.running || journal.entryCount < ALWAYS_MEASURED_FIXES) return false;
+  // An interval's cue cannot wait.
+  if (journal.header.training?.repeats) return false;
   if ((journal.entryCount % MEASURE_EVERY_FIXES) + fixes.length >= MEASURE_EVERY_FIXES) return false;
   if (!fixes[0] || downtimeBefore(fixes[0], journal) > BRIDGED_DOWNTIME_MS || openTracker()) return false;
 

@@ -1,6 +1,6 @@
 import { encodeRoute } from '@charity/rules/route';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { rows, storedBytes } from '../../testing/mocks/androidStorage';
+import { fillStorage, freeStorage, rows, storedBytes } from '../../testing/mocks/androidStorage';
 import fixture from './fixtures/queue-v1.json';
 import { loadQueue } from './queueStorage';
 import { queued, runAt } from './testing/phone';
@@ -35,12 +35,20 @@ test('a deleted run loses its route at once, and neither a save nor an edit brin
   expect(await queued(amina)).toEqual([{ id: run.id, deleted: true }]);
 });
 
-test('a failed write rejects, and the next one works', async () => {
-  const run = runAt(1);
-  jest.spyOn(AsyncStorage, 'setItem').mockRejectedValueOnce(new Error('disk is full'));
-  await expect(queueUpload(amina.id, run)).rejects.toThrow('disk is full');
+test('an edit that cannot be stored rejects, and the next one works', async () => {
+  fillStorage();
+  await expect(queueEdit(amina.id, 'run', { title: 'Canal' })).rejects.toThrow('disk is full');
+  freeStorage();
+  await queueEdit(amina.id, 'run', { title: 'Canal' });
+  expect(await queued(amina)).toEqual([{ id: 'run', edit: { title: 'Canal' } }]);
+});
+
+test('a run opens whole with a field that is new, or past the limits of the server', async () => {
+  const run = runAt(1, { cadence: 172, title: 'x'.repeat(500), distanceM: 9e9 });
   await queueUpload(amina.id, run);
   expect(await queuedUploads(amina.id)).toEqual([run]);
+  rows.set('account/amina/queue/v1/odd', JSON.stringify({ id: 'odd', upload: { ...run, polyline: 7 } }));
+  expect((await loadQueue(amina.id)).unreadableCount).toBe(1);
 });
 
 test("30 six-hour runs fit Android's storage beside a six-hour recording and a full cache", async () => {
@@ -62,6 +70,7 @@ test('a damaged row is counted and kept, and hides no other', async () => {
   await queueUpload(amina.id, run);
   expect(await loadQueue(amina.id)).toEqual({
     changes: new Map([[run.id, { id: run.id, upload: run }]]),
+    unstored: new Set(),
     unreadableCount: 1,
   });
   expect(rows.has('account/amina/queue/v1/damaged')).toBe(true);

@@ -23,9 +23,25 @@ const fresh = () => ({
 export const gps = fresh();
 export const resetGps = () => void Object.assign(gps, fresh());
 
-export const locationOf = ({ t, lat, lon, accuracyM = 5, altitudeM = null }) => ({
+export const locationOf = ({
+  t,
+  lat,
+  lon,
+  accuracyM = 5,
+  altitudeM = null,
+  speedMps = null,
+  mocked = undefined,
+}) => ({
   timestamp: t,
-  coords: { latitude: lat, longitude: lon, accuracy: accuracyM, altitude: altitudeM, altitudeAccuracy: null },
+  mocked,
+  coords: {
+    latitude: lat,
+    longitude: lon,
+    accuracy: accuracyM,
+    altitude: altitudeM,
+    altitudeAccuracy: null,
+    speed: speedMps,
+  },
 });
 
 /** Hands fixes to whatever is listening, as the system would. */
