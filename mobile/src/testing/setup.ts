@@ -43,6 +43,7 @@ jest.mock('expo-crypto', () => {
   return {
     CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
     randomUUID,
+    digest: async (algorithm, bytes) => new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer,
     digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
   };
 });
