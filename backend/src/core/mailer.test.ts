@@ -7,9 +7,11 @@ import { readSettings } from './settings';
 test('a code goes through SMTP_URL to that one address, in English and French', async () => {
   const { url, inbox } = await startSmtp();
   const mailer = createMailer(readSettings({ SMTP_URL: url, MAIL_FROM: 'Run Club <codes@example.org>' }));
-  await mailer.sendCode("o'neil+run@example.com", '042137');
+  await mailer.sendCode("o'neil+run@example.com", '042137', '11111 22222 33333 44444');
   expect(inbox).toMatchObject([{ from: 'codes@example.org', to: ["o'neil+run@example.com"] }]);
-  expect(inbox[0].source).toMatch(/Subject: 042137 is.*sign-in code is 042137.*connexion est 042137/s);
+  expect(inbox[0].source).toMatch(
+    /Subject: 042137 is.*sign-in code is 042137.*code: 11111 22222 33333 44444.*connexion est 042137/s,
+  );
 });
 
 test('the first operator is the sender by default', async () => {

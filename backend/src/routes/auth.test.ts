@@ -2,7 +2,7 @@ import { requestCode, signOut, verifyCode } from '@charity/rules/contract/auth';
 import { getMe, username } from '@charity/rules/contract/me';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { sessions } from '../db/schema/sessions';
-import { signInCodes } from '../db/schema/signInCodes';
+import { longSignInCodes, signInCodes } from '../db/schema/signInCodes';
 import { startTestServer, type TestServer } from '../testing/server';
 
 let server: TestServer;
@@ -100,11 +100,13 @@ test('codes and tokens are stored only as hashes', async () => {
   await ask('hashed@example.com');
   const rows = [
     ...(await server.db.select().from(signInCodes)),
+    ...(await server.db.select().from(longSignInCodes)),
     ...(await server.db.select().from(sessions)),
   ];
   const stored = rows.flatMap(Object.values);
   expect(stored).not.toContain(token);
   expect(stored).not.toContain(server.codes.get('hashed@example.com'));
+  expect(stored).not.toContain(server.longCodes.get('hashed@example.com').replaceAll(' ', ''));
 });
 
 test('signing out ends that session and no other', async () => {

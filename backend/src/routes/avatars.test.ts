@@ -1,4 +1,4 @@
-import { getMe, MAX_AVATAR_BYTES, setAvatar } from '@charity/rules/contract/me';
+import { getMe, MAX_AVATAR_BYTES, removeAvatar, setAvatar } from '@charity/rules/contract/me';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -61,12 +61,39 @@ test('what is not a whole photo is refused, and the avatar stays', async () => {
   expect(await member.call(getMe)).toEqual(before);
 });
 
-test('too many bytes or pixels are refused', async () => {
-  const vast = await picture(8, 8).png().toBuffer();
-  vast.writeUInt32BE(12_000, 16);
-  vast.writeUInt32BE(12_000, 20);
-  vast.writeUInt32BE(crc32(vast.subarray(12, 29)), 29);
-  for (const bytes of [vast, Buffer.alloc(MAX_AVATAR_BYTES + 1), Buffer.alloc(MAX_AVATAR_BYTES * 1.2)]) {
+/** A few bytes whose header claims this size. */
+async function pngClaiming(width: number, height: number, { progressive = false } = {}) {
+  const png = await picture(8, 8).png({ progressive }).toBuffer();
+  png.writeUInt32BE(width, 16);
+  png.writeUInt32BE(height, 20);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  return png;
+}
+
+test('a picture that would take much memory is refused before it is decoded', async () => {
+  const heavy = [
+    await pngClaiming(15_000, 15_000),
+    await pngClaiming(9000, 6700, { progressive: true }),
+    await pngClaiming(1_000_000, 60),
+    Buffer.alloc(MAX_AVATAR_BYTES + 1),
+    Buffer.alloc(MAX_AVATAR_BYTES * 1.2),
+  ];
+  for (const bytes of heavy) {
     await expect(upload(bytes)).rejects.toMatchObject({ status: 413, reply: { code: 'too_large' } });
   }
+});
+
+test("a phone's 108-megapixel photo and a messaging app's progressive one are taken, several at once", async () => {
+  const padded = (jpeg: Buffer) => Buffer.concat([jpeg, Buffer.alloc(2 ** 20)]);
+  const large = padded(await picture(12_000, 9000).jpeg({ optimiseCoding: false }).toBuffer());
+  const progressive = padded(await picture(4032, 3024).jpeg({ progressive: true }).toBuffer());
+  const replies = await Promise.all([large, progressive, large].map(upload));
+  expect(new Set(replies.map(({ avatarUrl }) => avatarUrl)).size).toBe(3);
+});
+
+test('a removed photo is gone from its address, and removing it again is harmless', async () => {
+  const { avatarUrl } = await upload(await picture().jpeg().toBuffer());
+  await member.call(removeAvatar);
+  expect(await member.call(removeAvatar)).toMatchObject({ avatarUrl: null });
+  expect((await server.inject({ url: avatarUrl })).statusCode).toBe(404);
 });

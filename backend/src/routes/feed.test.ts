@@ -1,9 +1,17 @@
 import { deleteActivity, saveActivity } from '@charity/rules/contract/activities';
-import { cheerActivity, getFeed, type FeedItem } from '@charity/rules/contract/feed';
+import {
+  cheerActivity,
+  getFeed,
+  getNews,
+  listCheers,
+  markCheersSeen,
+  type FeedItem,
+} from '@charity/rules/contract/feed';
 import { removeFriend, requestFriend } from '@charity/rules/contract/friends';
+import { voidActivity } from '@charity/rules/contract/pointsAdmin';
 import { uploadOf } from '@charity/rules/testing/uploads';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { befriend } from '../testing/friends';
+import { befriend, runYesterday, to } from '../testing/friends';
 import { startTestServer, type TestMember, type TestServer } from '../testing/server';
 
 let server: TestServer;
@@ -88,4 +96,42 @@ test('each friend cheers once, and no one else can', async () => {
 
   await runner.call(deleteActivity, { params });
   await expect(first.call(cheerActivity, { params })).rejects.toMatchObject({ status: 404 });
+});
+
+test('a ride or a voided activity stays out of the feed, and a short run does not', async () => {
+  const [reader, friend, operator] = [
+    await server.signUp(),
+    await server.signUp(),
+    await server.signUpOperator(),
+  ];
+  await befriend(reader, friend);
+  const ride = await runYesterday(friend, { distanceM: 20_000, movingSeconds: 2000 });
+  const short = await runYesterday(friend, { startedAt: '2027-01-13T08:00:00Z', distanceM: 300 });
+  const voided = await runHoursAgo(friend, 1);
+  await operator.call(voidActivity, { ...to(voided), body: { reason: 'A slow ride' } });
+
+  expect(ride.zeroReason).toBe('too_fast');
+  expect(await wholeFeed(reader)).toMatchObject([[{ id: short.id }]]);
+  await expect(reader.call(cheerActivity, to(ride))).rejects.toMatchObject({ status: 404 });
+});
+
+test('a runner sees who cheered, and each cheer is new until it has been seen', async () => {
+  const [runner, first, second, asking] = await Promise.all([1, 2, 3, 4].map(() => server.signUp()));
+  await befriend(runner, first);
+  await befriend(runner, second);
+  await asking.call(requestFriend, to(runner));
+  const run = await runHoursAgo(runner, 1);
+  await first.call(cheerActivity, to(run));
+  const shown = await runner.call(getNews);
+  expect(shown).toMatchObject({ requestCount: 1, newCheerCount: 1 });
+
+  server.clock.advance({ seconds: 1 });
+  await second.call(cheerActivity, to(run));
+  await runner.call(markCheersSeen, { body: { upTo: shown.lastCheerAt } });
+  const users = [{ id: second.id }, { id: first.id }];
+  expect(await runner.call(getNews)).toMatchObject({ newCheerCount: 1, cheered: [{ id: run.id, users }] });
+
+  server.clock.advance({ days: 1 });
+  expect((await runner.call(getNews)).cheered).toMatchObject([{ users: [{ id: second.id }] }]);
+  expect(await runner.call(listCheers, to(run))).toMatchObject({ users });
 });

@@ -1,16 +1,19 @@
 import {
   acceptFriend,
+  blockRunner,
   declineFriend,
   listFriends,
   MAX_FRIENDS,
   removeFriend,
   requestFriend,
   searchRunners,
+  unblockRunner,
 } from '@charity/rules/contract/friends';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { friendships } from '../db/schema/friendships';
 import { users } from '../db/schema/users';
+import { to } from '../testing/friends';
 import { startTestServer, type TestMember, type TestServer } from '../testing/server';
 
 let server: TestServer;
@@ -19,7 +22,6 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const to = ({ id }: { id: string }) => ({ params: { id } });
 const twoMembers = async () => [await server.signUp(), await server.signUp()];
 const relationsOf = async (member: TestMember) =>
   (await member.call(listFriends)).runners.map(({ relation }) => relation);
@@ -52,6 +54,23 @@ test('a declined request is not announced and does not come back, but its receiv
   await amina.call(requestFriend, to(bilal));
   expect([await relationsOf(amina), await relationsOf(bilal)]).toEqual([['sent'], []]);
   expect(await bilal.call(requestFriend, to(amina))).toEqual({ relation: 'friend' });
+});
+
+test('withdrawing a declined request, or blocking and unblocking, does not let it be sent again', async () => {
+  const [pest, bilal] = await twoMembers();
+  await pest.call(requestFriend, to(bilal));
+  await bilal.call(declineFriend, to(pest));
+  for (const detour of [[removeFriend], [blockRunner, unblockRunner]]) {
+    for (const step of detour) await pest.call(step, to(bilal));
+    expect(await relationsOf(pest)).toEqual([]);
+    await pest.call(requestFriend, to(bilal));
+    expect([await relationsOf(pest), await relationsOf(bilal)]).toEqual([['sent'], []]);
+  }
+
+  await pest.call(removeFriend, to(bilal));
+  await expect(bilal.call(acceptFriend, to(pest))).rejects.toMatchObject({ status: 404 });
+  await bilal.call(requestFriend, to(pest));
+  expect([await relationsOf(pest), await relationsOf(bilal)]).toEqual([['received'], ['sent']]);
 });
 
 test('crossed requests make one friendship', async () => {

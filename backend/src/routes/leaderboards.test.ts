@@ -15,7 +15,7 @@ const board = (member: TestMember, scope: 'community' | 'house' | 'houses', mont
   member.call(getLeaderboard, { query: { scope, month, cursor } });
 const standings = (rows: BoardRow[]) => rows.map(({ rank, points }) => [rank, points]);
 
-test('an empty month has four Houses at 0, and the caller pinned first with 0', async () => {
+test('an empty month has four Houses at 0, and the caller pinned with 0', async () => {
   const member = await server.signUp();
   const reply = await member.call(getLeaderboard, { query: { month: '' } });
   expect(reply).toMatchObject({ month: '2027-01', rows: [], nextCursor: null });

@@ -21,6 +21,15 @@ test('an operator finds a runner by id, address or the start of a username, and 
   expect(await find('%')).toEqual([]);
 });
 
+test('an operator finds a runner by any part of the display name, whatever its case and accents', async () => {
+  const latin = await server.signUp({ displayName: 'Inès Élise-Sample' });
+  const arabic = await server.signUp({ displayName: 'عدّاء سريع' });
+  const find = async (search: string) => (await operator.call(findUsers, { query: { search } })).users;
+  for (const search of ['ines  elise', 'ÉLISE', '\u200eSample'])
+    expect(await find(search)).toEqual([latin.user]);
+  expect(await find('عداء')).toEqual([arabic.user]);
+});
+
 test('the log is paged, newest first', async () => {
   for (let entry = 1; entry <= 51; entry++) {
     await recordAudit(server.db, {

@@ -4,6 +4,7 @@ import { cheerActivity } from '@charity/rules/contract/feed';
 import { requestFriend } from '@charity/rules/contract/friends';
 import { saveRevenue, startRevision } from '@charity/rules/contract/fund';
 import { setAvatar, updateMe } from '@charity/rules/contract/me';
+import { listReports, reportRunner } from '@charity/rules/contract/moderation';
 import { recordPaidPeriod } from '@charity/rules/contract/plans';
 import { setPointConfig, voidActivity } from '@charity/rules/contract/pointsAdmin';
 import { enrollInProgram, listEditablePrograms } from '@charity/rules/contract/programs';
@@ -75,6 +76,8 @@ export async function buildCommunity(server: TestServer) {
   await asker.call(requestFriend, { params: { id: owner.id } });
   await friend.call(cheerActivity, { params: { id: run.id } });
   await owner.call(cheerActivity, { params: { id: friendsRun.id } });
+  await owner.call(reportRunner, { params: { id: asker.id }, body: { reason: 'harassment' } });
+  const [report] = (await operator.call(listReports, { query: {} })).reports;
 
   const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
     .png()
@@ -94,6 +97,7 @@ export async function buildCommunity(server: TestServer) {
     run,
     voided,
     friendsRun,
+    report,
     period,
     program,
     photo,

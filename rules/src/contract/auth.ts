@@ -5,12 +5,14 @@ import { endpoint } from './endpoint';
 import { done, email, instant, text } from './fields';
 import { me } from './me';
 
-/** Mail apps and people group the digits: "123 456". */
+export const LONG_CODE_DIGITS = 20;
+
+/** The six digits or the long code of the same email. Mail apps and people group the digits: "123 456". */
 export const signInCode = z
   .string()
-  .max(40)
+  .max(80)
   .overwrite((typed) => toLatinDigits(withoutInvisibles(typed)).replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, 'Enter the six digits from the email.');
+  .regex(new RegExp(`^(\\d{6}|\\d{${LONG_CODE_DIGITS}})$`), 'Enter the six digits from the email.');
 
 const session = z.object({ token: z.string(), user: me });
 export type SignInReply = z.infer<typeof session>;

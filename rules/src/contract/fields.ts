@@ -60,5 +60,7 @@ export const publicUser = z.object({
   /** A path on the server. */
   avatarUrl: z.string().nullable(),
   houseId: houseId.nullable(),
+  /** The caller may not know who this is, so the other fields say nothing of them. */
+  isAnonymous: z.literal(true).optional(),
 });
 export type PublicUser = z.infer<typeof publicUser>;

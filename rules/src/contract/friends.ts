@@ -5,6 +5,7 @@ import { idParams, publicUser } from './fields';
 
 /** Friends and unanswered sent requests, together. */
 export const MAX_FRIENDS = 1000;
+export const MAX_BLOCKS = 1000;
 
 /** How another runner stands to the caller. A declined request still reads "sent" to its sender. */
 const relation = z.enum(['none', 'sent', 'received', 'friend']);
@@ -40,8 +41,8 @@ export const listFriends = endpoint({
   method: 'GET',
   path: '/friends',
   access: 'member',
-  summary: 'Friends and sent requests, and the 200 newest received requests, by username',
-  response: z.object({ runners: z.array(runner) }),
+  summary: 'Friends, sent requests and the 200 newest received ones, by username; and those blocked',
+  response: z.object({ runners: z.array(runner), blocked: z.array(publicUser) }),
 });
 
 const change = { access: 'member', params: idParams, response: z.object({ relation }) } as const;
@@ -72,4 +73,18 @@ export const removeFriend = endpoint({
   method: 'DELETE',
   path: '/friends/:id',
   summary: 'End a friendship or withdraw a request; repeating it is harmless',
+});
+
+export const blockRunner = endpoint({
+  ...change,
+  method: 'POST',
+  path: '/friends/:id/block',
+  summary: 'End all contact with a user, both ways, without telling them (409 too_many_blocks)',
+});
+
+export const unblockRunner = endpoint({
+  ...change,
+  method: 'DELETE',
+  path: '/friends/:id/block',
+  summary: 'Lift a block; a friendship does not come back',
 });

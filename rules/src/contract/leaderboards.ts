@@ -8,7 +8,7 @@ export type BoardScope = z.infer<typeof boardScope>;
 export const houseTotal = z.object({ houseId, points: count, share });
 export type HouseTotal = z.infer<typeof houseTotal>;
 
-/** Ties share a rank. */
+/** Ties share a rank. With no points it is the place after the last, which the app does not show. */
 export const boardRow = z.object({ rank: z.int().min(1), points: count, user: publicUser });
 export type BoardRow = z.infer<typeof boardRow>;
 

@@ -13,7 +13,7 @@ export const username = z
   .regex(/^[a-z0-9_]{3,20}$/, 'Use 3 to 20 letters (a–z), digits or underscores.');
 export const displayName = text(1, 40).overwrite((name) => name.replace(/\s+/g, ' '));
 
-export const me = publicUser.extend({
+export const me = publicUser.omit({ isAnonymous: true }).extend({
   email: z.string().nullable(),
   houseChangedAt: instant.nullable(),
   /** Set while a House change is blocked, by the server's clock. */
@@ -22,6 +22,10 @@ export const me = publicUser.extend({
   plan: planId,
   planExpiresAt: instant.nullable(),
   isOperator: z.boolean(),
+  /** Counts for the House, and is named only to friends. */
+  isPrivate: z.boolean(),
+  /** The operator's words, while the account is suspended. */
+  suspensionReason: z.string().nullable(),
   createdAt: instant,
 });
 export type Me = z.infer<typeof me>;
@@ -38,8 +42,8 @@ export const updateMe = endpoint({
   method: 'PATCH',
   path: '/me',
   access: 'member',
-  summary: 'Change the name, username or House (409 username_taken, house_change_blocked)',
-  body: z.object({ displayName, username, houseId }).partial(),
+  summary: 'Change the name, username, House or privacy (409 username_taken, house_change_blocked)',
+  body: z.object({ displayName, username, houseId, isPrivate: z.boolean() }).partial(),
   response: me,
 });
 
@@ -50,6 +54,23 @@ export const setAvatar = endpoint({
   summary: 'Replace the avatar with a JPEG, PNG or WebP (400 not_an_image, 413 too_large)',
   body: z.object({ imageBase64: z.string().min(1) }),
   response: me,
+});
+
+export const removeAvatar = endpoint({
+  method: 'DELETE',
+  path: '/me/avatar',
+  access: 'member',
+  summary: 'Remove the avatar',
+  response: me,
+});
+
+export const exportMe = endpoint({
+  method: 'GET',
+  path: '/me/export',
+  access: 'member',
+  summary: 'All that the server holds on the account, routes included',
+  /** Every other key holds the list of one kind of record. */
+  response: z.looseObject({ exportedAt: instant, account: me }),
 });
 
 export const deleteMe = endpoint({

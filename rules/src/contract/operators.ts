@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { count, cursor, instant, text } from './fields';
+import { count, cursor, instant, publicUser, text } from './fields';
 import { me } from './me';
 
 export const findUsers = endpoint({
   method: 'GET',
   path: '/admin/api/users',
   access: 'operator',
-  summary: 'Up to 20 accounts, by id, whole email address or the start of a username',
+  summary: 'Up to 20 accounts, by id, whole email address, the start of a username or part of a display name',
   query: z.object({ search: text(1, 254) }),
   response: z.object({ users: z.array(me) }),
 });
@@ -20,6 +20,10 @@ export const auditEntry = z.object({
   action: z.string(),
   /** What it was done to: a month or an id. */
   subject: z.string(),
+  /** Today's name of the program, proof or activity that `subject` identifies. */
+  subjectName: z.string().nullable(),
+  /** The member whom it concerns, while the account exists. */
+  runner: publicUser.pick({ id: true, displayName: true }).nullable(),
   details: z.record(z.string(), z.unknown()),
 });
 export type AuditEntry = z.infer<typeof auditEntry>;

@@ -11,6 +11,8 @@ export const cheers = pgTable(
       .references(() => activities.id, { onDelete: 'cascade' }),
     userId: userColumn().notNull(),
     createdAt: instantColumn().notNull(),
+    /** When the activity's runner first saw it. */
+    seenAt: instantColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.activityId, table.userId] }),

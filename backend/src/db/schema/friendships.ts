@@ -10,7 +10,8 @@ export const friendships = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     fromUserId: userColumn().notNull(),
     toUserId: userColumn().notNull(),
-    status: text({ enum: ['pending', 'accepted', 'declined'] }).notNull(),
+    /** A declined request that its sender withdraws is kept, so that asking again reaches no one. */
+    status: text({ enum: ['pending', 'accepted', 'declined', 'declined_withdrawn'] }).notNull(),
     createdAt: instantColumn().notNull(),
   },
   ({ fromUserId, toUserId, status }) => [

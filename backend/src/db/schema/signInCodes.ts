@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../columns';
 
 /** The counters live here, not in memory, so that every server enforces the same limits. */
@@ -14,4 +14,17 @@ export const signInCodes = pgTable(
     resendAt: instantColumn().notNull(),
   },
   (table) => [index('sign_in_codes_sent').on(table.sentAt)],
+);
+
+/** One for each email sent. Asking for another leaves it standing, since the asker may be a stranger. */
+export const longSignInCodes = pgTable(
+  'long_sign_in_codes',
+  {
+    email: text()
+      .notNull()
+      .references(() => signInCodes.email, { onDelete: 'cascade' }),
+    codeHash: text().notNull(),
+    expiresAt: instantColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.email, table.codeHash] })],
 );

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { houseColumn, instantColumn } from '../columns';
 
 export const users = pgTable(
@@ -15,11 +15,17 @@ export const users = pgTable(
     houseId: houseColumn(),
     /** The first pick is not a change. */
     houseChangedAt: instantColumn(),
-    /** Rises with every write to the user's points, so that a save can tell that what it read still holds. */
-    scoreVersion: integer().notNull().default(0),
+    isPrivate: boolean().notNull().default(false),
+    /** Set while an operator has the account suspended. */
+    suspensionReason: text(),
     createdAt: instantColumn().notNull(),
   },
-  (table) => [index('users_username_prefix').on(table.username.op('text_pattern_ops'))],
+  (table) => [
+    index('users_username_prefix').on(table.username.op('text_pattern_ops')),
+    index('users_suspended')
+      .on(table.id)
+      .where(sql`${table.suspensionReason} is not null`),
+  ],
 );
 
 export type User = typeof users.$inferSelect;

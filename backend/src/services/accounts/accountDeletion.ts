@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Context, Warn } from '../../core/context';
 import { appleAccounts } from '../../db/schema/appleAccounts';
+import { deletedAccountTokens, sessions } from '../../db/schema/sessions';
 import { signInCodes } from '../../db/schema/signInCodes';
 import { users } from '../../db/schema/users';
 import { lockAccount } from './accounts';
@@ -19,6 +20,9 @@ export async function deleteAccount(ctx: Context, userId: string, warn: Warn) {
     const links = await tx.select().from(appleAccounts).where(eq(appleAccounts.userId, userId));
     if (email) await tx.delete(signInCodes).where(eq(signInCodes.email, email));
     await withdrawTotals(tx, userId);
+    await tx
+      .insert(deletedAccountTokens)
+      .select(tx.select({ tokenHash: sessions.tokenHash }).from(sessions).where(eq(sessions.userId, userId)));
     await tx.delete(users).where(eq(users.id, userId));
     return links;
   });

@@ -1,7 +1,7 @@
-import { id } from '@charity/rules/contract/fields';
 import type { Me } from '@charity/rules/contract/me';
 import { houseChangeBlockedUntil } from '@charity/rules/houses';
-import { eq, like, type SQL } from 'drizzle-orm';
+import { defaultNames } from '@charity/rules/names';
+import { eq, type SQL } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
 import type { Context } from '../../core/context';
 import { signedOut } from '../../core/refusals';
@@ -12,6 +12,8 @@ import { currentPlan } from '../plans/currentPlan';
 
 export const isOperator = (settings: Settings, email: string | null) =>
   email !== null && settings.operatorEmails.includes(email);
+
+export const randomNames = () => defaultNames(randomInt(1_000_000, 10_000_000));
 
 /** The id of the account with this address, made now if there is none. A null address always makes one. */
 export async function findOrCreateAccount(
@@ -24,14 +26,10 @@ export async function findOrCreateAccount(
       ? await db.select({ id: users.id }).from(users).where(eq(users.email, account.email))
       : [];
     if (existing) return existing.id;
-    const number = randomInt(1_000_000, 10_000_000);
+    const names = randomNames();
     const [created] = await db
       .insert(users)
-      .values({
-        ...account,
-        username: `runner_${number}`,
-        displayName: account.displayName ?? `Runner ${number}`,
-      })
+      .values({ ...account, ...names, displayName: account.displayName ?? names.displayName })
       .onConflictDoNothing()
       .returning({ id: users.id });
     if (created) return created.id;
@@ -45,18 +43,25 @@ export async function lockAccount(tx: Db, userId: string) {
   return user;
 }
 
-async function readAccounts({ db, clock, settings }: Context, where: SQL): Promise<Me[]> {
+/** At most 20, by username after any order given. */
+export async function readAccounts(
+  { db, clock, settings }: Context,
+  where: SQL,
+  ...order: SQL[]
+): Promise<Me[]> {
   const now = clock.now();
   const rows = await db
     .select({
       ...publicUserColumns,
       email: users.email,
       houseChangedAt: users.houseChangedAt,
+      isPrivate: users.isPrivate,
+      suspensionReason: users.suspensionReason,
       createdAt: users.createdAt,
     })
     .from(users)
     .where(where)
-    .orderBy(users.username)
+    .orderBy(...order, users.username)
     .limit(20);
   return Promise.all(
     rows.map(async (user) => {
@@ -77,11 +82,4 @@ export async function readMe(ctx: Context, userId: string): Promise<Me> {
   const [me] = await readAccounts(ctx, eq(users.id, userId));
   if (!me) throw signedOut();
   return me;
-}
-
-export function searchAccounts(ctx: Context, search: string): Promise<Me[]> {
-  const typed = search.toLowerCase().replace(/^@/, '');
-  if (id.safeParse(typed).success) return readAccounts(ctx, eq(users.id, typed));
-  if (typed.includes('@')) return readAccounts(ctx, eq(users.email, typed));
-  return readAccounts(ctx, like(users.username, `${typed.replace(/[\\%_]/g, '\\$&')}%`));
 }

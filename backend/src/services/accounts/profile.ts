@@ -13,6 +13,7 @@ interface ProfileChanges {
   displayName?: string;
   username?: string;
   houseId?: HouseId;
+  isPrivate?: boolean;
 }
 
 async function joinHouse(tx: Tx, user: User, houseId: HouseId, now: Date): Promise<void> {
@@ -35,13 +36,14 @@ async function joinHouse(tx: Tx, user: User, houseId: HouseId, now: Date): Promi
 
 /** All of the changes are made, or none. */
 export async function updateProfile(ctx: Context, userId: string, changes: ProfileChanges): Promise<Me> {
-  const { houseId, displayName, username } = changes;
+  const { houseId, displayName, username, isPrivate } = changes;
+  const fields = { displayName, username, isPrivate };
   try {
     await ctx.db.transaction(async (tx) => {
       const user = await lockAccount(tx, userId);
       if (houseId && houseId !== user.houseId) await joinHouse(tx, user, houseId, ctx.clock.now());
-      if (displayName ?? username) {
-        await tx.update(users).set({ displayName, username }).where(eq(users.id, userId));
+      if (Object.values(fields).some((value) => value !== undefined)) {
+        await tx.update(users).set(fields).where(eq(users.id, userId));
       }
     });
   } catch (error) {

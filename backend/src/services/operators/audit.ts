@@ -4,6 +4,7 @@ import { desc, lt } from 'drizzle-orm';
 import type { Context, Operator } from '../../core/context';
 import { auditLog } from '../../db/schema/auditLog';
 import type { Db } from '../../db/types';
+import { nameSubjects } from './auditNames';
 
 const PAGE_SIZE = 50;
 
@@ -29,6 +30,12 @@ export async function readAuditLog({ db }: Context, cursor?: string): Promise<Re
     .where(cursor ? lt(auditLog.id, Number(cursor)) : undefined)
     .orderBy(desc(auditLog.id))
     .limit(PAGE_SIZE + 1);
-  const entries = rows.slice(0, PAGE_SIZE).map((row) => ({ ...row, at: row.at.toISOString() }));
+  const namesOf = await nameSubjects(
+    db,
+    rows.map(({ subject }) => subject),
+  );
+  const entries = rows
+    .slice(0, PAGE_SIZE)
+    .map((row) => ({ ...row, ...namesOf(row.subject), at: row.at.toISOString() }));
   return { entries, nextCursor: rows.length > PAGE_SIZE ? String(entries.at(-1)?.id) : null };
 }

@@ -1,6 +1,6 @@
 import type { ReplyOf } from '@charity/rules/contract/endpoint';
 import type { cheerActivity, getFeed } from '@charity/rules/contract/feed';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { pageOf, readCursor } from '../../core/cursor';
 import { notFound } from '../../core/refusals';
@@ -13,6 +13,10 @@ import { chosenBy, ofPair, otherUserOf } from './friendships';
 
 const PAGE_SIZE = 20;
 const accepted = eq(friendships.status, 'accepted');
+
+/** A ride, or an activity that is doubted or voided, is not shown to friends as a run. */
+const isOnFoot = sql`coalesce(${activities.zeroReason}, '') not in ('too_fast', 'inconsistent', 'voided')`;
+const isSuspended = isNotNull(users.suspensionReason);
 
 const cheerColumns = (db: Db, userId: string) => ({
   cheerCount: db.$count(cheers, eq(cheers.activityId, activities.id)),
@@ -27,12 +31,14 @@ const cheerColumns = (db: Db, userId: string) => ({
 function newestOfFriends(userId: string, beforeAt: Date, beforeId: string, count: number) {
   const newestOf = (friendId: SQL, limit: number) => sql`
     select user_id, started_at, id from ${activities}
-    where user_id = ${friendId} and (started_at, id) < (${beforeAt.toISOString()}::timestamptz, ${beforeId}::uuid)
+    where user_id = ${friendId} and ${isOnFoot}
+      and (started_at, id) < (${beforeAt.toISOString()}::timestamptz, ${beforeId}::uuid)
     order by started_at desc, id desc limit ${limit}`;
   return sql`
     select newest.id from (
       select latest.user_id from ${friendships}, lateral (${newestOf(otherUserOf(userId), 1)}) latest
       where ${and(chosenBy(userId), accepted)}
+        and latest.user_id not in (select ${users.id} from ${users} where ${isSuspended})
       order by latest.started_at desc, latest.id desc limit ${count}
     ) active, lateral (${newestOf(sql`active.user_id`, count)}) newest
     order by newest.started_at desc, newest.id desc limit ${count}`;
@@ -77,7 +83,8 @@ export function cheer(
       .select({ id: activities.id })
       .from(activities)
       .innerJoin(friendships, and(ofPair(userId, activities.userId), accepted))
-      .where(eq(activities.id, activityId))
+      .innerJoin(users, and(eq(users.id, activities.userId), not(isSuspended)))
+      .where(and(eq(activities.id, activityId), isOnFoot))
       // Holds off a deletion until the cheer is stored.
       .for('key share', { of: activities });
     if (!friendsActivity) throw notFound('activity');

@@ -15,6 +15,7 @@ import {
   readHousePoints,
   type StoredHousePoints,
 } from '../scoring/houseTotals';
+import { anonymous, isNamedTo } from './visibility';
 
 const PAGE_SIZE = 50;
 
@@ -23,12 +24,13 @@ const publicUserJson = sql`json_build_object(${sql.join(
   sql`, `,
 )})`;
 
-// One preparedSql, so that the page, the caller's row and the Houses all come from one moment.
+// One query, so that the page, the caller's row and the Houses all come from one moment.
 const selectBoard = preparedSql<
   Record<'userId' | 'scope' | 'month' | 'afterId', string> & { afterPoints: number },
-  { rows: BoardRow[]; own: BoardRow; housePoints: StoredHousePoints }
+  { rows: (BoardRow & { isNamed: boolean })[]; own: BoardRow; housePoints: StoredHousePoints }
 >('read_board', (value) => {
   const month = value('month', 'text');
+  const userId = value('userId', 'uuid');
   const onBoard = sql`month = ${month} and board = (select board from caller)`;
   /** Whole bands are summed, and only the rest of the band that `points` is in is counted. */
   const runnersAbove = (points: SQL) => sql`(
@@ -41,7 +43,7 @@ const selectBoard = preparedSql<
     with caller as (
       select id, ${publicUserJson} as profile,
         case ${value('scope', 'text')} when 'community' then 'community' else house_id end as board
-      from users where id = ${value('userId', 'uuid')}
+      from users where id = ${userId}
     ), own as materialized (
       select coalesce(sum(points), 0)::int as total from runner_totals
       where ${onBoard} and user_id = (select id from caller)
@@ -59,8 +61,10 @@ const selectBoard = preparedSql<
       end as rank from page
     )
     select
-      (select coalesce(json_agg(json_build_object(
-          'rank', rank, 'points', points, 'user', (select ${publicUserJson} from users where id = user_id)
+      (select coalesce(json_agg((
+          select json_build_object(
+            'rank', rank, 'points', points, 'user', ${publicUserJson}, 'isNamed', ${isNamedTo(userId)}
+          ) from users where id = ranked.user_id
         ) order by points desc, user_id desc), '[]') from ranked) as rows,
       json_build_object('rank', 1 + ${runnersAbove(sql`own.total`)}, 'points', own.total, 'user', profile) as own,
       ${housePointsOf(month)} as "housePoints"
@@ -85,10 +89,16 @@ export async function readLeaderboard(
   const after = readCursor(cursor);
   const [board] = await selectBoard(db, { userId, scope, month, afterPoints: after.key, afterId: after.id });
   if (!board) throw signedOut();
+  const { rows, nextCursor } = pageOf(board.rows, PAGE_SIZE, (row) => ({ key: row.points, id: row.user.id }));
   return {
     month,
     houses: houseShares(allFourHouses(board.housePoints)),
     own: cursor ? null : board.own,
-    ...pageOf(board.rows, PAGE_SIZE, (row) => ({ key: row.points, id: row.user.id })),
+    rows: rows.map(({ rank, points, user, isNamed }) => ({
+      rank,
+      points,
+      user: isNamed ? user : anonymous(user),
+    })),
+    nextCursor,
   };
 }

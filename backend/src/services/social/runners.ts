@@ -3,7 +3,8 @@ import { and, desc, eq, like, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { friendships } from '../../db/schema/friendships';
 import { publicUserColumns, users } from '../../db/schema/users';
-import { chosenBy, ofPair, otherUserOf, relationFor } from '../social/friendships';
+import { awaiting, chosenBy, ofPair, otherUserOf, relationFor } from './friendships';
+import { isNamedTo } from './visibility';
 
 const MAX_MATCHES = 20;
 const MAX_RECEIVED_SHOWN = 200;
@@ -20,7 +21,9 @@ export async function findRunners({ db }: Context, userId: string, typed: string
     .select(runnerColumns)
     .from(users)
     .leftJoin(friendships, ofPair(userId, users.id))
-    .where(and(like(users.username, `${typed.replaceAll('_', '\\_')}%`), ne(users.id, userId)))
+    .where(
+      and(like(users.username, `${typed.replaceAll('_', '\\_')}%`), ne(users.id, userId), isNamedTo(userId)),
+    )
     // The prefix index's own order: with any other, every match would be sorted first.
     .orderBy(sql`${users.username} using ~<~`)
     .limit(MAX_MATCHES);
@@ -32,13 +35,10 @@ export async function readFriends({ db }: Context, userId: string): Promise<Runn
     db
       .select(runnerColumns)
       .from(friendships)
-      .innerJoin(users, eq(users.id, otherUserOf(userId)));
+      .innerJoin(users, and(eq(users.id, otherUserOf(userId)), isNamedTo(userId)));
   const [chosen, received] = await Promise.all([
     others().where(chosenBy(userId)),
-    others()
-      .where(and(eq(friendships.toUserId, userId), eq(friendships.status, 'pending')))
-      .orderBy(desc(friendships.createdAt))
-      .limit(MAX_RECEIVED_SHOWN),
+    others().where(awaiting(userId)).orderBy(desc(friendships.createdAt)).limit(MAX_RECEIVED_SHOWN),
   ]);
   return [...chosen, ...received]
     .map(({ user, friendship }) => ({ user, relation: relationFor(userId, friendship) }))
