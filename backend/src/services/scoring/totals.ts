@@ -1,9 +1,9 @@
 import type { HouseId } from '@charity/rules/houses';
 import { monthOf } from '@charity/rules/months';
-import { addsToTotals } from '../../db/runningTotals';
 import type { ActivityRow } from '../../db/schema/activities';
 import { bandOfPoints, houseTotals, rankBands, runnerTotals, SLOT_COUNT } from '../../db/schema/totals';
 import type { Db } from '../../db/types';
+import { addsToTotals } from './runningTotals';
 
 /** What is added to one runner's totals; negative to take away. */
 export interface Delta {
