@@ -1,6 +1,13 @@
-import { enrollInProgram, getProgram, listPrograms } from '@charity/rules/contract/programs';
+import {
+  enrollInProgram,
+  getProgram,
+  leaveProgram,
+  listPrograms,
+  markSession,
+  restartProgram,
+  type FollowedProgram,
+} from '@charity/rules/contract/programs';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { showError } from '../components/common/toast';
 import { api } from '../services/api';
 
 export const PROGRAMS_KEY = ['programs'] as const;
@@ -13,14 +20,30 @@ export function useProgram(id: string) {
   return useQuery({ queryKey: [...PROGRAMS_KEY, id], queryFn: () => api(getProgram, { params: { id } }) });
 }
 
-export function useEnroll(id: string) {
+function useProgramChange<Input = void>(id: string, send: (input: Input) => Promise<FollowedProgram>) {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: () => api(enrollInProgram, { params: { id } }),
-    onSuccess: (followed) => {
+    mutationFn: send,
+    // In turn, since each reply holds the whole progress and an older one must not land last.
+    scope: { id: `program/${id}` },
+    onSuccess: async (followed) => {
+      await client.cancelQueries({ queryKey: [...PROGRAMS_KEY, id] });
       client.setQueryData([...PROGRAMS_KEY, id], followed);
       void client.invalidateQueries({ queryKey: PROGRAMS_KEY, exact: true });
     },
-    onError: showError,
+    // The change may have been made, and only its reply lost.
+    onError: () => void client.invalidateQueries({ queryKey: PROGRAMS_KEY }),
   });
+}
+
+const ENROLLMENT_CALLS = { enroll: enrollInProgram, restart: restartProgram, leave: leaveProgram };
+
+export function useEnrollmentChange(id: string, action: keyof typeof ENROLLMENT_CALLS) {
+  return useProgramChange(id, () => api(ENROLLMENT_CALLS[action], { params: { id } }));
+}
+
+export function useMarkSession(id: string) {
+  return useProgramChange(id, ({ sessionId, done }: { sessionId: string; done: boolean }) =>
+    api(markSession, { params: { id, sessionId }, body: { done } }),
+  );
 }

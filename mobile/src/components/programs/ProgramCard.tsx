@@ -8,7 +8,8 @@ import { Icon, IconDisc, type IconName } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
 import { ProgramProgress } from './ProgramProgress';
 
-const ICONS: Record<ProgramLevel, IconName> = {
+/** A newer server may add a level. */
+const ICONS: Partial<Record<ProgramLevel, IconName>> = {
   beginner: 'footsteps-outline',
   '5k': 'flag-outline',
   '10k': 'speedometer-outline',
@@ -29,7 +30,7 @@ export function ProgramCard({ program: { title, level, weeks, progress }, locked
   return (
     <Card testID="program" onPress={onPress} style={{ padding: SPACE.lg }}>
       <Row gap="md">
-        <IconDisc name={ICONS[level]} size={44} tone={locked ? 'faint' : 'accent'} />
+        <IconDisc name={ICONS[level] ?? 'barbell-outline'} size={44} tone={locked ? 'faint' : 'accent'} />
         <Column fill>
           <AppText variant="heading">{title[language]}</AppText>
           <AppText variant="small" tone="faint">

@@ -5,67 +5,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
-import { Button } from '../common/Button';
 import { Card, Divider } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { Column, Row } from '../common/Stack';
+import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
-import { useSessionWords } from './useSessionWords';
+import { SessionRow, type SessionActions, type SessionState } from './SessionRow';
 
-interface SessionProps {
-  session: TrainingSession;
-  completed: boolean;
-  /** Left out until the runner follows the program. */
-  onStart?: (session: TrainingSession) => void;
-}
-
-function SessionRow({ session, completed, onStart }: SessionProps) {
-  const { t } = useTranslation();
-  const words = useSessionWords()(session);
-  const isRun = session.kind !== 'rest';
-  return (
-    <Column gap="xs" style={styles.padded} testID={`session-${session.id}`}>
-      <Row gap="sm">
-        <Column fill>
-          <AppText variant="label" tone="faint">
-            {t('programs.day', { day: session.day })} · {words.kind}
-          </AppText>
-          {isRun && <AppText variant="stat">{words.target}</AppText>}
-        </Column>
-        {isRun && completed && <Badge icon="checkmark" tone="good" label={t('programs.done')} />}
-        {isRun && !completed && onStart && (
-          <Button
-            size="small"
-            look="secondary"
-            label={t('programs.start')}
-            aria-label={t('programs.startSession', { when: words.when })}
-            onPress={() => onStart(session)}
-          />
-        )}
-      </Row>
-      {words.intervals && <AppText variant="label">{words.intervals}</AppText>}
-      {words.notes !== '' && (
-        <AppText variant="small" tone="muted">
-          {words.notes}
-        </AppText>
-      )}
-    </Column>
-  );
-}
-
-interface Props extends Pick<SessionProps, 'onStart'> {
+interface Props {
   week: number;
   sessions: TrainingSession[];
-  completedIds: string[];
+  stateOf: (session: TrainingSession) => SessionState;
+  actions?: SessionActions;
   /** The current week is open until the reader chooses otherwise. */
   isCurrent: boolean;
 }
 
-export function WeekCard({ week, sessions, completedIds, isCurrent, onStart }: Props) {
+export function WeekCard({ week, sessions, stateOf, isCurrent, actions }: Props) {
   const { t } = useTranslation();
   const [chosenOpen, setChosenOpen] = useState<boolean>();
   const open = chosenOpen ?? isCurrent;
+  const completedIds = sessions.filter((session) => stateOf(session) !== 'todo').map(({ id }) => id);
   const { completed, total } = progressOf(sessions, completedIds);
   return (
     <Card flush>
@@ -75,7 +34,7 @@ export function WeekCard({ week, sessions, completedIds, isCurrent, onStart }: P
             {t('programs.week', { week })}
           </AppText>
           <AppText variant="label" tone={completed === total ? 'good' : 'faint'}>
-            {onStart ? `${completed}/${total}` : t('programs.sessions', { count: total })}
+            {actions ? `${completed}/${total}` : t('programs.sessions', { count: total })}
           </AppText>
           <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="faint" />
         </Row>
@@ -84,7 +43,7 @@ export function WeekCard({ week, sessions, completedIds, isCurrent, onStart }: P
         sessions.map((session) => (
           <Fragment key={session.id}>
             <Divider />
-            <SessionRow session={session} completed={completedIds.includes(session.id)} onStart={onStart} />
+            <SessionRow session={session} state={stateOf(session)} actions={actions} />
           </Fragment>
         ))}
     </Card>

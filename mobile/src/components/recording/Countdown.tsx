@@ -12,7 +12,7 @@ export function Countdown({ seconds, onCancel }: { seconds: number; onCancel: ()
     <Column fill gap="lg" style={{ paddingHorizontal: GUTTER, paddingBottom: SPACE.md }}>
       <Column fill align="center" justify="center" style={stage}>
         <AppText variant="title" tone="onBrand">
-          {t('recording.getReady')}
+          {t('live.getReady')}
         </AppText>
         <AppText variant="countdown" tone="onBrand" aria-live="assertive">
           {seconds}

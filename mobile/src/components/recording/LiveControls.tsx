@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, Platform, StyleSheet } from 'react-native';
+import { Animated, Easing, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { tint } from '../../theme/palettes';
 import { themedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACE } from '../../theme/tokens';
@@ -11,6 +11,8 @@ import { Touchable, type TouchableProps } from '../common/Touchable';
 
 const DISC = 84;
 const HOLD_MS = 1200;
+/** On a narrower phone, centred discs would touch the control beside them. */
+const CENTRED_FROM_WIDTH = 360;
 
 interface DiscProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
@@ -43,10 +45,13 @@ interface Props {
   onFinish: () => void;
   /** Finish was only tapped, which is also all that a screen reader or a keyboard can do. */
   onAskToFinish: () => void;
+  /** A lesser control, at the edge. */
+  aside: ReactNode;
 }
 
-export function LiveControls({ paused, onPause, onResume, onFinish, onAskToFinish }: Props) {
+export function LiveControls({ paused, onPause, onResume, onFinish, onAskToFinish, aside }: Props) {
   const { t } = useTranslation();
+  const narrow = useWindowDimensions().width < CENTRED_FROM_WIDTH;
   const [held] = useState(() => new Animated.Value(0));
   const fillTo = (toValue: number, duration: number) =>
     Animated.timing(held, {
@@ -57,27 +62,31 @@ export function LiveControls({ paused, onPause, onResume, onFinish, onAskToFinis
     }).start();
   return (
     <>
-      <Row gap="xxl" justify="center">
-        <Disc
-          icon={paused ? 'play' : 'pause'}
-          label={t(paused ? 'recording.resume' : 'recording.pause')}
-          orange={paused}
-          onPress={paused ? onResume : onPause}
-        />
-        <Disc
-          orange
-          icon="stop"
-          label={t('recording.finish')}
-          progress={held}
-          delayLongPress={HOLD_MS}
-          onPressIn={() => fillTo(1, HOLD_MS)}
-          onPressOut={() => fillTo(0, 150)}
-          onLongPress={onFinish}
-          onPress={onAskToFinish}
-        />
+      <Row>
+        <Row fill>{aside}</Row>
+        <Row gap={narrow ? 'md' : 'xxl'}>
+          <Disc
+            icon={paused ? 'play' : 'pause'}
+            label={t(paused ? 'live.resume' : 'live.pause')}
+            orange={paused}
+            onPress={paused ? onResume : onPause}
+          />
+          <Disc
+            orange
+            icon="stop"
+            label={t('live.finish')}
+            progress={held}
+            delayLongPress={HOLD_MS}
+            onPressIn={() => fillTo(1, HOLD_MS)}
+            onPressOut={() => fillTo(0, 150)}
+            onLongPress={onFinish}
+            onPress={onAskToFinish}
+          />
+        </Row>
+        {!narrow && <Row fill />}
       </Row>
-      <AppText variant="caption" tone="faint" centered style={{ marginTop: SPACE.xs }}>
-        {t('recording.holdHint')}
+      <AppText variant="label" tone="muted" centered style={{ marginTop: SPACE.xs }}>
+        {t('live.holdHint')}
       </AppText>
     </>
   );

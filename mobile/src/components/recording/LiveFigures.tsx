@@ -2,11 +2,12 @@ import { formatElapsed, formatTimePerKm, paceSecPerKm } from '@charity/rules/for
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
+import type { Tone } from '../../theme/palettes';
 import { themedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { Row } from '../common/Stack';
-import { StatRow } from '../common/StatRow';
+import { Column, Row } from '../common/Stack';
+import { Figure } from './Figure';
 
 /** Over a few metres, an average pace is all noise. */
 const LEAST_AVERAGED_M = 50;
@@ -15,9 +16,36 @@ interface Props {
   distanceM: number;
   seconds: number;
   currentSecPerKm: number;
+  points: number;
+  /** The clock has stopped, which its cell then shows from afar. */
+  stopped: boolean;
+  /** A session's timer leads, so the distance gives it room. */
+  compact: boolean;
 }
 
-export function LiveFigures({ distanceM, seconds, currentSecPerKm }: Props) {
+interface CellProps {
+  label: string;
+  value: string;
+  testID?: string;
+  tone?: Tone;
+  stopped?: boolean;
+}
+
+function Cell({ label, value, testID, tone, stopped }: CellProps) {
+  const styles = useStyles();
+  return (
+    <Column accessible fill align="center" style={[styles.cell, stopped && styles.stopped]}>
+      <Figure variant="liveStat" tone={stopped ? 'onBrand' : tone} testID={testID}>
+        {value}
+      </Figure>
+      <AppText variant="section" tone={stopped ? 'onBrand' : 'muted'} centered maxFontSizeMultiplier={1.4}>
+        {label}
+      </AppText>
+    </Column>
+  );
+}
+
+export function LiveFigures({ distanceM, seconds, currentSecPerKm, points, stopped, compact }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -25,30 +53,40 @@ export function LiveFigures({ distanceM, seconds, currentSecPerKm }: Props) {
   return (
     <>
       <Row accessible gap="sm" align="baseline" justify="center">
-        <AppText variant="hero" testID="live-distance">
+        <Figure variant={compact ? 'hero' : 'live'} testID="live-distance">
           {format.km(distanceM)}
-        </AppText>
-        <AppText variant="figure" tone="faint">
+        </Figure>
+        <AppText variant="figure" tone="muted">
           {t('common.km')}
         </AppText>
       </Row>
       <View style={styles.grid}>
-        <StatRow
-          stats={[
-            { label: t('common.time'), value: formatElapsed(seconds), testID: 'live-time' },
-            {
-              label: t('recording.currentPace'),
-              value: formatTimePerKm(currentSecPerKm),
-              testID: 'live-pace',
-            },
-            { label: t('recording.averagePace'), value: formatTimePerKm(average) },
-          ]}
-        />
+        <View style={styles.line}>
+          <Cell
+            label={t('common.time')}
+            value={formatElapsed(seconds)}
+            testID="live-time"
+            stopped={stopped}
+          />
+          <Cell label={t('live.currentPace')} value={formatTimePerKm(currentSecPerKm)} testID="live-pace" />
+        </View>
+        <View style={styles.line}>
+          <Cell
+            label={t('common.points')}
+            value={format.integer(points)}
+            testID="live-points"
+            tone="accent"
+          />
+          <Cell label={t('live.averagePace')} value={formatTimePerKm(average)} />
+        </View>
       </View>
     </>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  grid: { paddingVertical: SPACE.md, borderRadius: RADIUS.lg, backgroundColor: palette.inset },
+  grid: { gap: 2, borderRadius: RADIUS.lg, overflow: 'hidden' },
+  line: { flexDirection: 'row', gap: 2 },
+  cell: { paddingVertical: SPACE.sm, backgroundColor: palette.inset },
+  stopped: { backgroundColor: palette.paused },
 }));

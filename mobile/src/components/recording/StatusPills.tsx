@@ -31,7 +31,7 @@ export function GpsPill({ signal }: { signal: GpsSignal | 'lost' }) {
         ))}
       </Row>
       <AppText variant="label" tone={signal === 'lost' ? tone : 'text'}>
-        {t(`recording.gps.${signal}`)}
+        {t(`live.gps.${signal}`)}
       </AppText>
     </Row>
   );

@@ -2,18 +2,25 @@ import { LANGUAGES } from '@charity/rules/format';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../components/common/Section';
 import { Segmented } from '../../components/common/Segmented';
-import { SettingsGroup, SettingsRow } from '../../components/common/Settings';
+import { SettingsGroup, SettingsRow, SwitchRow } from '../../components/common/Settings';
 import { showError } from '../../components/common/toast';
 import { changePreferences, usePreferencesStore } from '../../stores/preferencesStore';
 import { THEME_CHOICES } from '../../theme/ThemeProvider';
 
 export function PreferenceSettings() {
   const { t } = useTranslation();
-  const { theme, language } = usePreferencesStore();
+  const { theme, language, voice } = usePreferencesStore();
   const change: typeof changePreferences = (preferences) => changePreferences(preferences).catch(showError);
   return (
     <Section title={t('account.profile.preferences')}>
       <SettingsGroup>
+        <SwitchRow
+          icon="volume-high-outline"
+          label={t('live.setting')}
+          hint={t('live.settingHint')}
+          value={voice}
+          onChange={(value) => void change({ voice: value })}
+        />
         <SettingsRow icon="contrast-outline" label={t('account.profile.theme')}>
           <Segmented
             orange

@@ -1,5 +1,3 @@
-import type { TrainingSession } from '@charity/rules/contract/programs';
-import { progressOf } from '@charity/rules/programs';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -7,36 +5,34 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
+import { showError } from '../../components/common/toast';
 import { ProgramProgress } from '../../components/programs/ProgramProgress';
-import { useSessionWords } from '../../components/programs/useSessionWords';
+import type { SessionActions } from '../../components/programs/SessionRow';
 import { WeekCard } from '../../components/programs/WeekCard';
 import { useProgramsUnlocked } from '../../hooks/useProgramsUnlocked';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useFormat } from '../../i18n/useFormat';
 import { PLAN_KEY } from '../../queries/plans';
-import { PROGRAMS_KEY, useEnroll, useProgram } from '../../queries/programs';
+import { PROGRAMS_KEY, useEnrollmentChange, useMarkSession, useProgram } from '../../queries/programs';
 import type { ScreenProps } from '../../types/navigation';
+import { EnrollmentActions } from './EnrollmentActions';
+import { useProgramProgress } from './useProgramProgress';
+import { useStartSession } from './useStartSession';
 
-function UnlockedProgram({ navigation, route }: ScreenProps<'Program'>) {
+function UnlockedProgram({ id }: { id: string }) {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const wordsOf = useSessionWords();
-  const query = useProgram(route.params.id);
-  const enroll = useEnroll(route.params.id);
+  const query = useProgram(id);
+  const enroll = useEnrollmentChange(id, 'enroll');
+  const mark = useMarkSession(id);
+  const start = useStartSession();
   const enrollment = query.data?.enrollment;
-  const completedIds = enrollment?.completedSessionIds ?? [];
-  const { next, ...progress } = progressOf(query.data?.program.sessions ?? [], completedIds);
-
-  function start(session: TrainingSession) {
-    const { when, kind, intervals, notes } = wordsOf(session);
-    navigation.navigate('Record', {
-      sessionId: session.id,
-      sessionLabel: `${when} · ${kind}`,
-      sessionNotes: [intervals, notes].filter(Boolean).join('\n'),
-      ...(session.targetDistanceM && { targetDistanceM: session.targetDistanceM }),
-      ...(session.targetSeconds && { targetSeconds: session.targetSeconds }),
-    });
-  }
+  const { next, stateOf, ...progress } = useProgramProgress(query.data);
+  const actions: SessionActions = {
+    start,
+    mark: (change) => void mark.mutateAsync(change).catch(showError),
+    markingId: mark.isPending ? mark.variables.sessionId : undefined,
+  };
 
   const footer = enrollment ? (
     next && <Button size="large" icon="play" label={t('programs.startNext')} onPress={() => start(next)} />
@@ -45,7 +41,7 @@ function UnlockedProgram({ navigation, route }: ScreenProps<'Program'>) {
       size="large"
       label={t('programs.enroll')}
       busy={enroll.isPending}
-      onPress={() => enroll.mutate()}
+      onPress={() => enroll.mutate(undefined, { onError: showError })}
     />
   );
   return (
@@ -65,11 +61,12 @@ function UnlockedProgram({ navigation, route }: ScreenProps<'Program'>) {
                 key={week}
                 week={week}
                 sessions={sessions.filter((session) => session.week === week)}
-                completedIds={completedIds}
+                stateOf={stateOf}
                 isCurrent={week === next?.week}
-                onStart={enrollment ? start : undefined}
+                actions={enrollment ? actions : undefined}
               />
             ))}
+            {enrollment && <EnrollmentActions programId={id} />}
           </>
         )}
       </QueryView>
@@ -77,10 +74,10 @@ function UnlockedProgram({ navigation, route }: ScreenProps<'Program'>) {
   );
 }
 
-export function ProgramScreen(props: ScreenProps<'Program'>) {
+export function ProgramScreen({ navigation, route }: ScreenProps<'Program'>) {
   const { t } = useTranslation();
   useRefreshOnFocus(PROGRAMS_KEY, PLAN_KEY);
-  if (useProgramsUnlocked()) return <UnlockedProgram {...props} />;
+  if (useProgramsUnlocked()) return <UnlockedProgram id={route.params.id} />;
   return (
     <Screen title={t('programs.program')}>
       <EmptyState
@@ -88,7 +85,7 @@ export function ProgramScreen(props: ScreenProps<'Program'>) {
         title={t('plans.errors.solidaire_needed')}
         message={t('programs.progressKept')}
       >
-        <Button label={t('programs.unlock')} onPress={() => props.navigation.navigate('Plans')} />
+        <Button label={t('programs.unlock')} onPress={() => navigation.navigate('Plans')} />
       </EmptyState>
     </Screen>
   );

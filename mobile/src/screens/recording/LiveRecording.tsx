@@ -1,5 +1,6 @@
+import { timerOf } from '@charity/rules/cues/moment';
 import { isUsable } from '@charity/rules/recording/fix';
-import { gpsSignal, liveSeconds, liveState } from '@charity/rules/recording/live';
+import { gpsSignal, liveHint, liveSeconds, liveState } from '@charity/rules/recording/live';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/common/Dialog';
@@ -9,9 +10,8 @@ import { Countdown } from '../../components/recording/Countdown';
 import { LiveControls } from '../../components/recording/LiveControls';
 import { LiveFigures } from '../../components/recording/LiveFigures';
 import { RecordLayout } from '../../components/recording/RecordLayout';
+import { SessionPanel } from '../../components/recording/SessionPanel';
 import { GpsPill, PausedPill } from '../../components/recording/StatusPills';
-import { TrainingCard } from '../../components/recording/TrainingCard';
-import { useLocationAccess } from '../../hooks/useLocationAccess';
 import { useNow } from '../../hooks/useNow';
 import { buzzSuccess, tick } from '../../services/haptics';
 import type { RecordingSnapshot } from '../../services/recording/recording';
@@ -21,29 +21,26 @@ import {
   pauseRecording,
   resumeRecording,
 } from '../../stores/recordingStore';
-import { AccessProblem } from './AccessProblem';
+import { LiveNotices } from '../live/LiveNotices';
+import { LivePrayerLine } from '../live/LivePrayerLine';
+import { MuteButton } from '../live/MuteButton';
+import { useLivePoints } from '../live/useLivePoints';
 
 const withFeedback = (action: () => Promise<void>, feedback: () => void) => () => {
   feedback();
   action().catch(showError);
 };
 
-/** A switched-off setting looks like a lost signal, so it is ruled out first. */
-function SignalProblem({ lost }: { lost: boolean }) {
-  const { t } = useTranslation();
-  const { access, askAgain } = useLocationAccess(true);
-  if (access && access !== 'granted') return <AccessProblem access={access} onAskAgain={askAgain} />;
-  return lost && <Notice tone="caution" icon="locate" message={t('recording.gpsLostHint')} />;
-}
-
 export function LiveRecording({ recording }: { recording: RecordingSnapshot }) {
   const { t } = useTranslation();
-  const { header, reading, latestFix, writeFailed } = recording;
+  const { header, reading, latestFix } = recording;
+  const { training } = header;
   const [askingToFinish, setAskingToFinish] = useState(false);
   const clockNow = useNow(500);
   const now = header.simulated ? reading.clockAt : clockNow;
   const state = liveState(reading, now);
-  const seconds = liveSeconds(reading, now);
+  const points = useLivePoints(recording);
+  const runner = latestFix && isUsable(latestFix) ? latestFix : reading.sketch.at(-1)?.at(-1);
   const finish = withFeedback(finishRecording, buzzSuccess);
 
   const secondsToStart = Math.ceil((header.startedAt - now) / 1000);
@@ -54,12 +51,12 @@ export function LiveRecording({ recording }: { recording: RecordingSnapshot }) {
   const pills = (
     <>
       <GpsPill signal={state === 'gps_lost' ? 'lost' : gpsSignal(latestFix, now)} />
-      {state === 'paused' && <PausedPill label={t('recording.paused')} />}
-      {state === 'auto_paused' && <PausedPill label={t('recording.autoPaused')} />}
+      {state === 'paused' && <PausedPill label={t('live.paused')} />}
+      {state === 'auto_paused' && <PausedPill label={t('live.autoPaused')} />}
     </>
   );
   const controls = header.simulated ? (
-    <Notice icon="flask" message={t('recording.simulating')} />
+    <Notice icon="flask" message={t('live.simulating')} />
   ) : (
     <LiveControls
       paused={state === 'paused'}
@@ -67,38 +64,35 @@ export function LiveRecording({ recording }: { recording: RecordingSnapshot }) {
       onResume={withFeedback(resumeRecording, tick)}
       onFinish={finish}
       onAskToFinish={() => setAskingToFinish(true)}
+      aside={<MuteButton />}
     />
   );
 
   return (
-    <RecordLayout
-      segments={reading.sketch}
-      runner={latestFix && isUsable(latestFix) ? latestFix : reading.sketch.at(-1)?.at(-1)}
-      pills={pills}
-      controls={controls}
-    >
-      {writeFailed && (
-        <Notice
-          tone="bad"
-          title={t('recording.writeFailed.title')}
-          message={t('recording.writeFailed.message')}
+    <RecordLayout segments={reading.sketch} runner={runner} pills={pills} controls={controls}>
+      <LiveNotices recording={recording} state={state} hint={liveHint(reading, now)} />
+      {!header.simulated && <LivePrayerLine position={runner ?? null} />}
+      {training && (
+        <SessionPanel
+          training={training}
+          timer={timerOf(training, reading, now)}
+          distanceM={reading.distanceM}
         />
       )}
       <LiveFigures
         distanceM={reading.distanceM}
-        seconds={seconds}
+        seconds={liveSeconds(reading, now)}
         currentSecPerKm={state === 'moving' ? reading.paceSecPerKm : 0}
+        points={points}
+        stopped={state === 'paused' || state === 'auto_paused'}
+        compact={training !== undefined}
       />
-      {(state === 'gps_lost' || recording.recovered) && <SignalProblem lost={state === 'gps_lost'} />}
-      {header.training && (
-        <TrainingCard training={header.training} distanceM={reading.distanceM} seconds={seconds} />
-      )}
       {askingToFinish && (
         <ConfirmDialog
-          title={t('recording.askToFinish.title')}
-          message={t('recording.askToFinish.message')}
-          confirmLabel={t('recording.askToFinish.confirm')}
-          cancelLabel={t('recording.askToFinish.cancel')}
+          title={t('live.askToFinish.title')}
+          message={t('live.askToFinish.message')}
+          confirmLabel={t('live.askToFinish.confirm')}
+          cancelLabel={t('live.askToFinish.cancel')}
           onConfirm={finish}
           onClose={() => setAskingToFinish(false)}
         />

@@ -2,9 +2,7 @@ import { Platform } from 'react-native';
 
 // expo-audio, as its AudioModule.swift and AudioModule.kt behave.
 
-/** On the global object, because a phone's audio outlives a kill of the app. */
-export const audio = (globalThis.phoneAudio ??= { music: 'playing' });
-audio.mode = {};
+export const audio = { music: 'playing', mode: {} };
 let isEnabled = true;
 
 function takeFocus() {

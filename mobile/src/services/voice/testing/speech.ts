@@ -3,8 +3,8 @@ import { audio } from './audio';
 
 // expo-speech, as its SpeechModule.swift and SpeechModule.kt behave.
 
-/** `heard` has what was spoken to its end, and what the music did meanwhile. It outlives a kill of the app. */
-export const voice = (globalThis.phoneVoice ??= { heard: [], engine: 'ready' });
+/** `heard` has what was spoken to its end, and what the music did meanwhile. */
+export const voice = { heard: [], engine: 'ready' };
 
 export function speak(text, { language, onDone, onError }) {
   if (voice.engine === 'shut down') return;
