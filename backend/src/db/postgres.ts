@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { describeError } from '../core/describeError';
 import { StartupError } from '../core/startupError';
+import { onConnection } from './prepared';
 import type { Db, OpenDatabase } from './types';
 
 const OPTIONS = { casing: 'snake_case' } as const;
@@ -27,7 +28,9 @@ export async function connectPostgres(url: string): Promise<OpenDatabase> {
     const client = await pool.connect();
     const connection = byConnection.get(client) ?? drizzle(client, OPTIONS);
     byConnection.set(client, connection);
-    return connection.transaction(work, config).finally(() => client.release());
+    return connection
+      .transaction((tx) => work(onConnection(connection, tx)), config)
+      .finally(() => client.release());
   };
 
   try {

@@ -1,8 +1,8 @@
 import { errorReply } from '@charity/rules/contract/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller, Context } from '../core/context';
-import { refusal, signedOut } from '../core/refusals';
 import { bearerToken, type Route } from '../routes/route';
+import { refusalOfToken, requireAccess } from '../services/accounts/access';
 import { findCaller } from '../services/accounts/sessions';
 import { createRateLimits } from './rateLimits';
 
@@ -43,16 +43,15 @@ export async function registerApi(app: FastifyInstance, ctx: Context, routes: Ro
 
     // This runs before the body is read, so a stranger cannot make the server take in an upload.
     async function admit(request: FastifyRequest, reply: FastifyReply) {
-      const token = access !== 'public' && bearerToken(request);
-      if (token) request.caller = await findCaller(ctx, token);
+      const token = access === 'public' ? '' : bearerToken(request);
+      const caller = token ? await findCaller(ctx, token) : undefined;
+      request.caller = caller;
       await checkRate(request, reply, route.isCostly ?? false);
       // Phones compare their clock with the date, which is that of the clock that scores their runs.
       void reply.headers({ 'cache-control': 'no-store', date: ctx.clock.now().toUTCString() });
       if (access === 'public') return;
-      if (!request.caller) throw signedOut();
-      if (access === 'operator' && !request.caller.isOperator) {
-        throw refusal(403, 'operators_only', 'Only an operator can do this.');
-      }
+      if (!caller) throw await refusalOfToken(ctx, token);
+      requireAccess(ctx, route.endpoint, caller);
     }
 
     app.route({

@@ -1,9 +1,6 @@
-import type { CheckedInputOf, Endpoint, ReplyOf } from '@charity/rules/contract/endpoint';
+import type { CheckedInputOf, Endpoint, RawEndpoint, ReplyOf } from '@charity/rules/contract/endpoint';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Caller, Context, Operator, Warn } from '../core/context';
-
-/** A call whose answer is not JSON, or whose body the handler reads itself (multipart). */
-export type RawEndpoint = Omit<Endpoint, 'response'>;
 
 interface CallerByAccess {
   public: undefined;
@@ -11,7 +8,7 @@ interface CallerByAccess {
   operator: Operator;
 }
 
-type Call<E extends RawEndpoint> = CheckedInputOf<E & Pick<Endpoint, 'response'>> & {
+type Call<E extends RawEndpoint> = CheckedInputOf<E> & {
   user: CallerByAccess[E['access']];
   request: FastifyRequest;
   reply: FastifyReply;

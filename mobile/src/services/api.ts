@@ -1,6 +1,12 @@
 import { checkReply } from '@charity/rules/contract/checkReply';
-import { requestFor, type Endpoint, type InputArgs, type ReplyOf } from '@charity/rules/contract/endpoint';
-import { ApiError, readReply, unreachable } from '@charity/rules/contract/errors';
+import {
+  requestFor,
+  type Endpoint,
+  type InputArgs,
+  type RawEndpoint,
+  type ReplyOf,
+} from '@charity/rules/contract/endpoint';
+import { ApiError, readRefusal, readReply, unreachable } from '@charity/rules/contract/errors';
 import { SERVER_URL } from '../config/server';
 import { markOffline } from './connection';
 import { noteServerTime } from './serverClock';
@@ -12,7 +18,9 @@ const WRITE_TIMEOUT_MS = 60_000;
 /** The full address of a path that the server gave, such as an avatar's. */
 export const serverUrl = (path: string) => SERVER_URL + path;
 
-async function send({ method, url, json }: ReturnType<typeof requestFor>, token: string | null) {
+type Request = ReturnType<typeof requestFor>;
+
+async function send({ method, url, json }: Request, token: string | null) {
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS);
   try {
@@ -45,25 +53,44 @@ async function tokenOf(accountId: string | null): Promise<string | null> {
 }
 
 /** Calls the server for one account, and never with another's token. Every failure is an ApiError. */
-export async function apiAs<E extends Endpoint>(
+async function exchange<Reply>(
   accountId: string | null,
-  target: E,
-  ...input: InputArgs<E>
-): Promise<ReplyOf<E>> {
-  const token = target.access === 'public' ? null : await tokenOf(accountId);
-  const { status, date, text } = await send(requestFor(target, ...input), token);
+  { access }: Pick<Endpoint, 'access'>,
+  request: Request,
+  read: (status: number, text: string) => Reply,
+): Promise<Reply> {
+  const token = access === 'public' ? null : await tokenOf(accountId);
+  const { status, date, text } = await send(request, token);
   try {
-    const reply = checkReply(target, readReply(status, text));
+    const reply = read(status, text);
     noteServerTime(date);
     return reply;
   } catch (error) {
     if (error instanceof ApiError && error.status === 0) markOffline();
-    const sessionRefused = error instanceof ApiError && error.status === 401 && target.access !== 'public';
+    const sessionRefused = error instanceof ApiError && error.status === 401 && access !== 'public';
     if (sessionRefused && accountId !== null && accountId === currentAccountId()) await endSession();
     throw error;
   }
 }
 
+export function apiAs<E extends Endpoint>(
+  accountId: string | null,
+  target: E,
+  ...input: InputArgs<E>
+): Promise<ReplyOf<E>> {
+  return exchange(accountId, target, requestFor(target, ...input), (status, text) =>
+    checkReply(target, readReply(status, text)),
+  );
+}
+
 export function api<E extends Endpoint>(target: E, ...input: InputArgs<E>): Promise<ReplyOf<E>> {
   return apiAs(currentAccountId(), target, ...input);
+}
+
+/** For a reply that is a file rather than JSON. The caller checks that it is the file that it asked for. */
+export function apiText<E extends RawEndpoint>(target: E, ...input: InputArgs<E>): Promise<string> {
+  return exchange(currentAccountId(), target, requestFor(target, ...input), (status, text) => {
+    if (status >= 400) throw readRefusal(status, text);
+    return text;
+  });
 }

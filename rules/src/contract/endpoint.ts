@@ -13,21 +13,24 @@ export interface Endpoint {
   response: z.ZodType;
 }
 
+/** A call whose answer is not JSON, or whose body the server's handler reads itself (multipart). */
+export type RawEndpoint = Omit<Endpoint, 'response'>;
+
 export const endpoint = <const E extends Endpoint>(definition: E): E => definition;
 
 type Part = 'params' | 'query' | 'body';
 
 /** What a client sends. */
-export type InputOf<E extends Endpoint> = { [P in Part & keyof E]: z.input<E[P]> };
+export type InputOf<E extends RawEndpoint> = { [P in Part & keyof E]: z.input<E[P]> };
 /** What a route receives once it is checked. */
-export type CheckedInputOf<E extends Endpoint> = { [P in Part & keyof E]: z.output<E[P]> };
+export type CheckedInputOf<E extends RawEndpoint> = { [P in Part & keyof E]: z.output<E[P]> };
 export type ReplyOf<E extends Endpoint> = z.output<E['response']>;
 /** The input argument of a client call, left out when the endpoint takes nothing. */
-export type InputArgs<E extends Endpoint> = keyof InputOf<E> extends never ? [] : [InputOf<E>];
+export type InputArgs<E extends RawEndpoint> = keyof InputOf<E> extends never ? [] : [InputOf<E>];
 
 type Values = Record<string, string | number | boolean | undefined>;
 
-export function requestFor<E extends Endpoint>(target: E, ...[input]: InputArgs<E>) {
+export function requestFor<E extends RawEndpoint>(target: E, ...[input]: InputArgs<E>) {
   const {
     params = {},
     query = {},

@@ -37,10 +37,14 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Returns a reply's JSON or throws its refusal. A page from a proxy or a Wi-Fi portal counts as no answer. */
+/** A page from a proxy or a Wi-Fi portal counts as no answer. */
+export function readRefusal(status: number, text: string): ApiError {
+  const refusal = errorReply.safeParse(parseJson(text));
+  return refusal.success ? new ApiError(status, refusal.data) : unreachable(refusal.error);
+}
+
+/** Returns a reply's JSON or throws its refusal. */
 export function readReply(status: number, text: string): unknown {
-  const body = parseJson(text);
-  if (status < 400) return body;
-  const refusal = errorReply.safeParse(body);
-  throw refusal.success ? new ApiError(status, refusal.data) : unreachable(refusal.error);
+  if (status >= 400) throw readRefusal(status, text);
+  return parseJson(text);
 }

@@ -11,6 +11,7 @@ import { ACTIVITIES_KEY } from '../../queries/activities';
 import { LEADERBOARDS_KEY } from '../../queries/leaderboards';
 import { POINTS_KEY } from '../../queries/points';
 import { RecentActivities } from '../activities/RecentActivities';
+import { NextSessionCard } from '../programs/NextSessionCard';
 import { StartButton } from '../recording/StartButton';
 import { NextReminderCard } from '../reminders/NextReminderCard';
 import { SampleNotice } from '../shell/SampleNotice';
@@ -38,6 +39,7 @@ export function HomeScreen() {
       <SampleNotice />
       <MonthPoints />
       <StartButton />
+      <NextSessionCard />
       <OwnHouseShare />
       <NextReminderCard />
       <RecentActivities />
