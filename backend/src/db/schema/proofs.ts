@@ -7,7 +7,6 @@ export const proofs = pgTable('proofs', {
   sha256: text().primaryKey(),
   mediaType: text().$type<ProofMediaType>().notNull(),
   sizeBytes: integer().notNull(),
-  bytes: bytesColumn(),
   uploadedAt: instantColumn().notNull(),
   isPublished: boolean().notNull().default(false),
   /** A draft's proof that release 1.0 stored with its hidden data. It cannot be published as it is. */
