@@ -59,7 +59,7 @@ test("the export holds the account's own records, routes and photo included", as
     signInCodes: [{ sentCount: 1 }],
   });
   const columns = Object.keys(getTableColumns(users));
-  expect(columns.filter((key) => !(key in exported.account))).toEqual(['avatarId', 'scoreVersion']);
+  expect(columns.filter((key) => !(key in exported.account))).toEqual(['avatarId']);
 });
 
 test('it holds no secret, and does not say who declined, blocked or reported the member', async () => {

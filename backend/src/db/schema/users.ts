@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { houseColumn, instantColumn } from '../columns';
 
 export const users = pgTable(
@@ -15,7 +15,6 @@ export const users = pgTable(
     houseId: houseColumn(),
     /** The first pick is not a change. */
     houseChangedAt: instantColumn(),
-    scoreVersion: integer().notNull().default(0),
     isPrivate: boolean().notNull().default(false),
     /** Set while an operator has the account suspended. */
     suspensionReason: text(),
