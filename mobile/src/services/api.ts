@@ -7,6 +7,7 @@ import {
   type ReplyOf,
 } from '@charity/rules/contract/endpoint';
 import { ApiError, readRefusal, readReply, unreachable } from '@charity/rules/contract/errors';
+import { exportMe } from '@charity/rules/contract/me';
 import { SERVER_URL } from '../config/server';
 import { markOffline } from './connection';
 import { noteServerTime } from './serverClock';
@@ -14,6 +15,8 @@ import { currentAccountId, endSession, sessionToken } from './session';
 
 const READ_TIMEOUT_MS = 15_000;
 const WRITE_TIMEOUT_MS = 60_000;
+/** An export can run to tens of megabytes. */
+const EXPORT_TIMEOUT_MS = 300_000;
 
 /** The full address of a path that the server gave, such as an avatar's. */
 export const serverUrl = (path: string) => SERVER_URL + path;
@@ -22,7 +25,8 @@ type Request = ReturnType<typeof requestFor>;
 
 async function send({ method, url, json }: Request, token: string | null) {
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS);
+  const readTimeoutMs = url === exportMe.path ? EXPORT_TIMEOUT_MS : READ_TIMEOUT_MS;
+  const timer = setTimeout(() => abort.abort(), method === 'GET' ? readTimeoutMs : WRITE_TIMEOUT_MS);
   try {
     const response = await fetch(serverUrl(url), {
       method,
@@ -85,6 +89,12 @@ export function apiAs<E extends Endpoint>(
 
 export function api<E extends Endpoint>(target: E, ...input: InputArgs<E>): Promise<ReplyOf<E>> {
   return apiAs(currentAccountId(), target, ...input);
+}
+
+/** For a token that is no longer the session's. */
+export async function apiWithToken<E extends Endpoint>(token: string | null, target: E, ...input: InputArgs<E>) {
+  const { status, text } = await send(requestFor(target, ...input), token);
+  return checkReply(target, readReply(status, text));
 }
 
 /** For a reply that is a file rather than JSON. The caller checks that it is the file that it asked for. */

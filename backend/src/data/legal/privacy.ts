@@ -27,7 +27,7 @@ Our hosting provider holds the database. Our mail provider receives your address
 
 ## How long, and your rights
 
-We keep your data until you delete it. In Profile you can correct it, download all of it, or delete your account. Deletion removes your account and activities at once. A paid period is kept without your name or address, because it brings a donation. Backups made earlier hold your data until they are deleted.
+We keep your data until you delete it. In Profile you can correct it, download all of it, or delete your account. Deletion removes your account and activities at once. Three things stay, without your name or address: the donations that your plan brought, our staff's log, and a scrambled copy of your sessions, by which your other devices learn to clear themselves. Backups made earlier hold your data until they are deleted.
 
 Write to us to use any other right that you have over your data. You can also complain to your data protection authority.`,
 
@@ -58,7 +58,7 @@ Notre hébergeur détient la base de données. Notre service de messagerie reço
 
 ## Durée de conservation et droits
 
-Nous conservons vos données jusqu’à ce que vous les supprimiez. Dans Profil, vous pouvez les corriger, toutes les télécharger ou supprimer votre compte. La suppression efface aussitôt le compte et les activités. Une période payée est conservée sans votre nom ni votre adresse, car elle donne lieu à un don. Les sauvegardes antérieures contiennent vos données jusqu’à leur suppression.
+Nous conservons vos données jusqu’à ce que vous les supprimiez. Dans Profil, vous pouvez les corriger, toutes les télécharger ou supprimer votre compte. La suppression efface aussitôt le compte et les activités. Trois éléments subsistent, sans votre nom ni votre adresse : les dons issus de votre abonnement, le journal de notre équipe et l’empreinte de vos sessions, qui permet à vos autres appareils d’effacer vos données. Les sauvegardes antérieures contiennent vos données jusqu’à leur suppression.
 
 Écrivez-nous pour exercer tout autre droit sur vos données. Vous pouvez aussi saisir votre autorité de protection des données.`,
 };
