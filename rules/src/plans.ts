@@ -1,5 +1,9 @@
 import type { PlanStatus, SupportPlanId } from './contract/plans';
 
+export function perPlan<T>(valueOf: (plan: SupportPlanId) => T): Record<SupportPlanId, T> {
+  return { essentiel: valueOf('essentiel'), solidaire: valueOf('solidaire') };
+}
+
 /** The expiry is checked too, because a plan read earlier may have lapsed since. */
 export function unlocksPrograms(
   { plan, planExpiresAt }: Pick<PlanStatus, 'plan' | 'planExpiresAt'>,

@@ -171,3 +171,21 @@ aside h2 {
     border-radius: 0;
   }
 }
+
+.member-link {
+  display: inline-flex;
+  flex-wrap: wrap;
+  align-content: center;
+  align-items: baseline;
+  column-gap: 8px;
+  min-height: var(--target);
+}
+.member-link:hover strong {
+  text-decoration: underline;
+}
+
+/* So that a long list does not push the action under it out of reach. */
+.rows.long {
+  max-height: 480px;
+  overflow-y: auto;
+}

@@ -1,12 +1,29 @@
 import {
   cancelPlan,
+  getPaymentOptions,
   getPlanStatus,
   listPlanPeriods,
   recordPaidPeriod,
   removePlanPeriod,
   reportEntitlement,
 } from '@charity/rules/contract/plans';
-import { addPaidPeriod, readPeriods, removePeriod } from '../services/plans/paidPlans';
+import {
+  getPlanSettings,
+  importPeriods,
+  listPaidPeriods,
+  MAX_IMPORT_MEGABYTES,
+  previewImport,
+  savePlanSettings,
+} from '@charity/rules/contract/subscribers';
+import { previewPeriods } from '../services/plans/import/preview';
+import {
+  addPaidPeriod,
+  addPaidPeriods,
+  readPaidPeriods,
+  readPeriods,
+  removePeriod,
+} from '../services/plans/paidPlans';
+import { readPaymentOptions, readPlanSettings, updatePlanSettings } from '../services/plans/planSettings';
 import { cancelRenewal, readPlanStatus, recordEntitlement } from '../services/plans/sandboxPlans';
 import { DONE, route } from './route';
 
@@ -20,4 +37,13 @@ export const planRoutes = [
     await removePeriod(ctx, user, params.id);
     return DONE;
   }),
+  route(getPaymentOptions, (ctx, { user }) => readPaymentOptions(ctx, user.id)),
+  route(getPlanSettings, (ctx) => readPlanSettings(ctx.db)),
+  route(savePlanSettings, (ctx, { user, body }) => updatePlanSettings(ctx, user, body)),
+  route(listPaidPeriods, (ctx, { query }) => readPaidPeriods(ctx, query.cursor)),
+  // As JSON, each quotation mark and line end of a file takes two bytes.
+  route(previewImport, (ctx, { body }) => previewPeriods(ctx, body.csv, body.dateOrder), {
+    bodyLimit: 2 * MAX_IMPORT_MEGABYTES * 2 ** 20,
+  }),
+  route(importPeriods, (ctx, { user, body }) => addPaidPeriods(ctx, user, body.periods)),
 ];

@@ -4,6 +4,8 @@ import { blocker, draft, terms } from '../fund/draft';
 import { partnerProfile } from '../fund/partnerProfile';
 import { MAX_PLEDGE_DAYS, pledges } from '../fund/pledge';
 import { byHouse, currency, decimal, figures, sha256Hex, statedProof } from '../fund/statement';
+import { HOUSE_IDS } from '../houses';
+import { withoutInvisibles } from '../invisibles';
 import { endpoint } from './endpoint';
 import { count, houseId, id, month, text, versioned } from './fields';
 import { publicText } from './publicText';
@@ -13,19 +15,21 @@ export const MAX_PROOFS_PER_PAYMENT = 10;
 export const MAX_PAYMENTS_PER_MONTH = 40;
 
 /** As a person typed it. Forms and the server both read it with `parseAmount` or `parsePercent`. */
-const typedNumber = z.string().max(40, 'This number is too long.');
-const website = z
-  .string()
-  .trim()
-  .max(200)
-  .transform((typed) => (typed === '' || typed.includes('://') ? typed : `https://${typed}`))
-  .pipe(
-    z.union([z.literal(''), z.httpUrl({ normalize: true })], 'Enter a web address, such as example.org.'),
-  );
+export const typedNumber = z.string().max(40, 'This number is too long.');
+export const webAddress = (maxLength: number) =>
+  z
+    .string()
+    .overwrite(withoutInvisibles)
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters.`)
+    .transform((typed) => (typed === '' || typed.includes('://') ? typed : `https://${typed}`))
+    .pipe(
+      z.union([z.literal(''), z.httpUrl({ normalize: true })], 'Enter a web address, such as example.org.'),
+    );
 
 export const typedPartner = z.object({
   name: publicText(0, 100),
-  website,
+  website: webAddress(200).pipe(publicText(0, 2000)),
   registrationNumber: publicText(0, 60).default(''),
   description: z.object({ en: publicText(0, 300), fr: publicText(0, 300) }).default({ en: '', fr: '' }),
 });
@@ -85,6 +89,8 @@ export const listFundMonths = endpoint({
         month,
         state: monthState,
         published: z.object({ revision: count, currency, paid: decimal, shortfall: decimal }).nullable(),
+        /** Under the pledge, for a month that has ended and is not published. */
+        deadline: z.object({ dueOn: z.iso.date(), isLate: z.boolean() }).nullable(),
       }),
     ),
   }),
@@ -109,7 +115,7 @@ export const fundMonth = versioned.extend({
 });
 export type FundMonth = z.infer<typeof fundMonth>;
 
-const MONTH_PATH = '/admin/api/fund/months/:month';
+export const MONTH_PATH = '/admin/api/fund/months/:month';
 const monthCall = { access: 'operator', params, response: fundMonth } as const;
 
 export const getFundMonth = endpoint({
@@ -131,8 +137,9 @@ export const closeMonth = endpoint({
   ...monthCall,
   method: 'POST',
   path: `${MONTH_PATH}/close`,
-  summary: 'Freeze points, rates, partners and subscriber counts',
-  body: versioned,
+  summary: 'Freeze points, rates, partners and subscriber counts (409 figures_changed)',
+  /** Live figures move without a new version, so the caller also names the `terms` that it showed. */
+  body: versioned.extend({ seen: terms.optional() }),
 });
 
 export const reopenMonth = endpoint({
@@ -150,6 +157,8 @@ export const savePayment = endpoint({
   summary: 'Record or edit a payment, under an id that the client makes up',
   params: params.extend({ id }),
   body: versioned.extend({
+    /** It may not replace another payment (409 payment_exists), and the same call repeated records it once. */
+    isNew: z.boolean().optional(),
     houseId,
     partner: publicText(1, 100),
     amount: typedNumber,
@@ -208,7 +217,10 @@ export const startRevision = endpoint({
   body: versioned.extend({
     kind: z.enum(['correction', 'late_payment']),
     /** For a month closed with a wrong rate or partner. Its points and subscriber counts stay frozen. */
-    useCurrentSettings: z.boolean().default(false),
+    useCurrentRates: z.boolean().optional(),
+    useCurrentPartners: z.array(houseId).max(HOUSE_IDS.length).optional(),
+    /** Stands for both, as release 1.0 sent them. */
+    useCurrentSettings: z.boolean().optional(),
   }),
 });
 

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { currency, decimal } from '../fund/statement';
+import { lengthInDays } from '../paidPeriods';
 import { pointConfig } from '../scoring/config';
 import { endpoint } from './endpoint';
 import { done, id, idParams, instant, planId, text } from './fields';
@@ -8,6 +10,7 @@ const MAX_PAID_DAYS = 400;
 
 export const supportPlanId = planId.exclude(['free']);
 export type SupportPlanId = z.infer<typeof supportPlanId>;
+export const byPlan = <T extends z.ZodType>(value: T) => z.object({ essentiel: value, solidaire: value });
 
 /** A sandbox period unlocks what its plan offers, but only a paid one counts as money. */
 const planSource = z.enum(['sandbox', 'paid']);
@@ -34,6 +37,24 @@ export const getPlanStatus = endpoint({
   response: planStatus,
 });
 
+const paymentOptions = z.object({
+  /** Names this member in a payment. Each `paymentUrl` carries it. */
+  reference: z.string(),
+  currency,
+  plans: byPlan(z.object({ price: decimal.nullable(), paymentUrl: z.string().nullable() })),
+  /** The stores restrict links to other ways of paying, so the phone apps show none of this without it. */
+  linksOnPhones: z.boolean(),
+});
+export type PaymentOptions = z.infer<typeof paymentOptions>;
+
+export const getPaymentOptions = endpoint({
+  method: 'GET',
+  path: '/me/plan/payment',
+  access: 'member',
+  summary: "Each plan's monthly price, and where this member can pay for it",
+  response: paymentOptions,
+});
+
 export const reportEntitlement = endpoint({
   method: 'POST',
   path: '/me/plan/sandbox',
@@ -51,7 +72,7 @@ export const cancelPlan = endpoint({
   response: planStatus,
 });
 
-const planPeriod = z.object({
+export const planPeriod = z.object({
   id,
   plan: supportPlanId,
   source: planSource,
@@ -62,9 +83,6 @@ const planPeriod = z.object({
   reference: z.string(),
 });
 export type PlanPeriod = z.infer<typeof planPeriod>;
-
-const lengthInDays = (period: { startsAt: string; endsAt: string }) =>
-  (Date.parse(period.endsAt) - Date.parse(period.startsAt)) / 86_400_000;
 
 export const paidPeriodInput = z
   .object({ plan: supportPlanId, startsAt: instant, endsAt: instant, reference: text(0, 200).default('') })

@@ -1,5 +1,5 @@
 import { HOUSE_IDS, perHouse, type HouseId } from '../houses';
-import { sumAmounts, toAmount, toMinor, type Currency } from './money';
+import { isZero, sumAmounts, toAmount, toMinor, type Currency } from './money';
 
 export interface Ledger {
   currency: Currency;
@@ -43,6 +43,15 @@ export function balancesOf(ledger: Ledger): { houses: Record<HouseId, Balance>; 
     houses,
     total: { owed: sum('owed'), paid: sum('paid'), shortfall: sum('shortfall'), surplus: sum('surplus') },
   };
+}
+
+/** What each House was paid over what it is owed, with a minus sign for a shortfall. */
+export function differencesOf(ledger: Ledger): Record<HouseId, string> {
+  const { houses } = balancesOf(ledger);
+  return perHouse((houseId) => {
+    const { shortfall, surplus } = houses[houseId];
+    return isZero(shortfall) ? surplus : `-${shortfall}`;
+  });
 }
 
 /** All-time totals, one per currency in the order first met: currencies are never converted or mixed. */

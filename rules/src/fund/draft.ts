@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { count, houseId as houseIdField } from '../contract/fields';
 import { HOUSE_IDS, HOUSE_NAMES, perHouse, type HouseId } from '../houses';
-import { balancesOf } from './balances';
+import { balancesOf, differencesOf } from './balances';
 import { changesBetween } from './changes';
-import { formatMoney, isZero } from './money';
+import { formatMoney, isZero, type Currency } from './money';
 import { directDonations, workOutPool } from './pool';
 import { splitPool } from './split';
 import {
@@ -16,15 +16,17 @@ import {
   statedProof,
   type Figures,
 } from './statement';
+import { parseAmount } from './typedNumbers';
+
+export const rates = z.object({ baseSharePct: decimal, solidaireExtraPct: decimal, directAmount: decimal });
+export type Rates = z.infer<typeof rates>;
 
 /** What closing a month freezes. */
-export const terms = z.object({
+export const terms = rates.extend({
   currency,
-  baseSharePct: decimal,
-  solidaireExtraPct: decimal,
-  directAmount: decimal,
   partners: byHouse(partner),
   points: byHouse(count),
+  /** Paid months of Solidaire, each of which brings one direct donation. */
   subscribers: byHouse(count),
 });
 export type Terms = z.infer<typeof terms>;
@@ -34,6 +36,18 @@ export const draftPayment = statedPayment.extend({
 });
 export type DraftPayment = z.infer<typeof draftPayment>;
 
+export type TypedPayment = Omit<DraftPayment, 'id' | 'proofs'> & { proofs: { sha256: string }[] };
+
+/** Whether these entries are the very ones that a payment was recorded from. */
+export function isSamePayment(recorded: DraftPayment, typed: TypedPayment, currency: Currency): boolean {
+  const amount = parseAmount(typed.amount, currency);
+  const facts = ({ houseId, partner, paidOn, reference, purpose = '', note = '', proofs }: TypedPayment) =>
+    [houseId, partner, paidOn, reference, purpose, note, ...proofs.map(({ sha256 }) => sha256)]
+      .map((text) => text.trim().normalize())
+      .join('\0');
+  return amount.ok && amount.value === recorded.amount && facts(typed) === facts(recorded);
+}
+
 /** What the treasurer enters. */
 export const draft = z.object({
   kind: revisionKind,
@@ -41,6 +55,8 @@ export const draft = z.object({
   showRevenue: z.boolean(),
   payments: z.array(draftPayment),
   differenceReasons: byHouse(z.string()),
+  /** The difference, from `differencesOf`, that each reason was given for. It explains no other. */
+  explainedDifferences: byHouse(z.string().nullable()),
   /** Why this revision replaces the one before. */
   reason: z.string(),
 });
@@ -52,32 +68,35 @@ export const EMPTY_DRAFT: Draft = {
   showRevenue: false,
   payments: [],
   differenceReasons: perHouse(() => ''),
+  explainedDifferences: perHouse(() => null),
   reason: '',
 };
 
 /** The public figures that a draft leads to; null until revenue is entered in the month's currency. */
 export function figuresOf(entered: Draft, frozen: Terms): Figures | null {
-  const { currency, partners, points, ...rates } = frozen;
+  const { currency, partners, points, ...rest } = frozen;
   if (entered.revenue?.currency !== currency) return null;
   const { revenueAmount, solidaireRevenueAmount } = entered.revenue;
-  const revenue = { revenueAmount, solidaireRevenueAmount, ...rates };
+  const revenue = { revenueAmount, solidaireRevenueAmount, ...rest };
   const { poolAmount } = workOutPool(revenue, currency);
   const split = splitPool(poolAmount, points, currency);
   const ledger = {
     currency,
     perHouse: perHouse((houseId) => split.houses[houseId].amount),
-    solidaireDirect: directDonations(rates.directAmount, rates.subscribers, currency),
+    solidaireDirect: directDonations(frozen.directAmount, frozen.subscribers, currency),
     payments: entered.payments.map((payment) => statedPayment.parse(payment)),
   };
-  const { houses } = balancesOf(ledger);
+  const differences = differencesOf(ledger);
+  const isExplained = (houseId: HouseId) =>
+    !isZero(differences[houseId]) && differences[houseId] === entered.explainedDifferences[houseId];
   return {
     ...ledger,
     revenue: entered.showRevenue ? revenue : null,
     poolAmount,
     points,
     partners,
-    differenceReasons: perHouse((houseId) =>
-      houses[houseId].owed === houses[houseId].paid ? null : entered.differenceReasons[houseId] || null,
+    differenceReasons: perHouse(
+      (houseId) => (isExplained(houseId) && entered.differenceReasons[houseId]) || null,
     ),
   };
 }
@@ -93,6 +112,7 @@ export const blocker = z.object({
     'difference_unexplained',
     'reason_missing',
     'nothing_changed',
+    'text_refused',
   ]),
   message: z.string(),
   houseId: houseIdField.nullable(),

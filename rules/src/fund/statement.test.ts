@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { balancesOf, totalsByCurrency } from './balances';
+import { balancesOf, differencesOf, totalsByCurrency } from './balances';
 import { changesBetween } from './changes';
 import { checkSums, verdictOn } from './checkSums';
 import { publishBlockers, type Draft } from './draft';
@@ -110,7 +110,10 @@ describe('what blocks publishing', () => {
     const payments = shortDraft.payments.map((payment, index) =>
       index ? payment : { ...payment, proofs: [] },
     );
-    expect(codes({ ...shortDraft, differenceReasons, payments })).toEqual(['proof_missing']);
+    const explainedDifferences = differencesOf(sampleFigures(shortDraft));
+    expect(codes({ ...shortDraft, differenceReasons, explainedDifferences, payments })).toEqual([
+      'proof_missing',
+    ]);
   });
 
   test('a revision must change something, and a correction say why', () => {

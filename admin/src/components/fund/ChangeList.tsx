@@ -15,10 +15,13 @@ const FIELDS: Record<Change['field'], string> = {
   solidaireDirect: 'direct donations',
   partner: 'partner',
   website: 'website',
+  registrationNumber: 'registration number',
   payment: 'payment',
   payee: 'paid to',
   paidOn: 'date paid',
   reference: 'reference',
+  purpose: 'what it was for',
+  note: 'note',
   proof: 'proof',
   differenceReason: 'reason for the difference',
 };

@@ -3,6 +3,7 @@ import { HOUSE_NAMES, type HouseId } from '@charity/rules/houses';
 import { z } from 'zod';
 import { TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
+import { Notice } from '../../components/Notice';
 import { useKeptForm } from '../../hooks/useKeptForm';
 import { changeMonth } from '../../queries/fundMonth';
 import { formKey } from './unsaved';
@@ -13,15 +14,22 @@ export const differenceKey = (fundMonth: FundMonth, houseId: HouseId) =>
   formKey(fundMonth, `difference/${houseId}`);
 
 export function DifferenceForm({ fundMonth, houseId }: { fundMonth: FundMonth; houseId: HouseId }) {
+  const given = fundMonth.draft.differenceReasons[houseId];
+  const standing = fundMonth.figures?.differenceReasons[houseId] ?? '';
   const { control, status } = useKeptForm({
     key: differenceKey(fundMonth, houseId),
     label: `The reason for the ${HOUSE_NAMES[houseId]}`,
-    saved: { reason: fundMonth.draft.differenceReasons[houseId] },
+    saved: { reason: standing },
     schema: z.object({ reason: reasons[houseId].unwrap() }),
     save: ({ reason }) => changeMonth(fundMonth, saveNotes, { differenceReasons: { [houseId]: reason } }),
   });
   return (
     <Form status={status} submitLabel="Save the reason" look="plain">
+      {given !== standing && (
+        <Notice tone="caution">
+          The difference has changed, so it needs a new reason. The earlier one was: “<bdi>{given}</bdi>”
+        </Notice>
+      )}
       <TextField
         control={control}
         name="reason"

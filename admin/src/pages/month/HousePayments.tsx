@@ -33,7 +33,7 @@ export function HousePayments({
   );
   const differs = balance.owed !== balance.paid;
   const showsReason =
-    differs && (isExplaining || payments.length > 0 || figures.differenceReasons[houseId] !== null);
+    differs && (isExplaining || payments.length > 0 || fundMonth.draft.differenceReasons[houseId] !== '');
   const canAdd = fundMonth.draft.kind !== 'late_payment' || !isZero(balance.shortfall);
 
   return (

@@ -1,5 +1,6 @@
 import { discardRevision, type FundMonth } from '@charity/rules/contract/fund';
 import { checkmark } from 'ionicons/icons';
+import { useEffect } from 'react';
 import { Navigate, NavLink, useParams } from 'react-router';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { Icon } from '../../components/Icon';
@@ -11,7 +12,7 @@ import { PublishStep } from './PublishStep';
 import { RevenueStep } from './RevenueStep';
 import { SplitStep } from './SplitStep';
 import { currentStep, isDone, pathTo, STEP_NAMES, stepsOf } from './steps';
-import { forgetUnsavedIn } from './unsaved';
+import { forgetRecordedPayments, forgetUnsavedIn } from './unsaved';
 
 const STEP_PAGES = { revenue: RevenueStep, split: SplitStep, payments: PaymentsStep, publish: PublishStep };
 
@@ -37,6 +38,7 @@ function RevisionNotice({ fundMonth }: { fundMonth: FundMonth }) {
 
 export function MonthFlow({ fundMonth }: { fundMonth: FundMonth }) {
   const params = useParams();
+  useEffect(() => forgetRecordedPayments(fundMonth), [fundMonth]);
   const steps = stepsOf(fundMonth);
   const step = steps.find((known) => known === params.step);
   if (!step) return <Navigate to={pathTo(fundMonth, currentStep(fundMonth))} replace />;

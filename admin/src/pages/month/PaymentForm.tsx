@@ -1,12 +1,12 @@
 import { MAX_PROOFS_PER_PAYMENT, savePayment, type FundMonth } from '@charity/rules/contract/fund';
 import { balancesOf } from '@charity/rules/fund/balances';
-import { draftPayment, type DraftPayment } from '@charity/rules/fund/draft';
+import { draftPayment, isSamePayment, type DraftPayment } from '@charity/rules/fund/draft';
 import { isZero } from '@charity/rules/fund/money';
 import type { Figures } from '@charity/rules/fund/statement';
 import { parseAmount } from '@charity/rules/fund/typedNumbers';
 import { HOUSE_NAMES, type HouseId } from '@charity/rules/houses';
 import { chevronBack } from 'ionicons/icons';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
@@ -14,6 +14,7 @@ import { Card } from '../../components/Card';
 import { AmountField, TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { LinkButton } from '../../components/LinkButton';
+import { Notice } from '../../components/Notice';
 import { useKeptForm } from '../../hooks/useKeptForm';
 import { useProofUploads } from '../../hooks/useProofUploads';
 import { changeMonth } from '../../queries/fundMonth';
@@ -44,22 +45,31 @@ export function PaymentForm({ fundMonth, figures, houseId, payment }: Props) {
     amount: '',
     paidOn: '',
     reference: '',
+    purpose: '',
+    note: '',
     proofs: [],
   };
+  const recordedAs = (id: string) =>
+    payment ? undefined : fundMonth.draft.payments.find((each) => each.id === id);
 
   const { form, control, status } = useKeptForm({
     key: formKey(fundMonth, payment?.id ?? houseId),
     label: title,
-    saved: payment ?? blank,
-    schema: savePayment.body.omit({ version: true }).extend({
-      id: z.string(),
-      amount: parsedBy((typed) => parseAmount(typed, currency)),
-      proofs: draftPayment.shape.proofs.max(MAX_PROOFS_PER_PAYMENT),
-    }),
+    saved: { ...blank, ...payment },
+    schema: savePayment.body
+      .omit({ version: true, isNew: true })
+      .required()
+      .extend({
+        id: z.string(),
+        amount: parsedBy((typed) => parseAmount(typed, currency)),
+        proofs: draftPayment.shape.proofs.max(MAX_PROOFS_PER_PAYMENT),
+      }),
     save: async ({ id, ...body }): Promise<void> => {
       // The id is kept with the entries, so that a retry after a lost answer cannot record the payment twice.
-      if (!id) form.setValue('id', uuid());
-      await changeMonth(fundMonth, savePayment, body, form.getValues('id'));
+      // Other entries are another payment, and must not replace it.
+      const recorded = recordedAs(id);
+      if (!id || (recorded && !isSamePayment(recorded, body, currency))) form.setValue('id', uuid());
+      await changeMonth(fundMonth, savePayment, { ...body, isNew: !payment }, form.getValues('id'));
     },
     onSaved: () => navigate(pathTo(fundMonth, 'payments', houseId)),
   });
@@ -67,6 +77,7 @@ export function PaymentForm({ fundMonth, figures, houseId, payment }: Props) {
   const uploads = useProofUploads((proof) =>
     field.onChange([...form.getValues('proofs').filter(({ sha256 }) => sha256 !== proof.sha256), proof]),
   );
+  const alreadySaved = recordedAs(useWatch({ control, name: 'id' }));
   const money = moneyIn(currency);
   const left =
     isZero(shortfall) || shortfall === owed ? '' : `, of which ${money(shortfall)} is still to pay`;
@@ -102,6 +113,20 @@ export function PaymentForm({ fundMonth, figures, houseId, payment }: Props) {
             label="Reference"
             hint="Of the transfer or the receipt; never an account number."
           />
+          <TextField
+            control={control}
+            name="purpose"
+            label="What it is for (optional)"
+            hint="In the partner’s own terms. Runners read it when they choose a House."
+            rows={2}
+          />
+          <TextField
+            control={control}
+            name="note"
+            label="Public note (optional)"
+            hint="Such as a bank fee, or the amount in another currency."
+            rows={2}
+          />
         </div>
         <ProofsField
           proofs={field.value}
@@ -109,6 +134,20 @@ export function PaymentForm({ fundMonth, figures, houseId, payment }: Props) {
           uploads={uploads}
           onChange={field.onChange}
         />
+        {alreadySaved && !status.isSaving && !status.wasSaved && (
+          <Notice
+            tone="caution"
+            action={
+              <LinkButton to={`${pathTo(fundMonth, 'payments')}/${alreadySaved.id}`} onClick={status.discard}>
+                Edit it instead
+              </LinkButton>
+            }
+          >
+            {money(alreadySaved.amount)} to <bdi>{alreadySaved.partner}</bdi>, reference{' '}
+            <bdi>{alreadySaved.reference}</bdi>, is already recorded from this form. Saving other entries here
+            adds a second payment.
+          </Notice>
+        )}
       </Form>
     </Card>
   );

@@ -8,18 +8,16 @@ import { changeMonth } from '../../queries/fundMonth';
 import { forgetUnsaved } from '../../stores/unsavedStore';
 import { formatDay } from '../../utils/dates';
 import { moneyIn } from '../../utils/words';
-import { isFrozen, pathTo } from './steps';
+import { isFrozen, isTakenDown, pathTo } from './steps';
 import { formKey } from './unsaved';
 
 export function PaymentRow({ fundMonth, payment }: { fundMonth: FundMonth; payment: DraftPayment }) {
-  const { id, partner, paidOn, reference, proofs } = payment;
+  const { id, partner, paidOn, reference, purpose, note, proofs } = payment;
   const amount = moneyIn(fundMonth.draft.revenue?.currency ?? fundMonth.currency)(payment.amount);
   // A late payment only adds to what was published.
   const isLocked =
     fundMonth.draft.kind === 'late_payment' &&
     fundMonth.published?.latest.payments.some((old) => old.id === id);
-  const isTakenDown = (sha256: string) =>
-    fundMonth.publishedProofs.some((old) => old.sha256 === sha256 && old.takenDown);
   const remove = () =>
     changeMonth(fundMonth, removePayment, {}, id).then(() => forgetUnsaved(formKey(fundMonth, id)));
   return (
@@ -32,6 +30,16 @@ export function PaymentRow({ fundMonth, payment }: { fundMonth: FundMonth; payme
           <p className="second small">
             {formatDay(paidOn)} · <bdi>{reference}</bdi>
           </p>
+          {purpose && (
+            <p className="small">
+              For: <bdi>{purpose}</bdi>
+            </p>
+          )}
+          {note && (
+            <p className="small">
+              Note: <bdi>{note}</bdi>
+            </p>
+          )}
         </div>
         {isLocked ? (
           <Badge>Already published</Badge>
@@ -59,7 +67,7 @@ export function PaymentRow({ fundMonth, payment }: { fundMonth: FundMonth; payme
       <div className="line">
         {proofs.length === 0 && <Badge tone="bad">No proof yet</Badge>}
         {proofs.map((proof) =>
-          isTakenDown(proof.sha256) ? (
+          isTakenDown(fundMonth, proof.sha256) ? (
             <Badge key={proof.sha256}>Proof taken down</Badge>
           ) : (
             <ProofButton key={proof.sha256} proof={proof} name={proof.fileName} />

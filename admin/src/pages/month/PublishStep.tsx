@@ -17,7 +17,7 @@ import { formatMonth } from '../../utils/dates';
 import { countOf, moneyIn } from '../../utils/words';
 import { NotYet } from './NotYet';
 import { Preview } from './Preview';
-import { isFrozen } from './steps';
+import { isFrozen, isTakenDown } from './steps';
 import { formKey, useUnsavedIn } from './unsaved';
 
 function CorrectionReason({ fundMonth }: { fundMonth: FundMonth }) {
@@ -61,7 +61,8 @@ function RevenueChoice({ fundMonth }: { fundMonth: FundMonth }) {
 function Publishing({ fundMonth, figures }: { fundMonth: FundMonth; figures: Figures }) {
   const openCount = fundMonth.blockers.length + useUnsavedIn(fundMonth).length;
   const paid = moneyIn(fundMonth.currency)(balancesOf(figures).total.paid);
-  const proofCount = figures.payments.flatMap(({ proofs }) => proofs).length;
+  const hashes = figures.payments.flatMap(({ proofs }) => proofs.map(({ sha256 }) => sha256));
+  const proofCount = new Set(hashes.filter((sha256) => !isTakenDown(fundMonth, sha256))).size;
   return (
     <Card
       title="Publish"

@@ -1,50 +1,12 @@
-import { closeMonth, type FundMonth } from '@charity/rules/contract/fund';
-import { useNavigate } from 'react-router';
+import type { FundMonth } from '@charity/rules/contract/fund';
 import { Card } from '../../components/Card';
-import { ConfirmButton } from '../../components/ConfirmButton';
 import { PoolSum } from '../../components/fund/PoolSum';
 import { LinkButton } from '../../components/LinkButton';
-import { Notice } from '../../components/Notice';
-import { changeMonth } from '../../queries/fundMonth';
-import { formatMonth } from '../../utils/dates';
+import { Closing } from './Closing';
 import { NotYet } from './NotYet';
+import { MonthSubscribers, NotableScorers } from './Review';
 import { OwedCard, SplitCard } from './SplitTables';
 import { isFrozen, pathTo } from './steps';
-
-function Closing({ fundMonth }: { fundMonth: FundMonth }) {
-  const navigate = useNavigate();
-  async function close() {
-    await changeMonth(fundMonth, closeMonth, {});
-    await navigate(pathTo(fundMonth, 'payments'));
-  }
-  return (
-    <Card
-      title="Close the month"
-      intro="These figures are live: a late upload can still move them. Closing freezes them, so pay the partners only after it."
-    >
-      {fundMonth.blockers.map(({ code, message }) => (
-        <Notice key={code} tone="caution">
-          {message}
-        </Notice>
-      ))}
-      <div className="actions">
-        <ConfirmButton
-          look="main"
-          label="Close the month"
-          confirmLabel="Close and freeze"
-          question={`Close ${formatMonth(fundMonth.month)}?`}
-          disabled={fundMonth.blockers.length > 0}
-          action={close}
-        >
-          <p>
-            Points, rates, partners and subscriber counts are frozen as they stand now. Nothing becomes
-            public, and you can reopen the month until it is published.
-          </p>
-        </ConfirmButton>
-      </div>
-    </Card>
-  );
-}
 
 export function SplitStep({ fundMonth }: { fundMonth: FundMonth }) {
   const { figures, terms, draft, currency } = fundMonth;
@@ -72,7 +34,11 @@ export function SplitStep({ fundMonth }: { fundMonth: FundMonth }) {
           </LinkButton>
         </div>
       ) : (
-        <Closing fundMonth={fundMonth} />
+        <>
+          <MonthSubscribers month={fundMonth.month} />
+          <NotableScorers month={fundMonth.month} />
+          <Closing fundMonth={fundMonth} figures={figures} terms={terms} />
+        </>
       )}
     </>
   );

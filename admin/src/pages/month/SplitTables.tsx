@@ -54,7 +54,7 @@ export function OwedCard({ figures, terms }: { figures: Figures; terms: Terms })
   return (
     <Card
       title="What each House is owed"
-      intro={`On top of the pool, each paid Solidaire subscriber adds ${money(terms.directAmount)} to their House. That is anyone with a paid period on any day of the month, counted once, in the House they were in when it ended.`}
+      intro={`On top of the pool, each paid month of Solidaire adds ${money(terms.directAmount)}, once, in the month where it starts. It goes to the House that its subscriber was in when that month ended.`}
     >
       <Table
         caption="Owed, by House"

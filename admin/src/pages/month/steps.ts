@@ -15,10 +15,14 @@ const BLOCKED_STEPS: Record<Blocker['code'], Step> = {
   proof_missing: 'payments',
   difference_unexplained: 'payments',
   nothing_changed: 'payments',
+  text_refused: 'payments',
   reason_missing: 'publish',
 };
 
 export const isFrozen = ({ state }: FundMonth) => state !== 'open';
+
+export const isTakenDown = ({ publishedProofs }: FundMonth, sha256: string) =>
+  publishedProofs.some((proof) => proof.sha256 === sha256 && proof.takenDown);
 
 export const pathTo = ({ month }: FundMonth, step: Step, houseId?: HouseId | null) =>
   `/months/${month}/${step}${houseId ? `#${houseId}` : ''}`;

@@ -1,4 +1,5 @@
 import type { FundMonth } from '@charity/rules/contract/fund';
+import { isSamePayment, type TypedPayment } from '@charity/rules/fund/draft';
 import { forgetUnsaved, useUnsavedStore, type Unsaved } from '../../stores/unsavedStore';
 
 export const formKey = ({ month }: FundMonth, name: string) => `${month}/${name}`;
@@ -12,6 +13,15 @@ export const useUnsavedIn = (fundMonth: FundMonth) =>
     fundMonth,
     useUnsavedStore(({ forms }) => forms),
   );
+
+/** A new payment whose reply was lost is on the server all the same, and its entries are no longer unsaved. */
+export function forgetRecordedPayments(fundMonth: FundMonth): void {
+  for (const payment of fundMonth.draft.payments) {
+    const key = formKey(fundMonth, payment.houseId);
+    const typed = useUnsavedStore.getState().forms[key]?.typed as (TypedPayment & { id: string }) | undefined;
+    if (typed?.id === payment.id && isSamePayment(payment, typed, fundMonth.currency)) forgetUnsaved(key);
+  }
+}
 
 export function forgetUnsavedIn(fundMonth: FundMonth): void {
   within(fundMonth, useUnsavedStore.getState().forms).forEach(([key]) => forgetUnsaved(key));

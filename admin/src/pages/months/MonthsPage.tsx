@@ -14,7 +14,7 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { RowLink } from '../../components/RowLink';
 import { useReply } from '../../queries/client';
-import { formatMonth } from '../../utils/dates';
+import { formatDay, formatMonth } from '../../utils/dates';
 import { moneyIn } from '../../utils/words';
 
 type Listed = ReplyOf<typeof listFundMonths>['months'][number];
@@ -28,7 +28,7 @@ const NEXT_STEPS: Partial<Record<MonthState, string>> = {
 const isComplete = ({ partners, ...rates }: FundSettings) =>
   ![...Object.values(rates), ...Object.values(partners)].includes(null);
 
-function MonthRow({ month, state, published }: Listed) {
+function MonthRow({ month, state, published, deadline }: Listed) {
   const money = moneyIn(published?.currency ?? 'EUR');
   const revision = published && published.revision > 1 ? ` · revision ${published.revision}` : '';
   const detail = published ? `${money(published.paid)} donated${revision}` : NEXT_STEPS[state];
@@ -36,6 +36,11 @@ function MonthRow({ month, state, published }: Listed) {
     <RowLink to={month} title={formatMonth(month)} detail={detail}>
       {published && !isZero(published.shortfall) && (
         <Badge tone="caution">{money(published.shortfall)} to pay</Badge>
+      )}
+      {deadline && (
+        <Badge tone={deadline.isLate ? 'bad' : 'info'}>
+          {deadline.isLate ? 'Late: was due' : 'Due'} by {formatDay(deadline.dueOn)}
+        </Badge>
       )}
       <StateBadge state={state} />
     </RowLink>

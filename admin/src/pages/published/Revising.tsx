@@ -2,17 +2,15 @@ import { startRevision, type FundMonth } from '@charity/rules/contract/fund';
 import type { PublishedMonth } from '@charity/rules/contract/transparency';
 import { balancesOf } from '@charity/rules/fund/balances';
 import { isZero } from '@charity/rules/fund/money';
-import { useState } from 'react';
 import { Card } from '../../components/Card';
 import { ConfirmButton } from '../../components/ConfirmButton';
-import { Checkbox } from '../../components/form/Checkbox';
 import { Notice } from '../../components/Notice';
 import { changeMonth } from '../../queries/fundMonth';
 import { moneyIn } from '../../utils/words';
 import { useUnsavedIn } from '../month/unsaved';
+import { CorrectButton } from './CorrectButton';
 
 export function Revising({ fundMonth, latest }: { fundMonth: FundMonth; latest: PublishedMonth }) {
-  const [useCurrentSettings, setUseCurrentSettings] = useState(false);
   const unsaved = useUnsavedIn(fundMonth).map(([, { label }]) => label);
   const { shortfall } = balancesOf(latest).total;
   return (
@@ -40,23 +38,7 @@ export function Revising({ fundMonth, latest }: { fundMonth: FundMonth; latest: 
             </p>
           </ConfirmButton>
         )}
-        <ConfirmButton
-          label="Correct this month"
-          confirmLabel="Start"
-          question="Draft a correction?"
-          action={() => changeMonth(fundMonth, startRevision, { kind: 'correction', useCurrentSettings })}
-        >
-          <p>
-            You can change revenue, payments and proofs. Points stay frozen. Nothing is public until you
-            publish.
-          </p>
-          <Checkbox
-            label="Use today’s rates and partners"
-            hint="Only if the month was closed with a wrong rate, direct amount or partner, and Settings now has the right one."
-            checked={useCurrentSettings}
-            onChange={setUseCurrentSettings}
-          />
-        </ConfirmButton>
+        <CorrectButton fundMonth={fundMonth} />
       </div>
     </Card>
   );

@@ -4,73 +4,41 @@ import {
   listPlanPeriods,
   paidPeriodInput,
   recordPaidPeriod,
-  removePlanPeriod,
   supportPlanId,
-  type PlanPeriod,
 } from '@charity/rules/contract/plans';
 import { listUserActivities } from '@charity/rules/contract/pointsAdmin';
+import { memberReferenceOf } from '@charity/rules/memberReference';
+import { periodOfDays } from '@charity/rules/paidPeriods';
 import { z } from 'zod';
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { ConfirmButton } from '../../components/ConfirmButton';
 import { SelectField, TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
 import { Loaded } from '../../components/Loaded';
 import { useKeptForm } from '../../hooks/useKeptForm';
 import { reread, useReply } from '../../queries/client';
 import { call } from '../../services/api';
-import { formatDay } from '../../utils/dates';
 import { capitalized } from '../../utils/words';
+import { PeriodRow } from '../subscribers/PeriodRow';
 
-const DAY_MS = 86_400_000;
+const day = z.iso.date('Enter a date.');
 
-const dayField = (addedDays: number) =>
-  z.iso
-    .date('Enter a date.')
-    .transform((day) => new Date(Date.parse(day) + addedDays * DAY_MS).toISOString());
-
-// People name a period's last day; the server takes the first instant after it.
 const schema = z
   .object({
     plan: supportPlanId,
-    startsAt: dayField(0),
-    endsAt: dayField(1),
+    startsAt: day,
+    endsAt: day,
     reference: z.string(),
   })
-  .transform((period): z.input<typeof paidPeriodInput> => period)
+  .transform((period): z.input<typeof paidPeriodInput> => ({
+    ...period,
+    ...periodOfDays(period.startsAt, period.endsAt),
+  }))
   .pipe(paidPeriodInput);
 
 const PLAN_OPTIONS = supportPlanId.options.map((plan): [string, string] => [plan, capitalized(plan)]);
 
 /** A period changes the runner's plan and the points of the activities in it. */
 const rereadRunner = () => Promise.all([listPlanPeriods, findUsers, listUserActivities].map(reread));
-
-function PeriodRow({ id, plan, source, startsAt, endsAt, reference }: PlanPeriod) {
-  const summary = `${capitalized(plan)}, ${formatDay(startsAt)} to ${formatDay(Date.parse(endsAt) - 1)}`;
-  return (
-    <li className="row">
-      <div className="grow">
-        <strong>{summary}</strong>
-        <p className="second small">
-          <bdi>{reference}</bdi>
-        </p>
-      </div>
-      <Badge tone={source === 'paid' ? 'good' : 'info'}>{capitalized(source)}</Badge>
-      <ConfirmButton
-        look="quiet"
-        label="Remove"
-        question="Remove this period?"
-        isDestructive
-        action={() => call(removePlanPeriod, { params: { id } }).then(rereadRunner)}
-      >
-        <p>
-          {summary}. The activities in it are scored again without its bonus. Closed and published months do
-          not change.
-        </p>
-      </ConfirmButton>
-    </li>
-  );
-}
 
 export function PlanPeriods({ runner: { id, username } }: { runner: Me }) {
   const query = useReply(listPlanPeriods, { params: { id } });
@@ -84,13 +52,13 @@ export function PlanPeriods({ runner: { id, username } }: { runner: Me }) {
   return (
     <Card
       title="Plan periods"
-      intro="Record a period once its money has arrived. A paid Solidaire runner brings one direct donation for each calendar month that their periods touch: 15 March to 14 April counts in both months, and renewing does not count April twice. Sandbox periods never count."
+      intro={`Record a period once its money has arrived. This runner’s payments carry the reference ${memberReferenceOf(id)}. Each paid month of Solidaire brings one direct donation, in the month where it starts. Sandbox periods never count.`}
     >
       <Loaded query={query}>
         {({ periods }) => (
           <ul className="rows">
             {periods.map((period) => (
-              <PeriodRow key={period.id} {...period} />
+              <PeriodRow key={period.id} period={period} onRemoved={rereadRunner} />
             ))}
           </ul>
         )}

@@ -5,7 +5,6 @@ import {
   typedPartner,
   type FundSettings,
 } from '@charity/rules/contract/fund';
-import { CURRENCIES } from '@charity/rules/fund/money';
 import { pledgedDays } from '@charity/rules/fund/pledge';
 import { byHouse } from '@charity/rules/fund/statement';
 import { parseAmount, parsePercent } from '@charity/rules/fund/typedNumbers';
@@ -14,6 +13,7 @@ import { useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { AmountField, SelectField, TextField } from '../../components/form/fields';
 import { Form } from '../../components/form/Form';
+import { CURRENCY_OPTIONS } from '../../components/fund/currencyOptions';
 import { House } from '../../components/House';
 import { useKeptForm } from '../../hooks/useKeptForm';
 import { setReply } from '../../queries/client';
@@ -34,11 +34,6 @@ const schema = saveFundSettings.body
     if (directAmount.trim() && !parsed.ok)
       context.addIssue({ code: 'custom', path: ['directAmount'], message: parsed.message });
   });
-
-const currencyNames = new Intl.DisplayNames('en-GB', { type: 'currency' });
-const CURRENCY_OPTIONS = [...CURRENCIES]
-  .sort()
-  .map((code): [string, string] => [code, `${code} · ${currencyNames.of(code)}`]);
 
 export function FundSettingsForm({ settings }: { settings: FundSettings }) {
   const { control, status } = useKeptForm({

@@ -3,13 +3,13 @@ import { min } from 'drizzle-orm';
 import { users } from '../../db/schema/users';
 import type { Db } from '../../db/types';
 
-/** The ended months that the fund answers for, newest first: the last one, and all since the service began. */
+/** The ended months that the fund answers for, newest first: all since the first account, or a known month before it. */
 export async function endedMonths(db: Db, currentMonth: string, knownMonths: string[]): Promise<string[]> {
   const [first] = await db.select({ joinedAt: min(users.createdAt) }).from(users);
-  const lastMonth = addMonths(currentMonth, -1);
-  const starts = [lastMonth, ...knownMonths, ...(first?.joinedAt ? [monthOf(first.joinedAt)] : [])];
-  const earliest = starts.reduce((a, b) => (a < b ? a : b));
+  const began = first?.joinedAt ? monthOf(first.joinedAt) : currentMonth;
+  const earliest = knownMonths.reduce((a, b) => (a < b ? a : b), began);
   const months = [];
-  for (let month = lastMonth; month >= earliest; month = addMonths(month, -1)) months.push(month);
+  for (let month = addMonths(currentMonth, -1); month >= earliest; month = addMonths(month, -1))
+    months.push(month);
   return months;
 }

@@ -1,11 +1,22 @@
 import type { saveNotes, saveRevenue } from '@charity/rules/contract/fund';
+import { differencesOf } from '@charity/rules/fund/balances';
+import type { Terms } from '@charity/rules/fund/draft';
 import { toMinor } from '@charity/rules/fund/money';
 import { parseAmount } from '@charity/rules/fund/typedNumbers';
 import { perHouse } from '@charity/rules/houses';
+import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '../../core/context';
 import { invalid, refusal } from '../../core/refusals';
+import { claimDonations, releaseDonations } from './directDonations';
 import { accepted } from './settings';
-import { refuseInLatePayment, requireUnblocked, takeStep, type Entered, type MonthCall } from './step';
+import {
+  present,
+  refuseInLatePayment,
+  requireUnblocked,
+  takeStep,
+  type Entered,
+  type MonthCall,
+} from './step';
 
 export function enterRevenue(ctx: Context, call: MonthCall, typed: Entered<typeof saveRevenue>) {
   return takeStep(ctx, call, {
@@ -37,14 +48,24 @@ export function enterRevenue(ctx: Context, call: MonthCall, typed: Entered<typeo
   });
 }
 
-export function close(ctx: Context, call: MonthCall) {
+export function close(ctx: Context, call: MonthCall, seen?: Terms) {
   return takeStep(ctx, call, {
     action: 'month_closed',
     from: ['open'],
-    apply(fundMonth) {
+    async apply(fundMonth, tx) {
       requireUnblocked(fundMonth);
-      const details = { poolAmount: fundMonth.figures?.poolAmount, ...fundMonth.terms };
-      return { set: { stage: 'closed', terms: fundMonth.terms }, details };
+      const terms = { ...present(fundMonth.terms), subscribers: await claimDonations(tx, call.month) };
+      if (seen && !isDeepStrictEqual(seen, terms)) {
+        throw refusal(
+          409,
+          'figures_changed',
+          'The figures have changed since you read them. Check them again.',
+        );
+      }
+      return {
+        set: { stage: 'closed', terms },
+        details: { poolAmount: fundMonth.figures?.poolAmount, ...terms },
+      };
     },
   });
 }
@@ -53,7 +74,10 @@ export function reopen(ctx: Context, call: MonthCall) {
   return takeStep(ctx, call, {
     action: 'month_reopened',
     from: ['closed'],
-    apply: () => ({ set: { stage: 'open', terms: null } }),
+    async apply(_fundMonth, tx) {
+      await releaseDonations(tx, call.month);
+      return { set: { stage: 'open', terms: null } };
+    },
   });
 }
 
@@ -62,7 +86,7 @@ export function enterNotes(ctx: Context, call: MonthCall, notes: Entered<typeof 
     action: 'notes_changed',
     from: ['open', 'closed', 'revising'],
     apply(fundMonth) {
-      const { draft, published } = fundMonth;
+      const { draft, figures, published } = fundMonth;
       const { showRevenue = draft.showRevenue, reason = draft.reason } = notes;
       if (showRevenue !== draft.showRevenue) refuseInLatePayment(fundMonth);
       if (!showRevenue && published?.latest.revenue) {
@@ -74,8 +98,13 @@ export function enterNotes(ctx: Context, call: MonthCall, notes: Entered<typeof 
       const differenceReasons = perHouse(
         (houseId) => notes.differenceReasons?.[houseId] ?? draft.differenceReasons[houseId],
       );
+      const explainedDifferences = perHouse((houseId) =>
+        notes.differenceReasons?.[houseId] === undefined
+          ? draft.explainedDifferences[houseId]
+          : figures && differencesOf(figures)[houseId],
+      );
       const details = { showRevenue, reason, differenceReasons };
-      return { set: { draft: { ...draft, ...details } }, details };
+      return { set: { draft: { ...draft, ...details, explainedDifferences } }, details };
     },
   });
 }

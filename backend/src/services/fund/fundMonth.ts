@@ -2,9 +2,10 @@ import type { ReplyOf } from '@charity/rules/contract/endpoint';
 import type { FundMonth, FundSettings, listFundMonths, MonthState } from '@charity/rules/contract/fund';
 import { balancesOf } from '@charity/rules/fund/balances';
 import { changesBetween } from '@charity/rules/fund/changes';
-import { blocked, EMPTY_DRAFT, figuresOf, publishBlockers, type Blocker } from '@charity/rules/fund/draft';
+import { blocked, figuresOf, publishBlockers, type Blocker } from '@charity/rules/fund/draft';
+import { deadlineOf } from '@charity/rules/fund/pledge';
+import { textBlockers } from '@charity/rules/fund/textBlockers';
 import { monthOf } from '@charity/rules/months';
-import { eq } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { fundMonths, type FundMonthRow } from '../../db/schema/fund';
 import type { Db } from '../../db/types';
@@ -17,13 +18,10 @@ import {
   type Sealed,
   type TakeDowns,
 } from './chain';
+import { monthsWithDonationsDue } from './directDonations';
+import { readMonthRow } from './monthRow';
 import { readFundSettings } from './settings';
 import { liveTerms, missingSettings } from './terms';
-
-export async function readMonthRow(db: Db, month: string): Promise<FundMonthRow> {
-  const [row] = await db.select().from(fundMonths).where(eq(fundMonths.month, month));
-  return row ?? { month, version: 0, stage: 'open', draft: EMPTY_DRAFT, terms: null, lastPublished: null };
-}
 
 const stateOf = (month: string, stage: FundMonthRow['stage'], now: Date): MonthState =>
   stage === 'open' && month >= monthOf(now) ? 'running' : stage;
@@ -58,7 +56,9 @@ export async function toFundMonth(db: Db, row: FundMonthRow, now: Date): Promise
   const latest = revisions.at(-1) ?? null;
   const takeDowns = await readTakeDowns(db);
   const toPublish = state === 'closed' || state === 'revising' ? figures : null;
-  const toPublishBlockers = toPublish ? publishBlockers(draft, toPublish, latest) : [];
+  const toPublishBlockers = toPublish
+    ? [...publishBlockers(draft, toPublish, latest), ...textBlockers(draft.reason, toPublish, latest)]
+    : [];
   return {
     month,
     version,
@@ -90,12 +90,16 @@ export async function listMonths({ db, clock }: Context): Promise<ReplyOf<typeof
   const published = new Map(
     (await readLatestStatements(db)).map((sealed) => [sealed.month, summaryOf(sealed)]),
   );
-  const months = [monthOf(now), ...(await endedMonths(db, monthOf(now), [...stages.keys()]))];
+  const { pledges } = await readFundSettings(db);
+  const known = [...stages.keys(), ...(await monthsWithDonationsDue(db))];
+  const months = [monthOf(now), ...(await endedMonths(db, monthOf(now), known))];
   return {
     months: months.map((month) => ({
       month,
       state: stateOf(month, stages.get(month) ?? 'open', now),
       published: published.get(month) ?? null,
+      deadline:
+        month < monthOf(now) && !published.has(month) ? deadlineOf(pledges, month, now.getTime()) : null,
     })),
   };
 }

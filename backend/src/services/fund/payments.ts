@@ -1,6 +1,6 @@
 import { MAX_PAYMENTS_PER_MONTH, type FundMonth, type savePayment } from '@charity/rules/contract/fund';
 import { balancesOf } from '@charity/rules/fund/balances';
-import type { DraftPayment } from '@charity/rules/fund/draft';
+import { isSamePayment, type DraftPayment } from '@charity/rules/fund/draft';
 import { isZero } from '@charity/rules/fund/money';
 import { parseAmount } from '@charity/rules/fund/typedNumbers';
 import { inArray } from 'drizzle-orm';
@@ -48,6 +48,16 @@ export function recordPayment(ctx: Context, call: MonthCall, id: string, typed: 
   return takeStep(ctx, call, {
     action: 'payment_saved',
     from: ['closed', 'revising'],
+    isRepeat({ draft, terms }) {
+      const recorded = draft.payments.find((payment) => payment.id === id);
+      if (!typed.isNew || !recorded || !terms) return false;
+      if (isSamePayment(recorded, typed, terms.currency)) return true;
+      throw refusal(
+        409,
+        'payment_exists',
+        'An earlier save of this form did go through. Nothing was changed now.',
+      );
+    },
     async apply(fundMonth, tx) {
       const { draft, published } = fundMonth;
       const { houseId, partner, paidOn, reference, purpose, note } = typed;

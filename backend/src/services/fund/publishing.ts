@@ -1,29 +1,17 @@
 import { requestFor } from '@charity/rules/contract/endpoint';
-import { type FundMonth, type startRevision } from '@charity/rules/contract/fund';
+import type { FundMonth } from '@charity/rules/contract/fund';
 import { getDraftProof } from '@charity/rules/contract/proofs';
 import type { PublishedPage } from '@charity/rules/contract/transparency';
-import { balancesOf } from '@charity/rules/fund/balances';
-import { terms as termsSchema, type Terms } from '@charity/rules/fund/draft';
-import { isZero } from '@charity/rules/fund/money';
 import { formatFor, hashOf, statementText, type Statement } from '@charity/rules/fund/statement';
 import { perHouse } from '@charity/rules/houses';
 import { desc, inArray } from 'drizzle-orm';
 import type { Context } from '../../core/context';
-import { refusal } from '../../core/refusals';
 import { statements } from '../../db/schema/fund';
 import { proofs } from '../../db/schema/proofs';
 import type { Db } from '../../db/types';
 import { citedHashes, pageOf, readStatements, readTakeDowns, type Sealed } from './chain';
 import { readFundMonth } from './fundMonth';
-import { readFundSettings } from './settings';
-import { requireState, requireUnblocked, takeStep, type Entered, type MonthCall } from './step';
-import { missingSettings } from './terms';
-
-/** Closing guarantees it, so a gap is a fault of ours and not the caller's. */
-function present<T>(value: T | null): T {
-  if (value === null) throw new Error('A closed month has lost its terms or its revenue.');
-  return value;
-}
+import { present, requireState, requireUnblocked, takeStep, type MonthCall } from './step';
 
 /** The statement that publishing now would add to the chain. The preview shows this very thing. */
 async function nextStatement(
@@ -75,53 +63,6 @@ export function publish(ctx: Context, call: MonthCall) {
       const draft = { ...fundMonth.draft, differenceReasons };
       const lastPublished = { version: call.version, draft, terms: present(fundMonth.terms) };
       return { set: { stage: 'published', draft, lastPublished }, details: { revision, kind, reason, hash } };
-    },
-  });
-}
-
-async function withCurrentSettings(db: Db, frozen: Terms): Promise<Terms> {
-  const settings = await readFundSettings(db);
-  if (missingSettings(settings).length > 0 || settings.currency !== frozen.currency) {
-    throw refusal(
-      409,
-      'settings_missing',
-      `First complete the settings, with ${frozen.currency} as the currency.`,
-    );
-  }
-  return termsSchema.parse({ ...frozen, ...settings });
-}
-
-export function beginRevision(
-  ctx: Context,
-  call: MonthCall,
-  { kind, useCurrentSettings }: Entered<typeof startRevision>,
-) {
-  return takeStep(ctx, call, {
-    action: 'revision_started',
-    from: ['published'],
-    async apply(fundMonth, tx) {
-      if (kind === 'late_payment' && isZero(balancesOf(present(fundMonth.figures)).total.shortfall)) {
-        throw refusal(409, 'no_shortfall', 'Every House has been paid in full for this month.');
-      }
-      const refreshesTerms = kind === 'correction' && useCurrentSettings;
-      const terms = refreshesTerms
-        ? await withCurrentSettings(tx, present(fundMonth.terms))
-        : fundMonth.terms;
-      return {
-        set: { stage: 'revising', terms, draft: { ...fundMonth.draft, kind, reason: '' } },
-        details: { kind, useCurrentSettings: refreshesTerms },
-      };
-    },
-  });
-}
-
-export function abandonRevision(ctx: Context, call: MonthCall) {
-  return takeStep(ctx, call, {
-    action: 'revision_discarded',
-    from: ['revising'],
-    apply(_fundMonth, _tx, row) {
-      const { draft, terms } = present(row.lastPublished);
-      return { set: { stage: 'published', draft, terms } };
     },
   });
 }

@@ -6,8 +6,9 @@ import { refusal, requireVersion } from '../../core/refusals';
 import { fundMonths, type FundMonthRow } from '../../db/schema/fund';
 import type { Tx } from '../../db/types';
 import { recordAudit } from '../operators/audit';
-import { toFundMonth, readMonthRow } from './fundMonth';
+import { toFundMonth } from './fundMonth';
 import { inFundTransaction } from './lock';
+import { readMonthRow } from './monthRow';
 
 /** Who is changing which month, from which version of it. */
 export interface MonthCall {
@@ -40,6 +41,12 @@ const NOT_NOW: Record<MonthState, string> = {
   published: 'This month is published. Start a correction to change it.',
   revising: 'This month has a revision in draft. Publish or discard that first.',
 };
+
+/** Closing guarantees it, so a gap is a fault of ours and not the caller's. */
+export function present<T>(value: T | null): T {
+  if (value === null) throw new Error('A closed month has lost its terms or its revenue.');
+  return value;
+}
 
 export function requireState(fundMonth: FundMonth, allowed: MonthState[]): void {
   if (!allowed.includes(fundMonth.state))

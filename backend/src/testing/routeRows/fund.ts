@@ -23,6 +23,8 @@ export const FUND_ROWS: RouteRow[] = [
   ['GET /admin/api/fund/months', OPERATOR],
   [`GET ${MONTH}`, OPERATOR, (c) => ({ params: { month: c.fund.closed.month } })],
   [`GET ${MONTH}/preview`, OPERATOR, (c) => ({ params: { month: c.fund.closed.month } })],
+  [`GET ${MONTH}/subscribers`, OPERATOR, (c) => ({ params: { month: c.fund.open.month } })],
+  [`GET ${MONTH}/scorers`, OPERATOR, (c) => ({ params: { month: c.fund.open.month } })],
   [`PUT ${MONTH}/revenue`, OPERATOR, (c) => onMonth(c.fund.open, TEST_REVENUE)],
   [`POST ${MONTH}/close`, OPERATOR, (c) => onMonth(c.fund.open)],
   [`POST ${MONTH}/reopen`, OPERATOR, (c) => onMonth(c.fund.closed)],

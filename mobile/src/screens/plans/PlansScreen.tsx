@@ -1,4 +1,5 @@
-import type { PlanStatus } from '@charity/rules/contract/plans';
+import type { PaymentOptions, PlanStatus } from '@charity/rules/contract/plans';
+import { formatMoney } from '@charity/rules/fund/money';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
@@ -9,55 +10,86 @@ import { Screen } from '../../components/common/Screen';
 import { SettingsGroup, SettingsRow } from '../../components/common/Settings';
 import { PlanCard } from '../../components/plans/PlanCard';
 import { usePlanSummary } from '../../components/plans/usePlanSummary';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { useFormat } from '../../i18n/useFormat';
 import { useFeatures } from '../../queries/features';
-import { usePlanOffers, usePlanStatus } from '../../queries/plans';
+import {
+  PAYMENT_OPTIONS_KEY,
+  PLAN_KEY,
+  usePaymentOptions,
+  usePlanOffers,
+  usePlanStatus,
+} from '../../queries/plans';
 import type { PlanOffer } from '../../services/billing/billing';
+import { LegalLinks } from '../legal/LegalLinks';
+import { PlanButtons } from './PlanButtons';
 import { SandboxSheetHost } from './SandboxSheetHost';
 import { usePlanActions } from './usePlanActions';
 
-function Paywall({ status, offers }: { status: PlanStatus; offers: PlanOffer[] }) {
+const SKELETON = [44, 200, 280];
+
+interface PaywallProps {
+  status: PlanStatus;
+  offers: PlanOffer[];
+  /** Null where the operator has set no price, or this app may not show one. */
+  payment: PaymentOptions | null;
+}
+
+function HowToPay({ payment, hasSandbox }: Pick<PaywallProps, 'payment'> & { hasSandbox: boolean }) {
   const { t } = useTranslation();
+  if (!payment)
+    return (
+      <Notice
+        icon={hasSandbox ? 'flask' : undefined}
+        message={t(hasSandbox ? 'plans.sandbox' : 'plans.errors.sandbox_off')}
+      />
+    );
+  return (
+    <Notice icon="card" message={t('plans.howToPay')}>
+      <AppText variant="label" selectable>
+        {payment.reference}
+      </AppText>
+    </Notice>
+  );
+}
+
+function Paywall({ status, offers, payment }: PaywallProps) {
+  const { t } = useTranslation();
+  const { language } = useFormat();
   const navigation = useNavigation();
-  const { purchase, restore, manage, busy } = usePlanActions();
-  const canBuy = useFeatures()?.sandboxPurchases !== false;
+  const actions = usePlanActions();
+  const { restore, manage, busy } = actions;
+  const hasSandbox = useFeatures()?.sandboxPurchases !== false;
   const summary = usePlanSummary(status);
-  const isOffered = ({ planId }: PlanOffer) =>
-    canBuy && planId !== status.renewal?.plan && !(planId === status.plan && status.source === 'paid');
+
+  function priceOf({ planId, price: sandboxPrice }: PlanOffer) {
+    if (!payment) return hasSandbox ? sandboxPrice : undefined;
+    const { price } = payment.plans[planId];
+    return price ? formatMoney(price, payment.currency, language) : undefined;
+  }
 
   return (
     <>
       <AppText tone="muted">{t('common.fundWording')}</AppText>
       {status.plan !== 'free' && <Notice tone="good" message={summary} />}
-      <Notice
-        icon={canBuy ? 'flask' : undefined}
-        message={t(canBuy ? 'plans.sandbox' : 'plans.errors.sandbox_off')}
-      />
+      <HowToPay payment={payment} hasSandbox={hasSandbox} />
       {offers.map((offer) => {
-        const { planId, price } = offer;
-        const isCurrent = planId === status.plan;
+        const { planId } = offer;
         return (
           <PlanCard
             key={planId}
             planId={planId}
-            price={canBuy ? price : undefined}
+            price={priceOf(offer)}
             bonusPct={status.planBonusPct[planId]}
-            isCurrent={isCurrent}
+            isCurrent={planId === status.plan}
           >
-            {isCurrent && planId === 'solidaire' && (
-              <Button
-                label={t('plans.openPrograms')}
-                onPress={() => navigation.navigate('Programs', undefined, { pop: true })}
-              />
-            )}
-            {isOffered(offer) && (
-              <Button
-                label={t(isCurrent ? 'plans.renew' : 'plans.choose', { plan: t(`common.plans.${planId}`) })}
-                look={planId === 'solidaire' && !isCurrent ? 'primary' : 'outline'}
-                busy={purchase.isPending && purchase.variables === planId}
-                disabled={busy}
-                onPress={() => purchase.mutate(planId)}
-              />
-            )}
+            <PlanButtons
+              planId={planId}
+              status={status}
+              paymentUrl={payment?.plans[planId].paymentUrl}
+              sandbox={hasSandbox ? (payment ? 'besidePrices' : 'alone') : 'off'}
+              actions={actions}
+            />
           </PlanCard>
         );
       })}
@@ -86,6 +118,7 @@ function Paywall({ status, offers }: { status: PlanStatus; offers: PlanOffer[] }
           onPress={() => navigation.navigate('Transparency')}
         />
       </SettingsGroup>
+      <LegalLinks />
     </>
   );
 }
@@ -94,10 +127,20 @@ export function PlansScreen() {
   const { t } = useTranslation();
   const status = usePlanStatus();
   const offers = usePlanOffers();
+  const payment = usePaymentOptions();
+  useRefreshOnFocus(PLAN_KEY, PAYMENT_OPTIONS_KEY);
   return (
-    <Screen title={t('plans.title')} onRefresh={status.refetch}>
-      <QueryView query={status} skeleton={[44, 200, 280]}>
-        {(plan) => <QueryView query={offers}>{(list) => <Paywall status={plan} offers={list} />}</QueryView>}
+    <Screen title={t('plans.title')} onRefresh={() => Promise.all([status.refetch(), payment.refetch()])}>
+      <QueryView query={status} skeleton={SKELETON}>
+        {(plan) => (
+          <QueryView query={payment} skeleton={SKELETON}>
+            {(options) => (
+              <QueryView query={offers}>
+                {(list) => <Paywall status={plan} offers={list} payment={options} />}
+              </QueryView>
+            )}
+          </QueryView>
+        )}
       </QueryView>
       <SandboxSheetHost />
     </Screen>
