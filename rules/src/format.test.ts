@@ -1,5 +1,14 @@
 import { expect, test } from 'vitest';
-import { formatElapsed, formatInteger, formatKm, formatTimePerKm, formatShare, paceSecPerKm } from './format';
+import {
+  formatElapsed,
+  formatInteger,
+  formatKm,
+  formatTimePerKm,
+  formatHundredths,
+  formatShare,
+  formatShareChange,
+  paceSecPerKm,
+} from './format';
 
 test.each([
   [0, '0.00', '0,00'],
@@ -36,4 +45,17 @@ test('durations gain hours when they need them', () => {
 test('shares and counts follow the language', () => {
   expect([formatShare(0.261, 'en'), formatShare(1, 'fr')]).toEqual(['26.10%', '100,00\u00a0%']);
   expect(formatInteger(-1234567, 'en')).toBe('-1,234,567');
+});
+
+test.each([
+  ['a plain rise', 0.261, 0.2612, '26.10% 26.12%'],
+  ['no change', 0.25, 0.25, '25.00% 25.00%'],
+  ['32 points among 50 million', 13_050_000 / 50_000_000, 13_050_032 / 50_000_032, '26.10000% 26.10005%'],
+  ['a speck that two decimals would round into a rise', 0.2610499, 0.2610501, '26.10499% 26.10501%'],
+])('a change of share shows the decimals that it needs: %s', (_, before, after, expected) => {
+  expect(Object.values(formatShareChange({ before, after }, 'en')).join(' ')).toBe(expected);
+});
+
+test('a rate shows no needless zero', () => {
+  expect([1000, 250, 29, 0].map((rate) => formatHundredths(rate, 'fr'))).toEqual(['10', '2,5', '0,29', '0']);
 });

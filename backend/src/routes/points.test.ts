@@ -15,7 +15,8 @@ import {
   voidActivity,
 } from '@charity/rules/contract/pointsAdmin';
 import { DEFAULT_POINT_CONFIG } from '@charity/rules/scoring/config';
-import { previewPoints, previewShare } from '@charity/rules/scoring/preview';
+import { previewPoints } from '@charity/rules/scoring/preview';
+import { housePointsWith, shareChangeOf } from '@charity/rules/scoring/share';
 import { uploadOf } from '@charity/rules/testing/uploads';
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
@@ -67,7 +68,28 @@ test('a preview on the phone gives what the server then answers', async () => {
   const { activity, share, reasons } = await save(member, upload);
   expect(preview).toMatchObject({ points: 53, pointLines: activity.pointLines, zeroReason: null, reasons });
   expect(reasons).toMatchObject({ plan: 'solidaire', usualSecPerKm: 360, bonusesUsedUp: false });
-  expect(previewShare(upload.startedAt, preview.points, 'sick', basis)).toEqual(share);
+  expect(shareChangeOf(housePointsWith(basis.housePoints, '2027-01', [activity]), 'sick', 53)).toEqual(share);
+});
+
+test('the reasons follow a late upload, and the month is told House by House', async () => {
+  const member = await server.signUp({ houseId: 'nature' });
+  const { activity, reasons } = await save(member, uploadOf({ startedAt: '2027-01-10T08:00:00Z' }));
+  expect(reasons).toEqual({
+    config: DEFAULT_POINT_CONFIG,
+    plan: 'free',
+    usualSecPerKm: null,
+    bonusesUsedUp: false,
+  });
+  for (const hour of ['01', '02', '03']) {
+    await save(
+      member,
+      uploadOf({ startedAt: `2027-01-10T${hour}:00:00Z`, distanceM: 1000, movingSeconds: 342 }),
+    );
+  }
+  const later = await member.call(getActivity, { params: { id: activity.id } });
+  expect(later.reasons).toMatchObject({ usualSecPerKm: 342, bonusesUsedUp: true });
+  const { houses } = await member.call(getMyPoints, { query: {} });
+  expect(houses).toEqual([{ houseId: 'nature', points: 62, distanceM: 6200 }]);
 });
 
 test('a back-dated plan adds its bonus to the activities that it covers', async () => {

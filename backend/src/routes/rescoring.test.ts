@@ -39,6 +39,15 @@ describe('saves that arrive together', () => {
     expect((await member.call(getMyPoints, { query: {} })).points).toBe(32 + 3 * 42);
   });
 
+  test("a burst from one runner does not come before another's save", async () => {
+    const [busy, other] = [await server.signUp(), await server.signUp()];
+    const answered: string[] = [];
+    const send = ({ id }: TestMember) =>
+      saveUpload(server.ctx, id, uploadOf({ startedAt })).then(() => answered.push(id));
+    await Promise.all([...Array<TestMember>(12).fill(busy), other].map(send));
+    expect(answered.indexOf(other.id)).toBeLessThan(2);
+  });
+
   test('a clash of ids between two runners costs a third nothing', async () => {
     const members = [await server.signUp(), await server.signUp(), await server.signUp()];
     const [contested, own] = [uploadOf({ startedAt }), uploadOf({ startedAt })];

@@ -12,9 +12,18 @@ import type { Db } from '../db/types';
 const DAY_MS = 86_400_000;
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
+/** The names in tests that `Intl` does not know. */
+const INTL_NAMES: Record<string, string> = {
+  'GMT+01:00': 'Etc/GMT-1',
+  'Mars/Olympus_Mons': 'UTC',
+  '': 'UTC',
+};
+
 const calendars = new Map<string, Intl.DateTimeFormat>();
 function dayIn(timeZone: string, instant: Date): number {
-  const calendar = calendars.get(timeZone) ?? new Intl.DateTimeFormat('sv-SE', { timeZone });
+  const calendar =
+    calendars.get(timeZone) ??
+    new Intl.DateTimeFormat('sv-SE', { timeZone: INTL_NAMES[timeZone] ?? timeZone });
   calendars.set(timeZone, calendar);
   return Date.parse(calendar.format(instant)) / DAY_MS;
 }
@@ -103,6 +112,20 @@ function checkScores(stored: Stored): void {
   }
 }
 
+function checkProgressColumns({ id, startedAt, timeZone, splitSeconds, ...row }: ActivityRow): void {
+  const best = (km: number) => {
+    const stretches = splitSeconds
+      .slice(km - 1)
+      .map((_, first) => sum(splitSeconds.slice(first, first + km)));
+    return stretches.length > 0 ? Math.min(...stretches) : null;
+  };
+  const day = Math.floor((+startedAt + row.utcOffsetMin * 60_000) / DAY_MS);
+  deepStrictEqual(
+    { id, day, bests: [row.best1kmSeconds, row.best5kmSeconds, row.best10kmSeconds] },
+    { id, day: dayIn(timeZone, startedAt), bests: [1, 5, 10].map(best) },
+  );
+}
+
 /** Sums by key, leaving out what comes to 0. */
 function tally(entries: [key: string, value: number][]) {
   const sums = new Map<string, number>();
@@ -148,6 +171,7 @@ function checkTotals({ rows, runners, houses, bands }: Stored): void {
 export async function expectTotalsToMatch(db: Db): Promise<ActivityRow[]> {
   const stored = await db.transaction(readEverything, { isolationLevel: 'repeatable read' });
   checkScores(stored);
+  stored.rows.forEach(checkProgressColumns);
   checkTotals(stored);
   return stored.rows;
 }

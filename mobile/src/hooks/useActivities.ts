@@ -1,31 +1,15 @@
 import type { ActivityLine, ActivityUpload, ShareChange } from '@charity/rules/contract/activities';
-import { HOUSE_IDS } from '@charity/rules/houses';
+import { monthOf } from '@charity/rules/months';
 import { decodeLine, decodeRoute, type Segments } from '@charity/rules/route';
-import { previewShare } from '@charity/rules/scoring/preview';
+import { housePointsWith, shareChangeOf } from '@charity/rules/scoring/share';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { activityQuery, historyQuery } from '../queries/activities';
 import { forgetDeepPages } from '../queries/activityCache';
-import { useMe } from '../queries/me';
-import { scoringBasisQuery } from '../queries/points';
-import {
-  estimateUploads,
-  mergeQueue,
-  withChange,
-  type LocalState,
-  type ShownActivity,
-} from '../services/sync/localView';
+import { estimateUploads, mergeQueue, withChange, type ShownActivity } from '../services/sync/localView';
+import { useLocalState } from './useLocalState';
+import { useHousePoints } from './useLocalTotals';
 import { useQueue } from './useQueue';
-
-const NO_CHANGES: LocalState['changes'] = new Map();
-
-function useLocalState(): LocalState {
-  const changes = useQueue()?.changes ?? NO_CHANGES;
-  const { data: basis } = useQuery(scoringBasisQuery);
-  // These screens are mounted only once a House is picked.
-  const houseId = useMe().houseId ?? HOUSE_IDS[0];
-  return useMemo(() => ({ changes, basis, houseId }), [changes, basis, houseId]);
-}
 
 /** Pages from the server as one list, with this device's unsent saves, edits and deletions applied. */
 export function useMergedPages(pages: { activities: ActivityLine[] }[] | undefined): ShownActivity[] {
@@ -50,19 +34,21 @@ export interface ActivityView {
   splitSeconds: number[] | null;
   share: ShareChange | null;
   /** When the totals behind an estimated share were read. */
-  totalsAsOf?: string;
+  totalsAsOfMs?: number;
 }
 
 /** An activity that only this device holds, with estimated points and share. */
 export function useEstimatedView(upload: ActivityUpload | undefined): ActivityView | undefined {
   const local = useLocalState();
   const segments = useSegments(upload);
-  return useMemo(() => {
-    const [activity] = estimateUploads(upload ? [upload] : [], local);
-    if (!upload || !activity) return undefined;
-    const share = previewShare(upload.startedAt, activity.points, local.houseId, local.basis);
-    return { activity, segments, splitSeconds: upload.splitSeconds, share, totalsAsOf: local.basis?.asOf };
-  }, [upload, local, segments]);
+  const { housePoints, asOfMs } = useHousePoints(upload && monthOf(upload.startedAt), upload?.id);
+  const activity = useMemo(() => upload && estimateUploads([upload], local)[0], [upload, local]);
+  if (!upload || !activity) return undefined;
+  // The server may hold it already, if its answer was lost.
+  const uncounted = local.basis?.recent.some(({ id }) => id === upload.id) ? [] : [activity];
+  const totals = housePoints && housePointsWith(housePoints, activity.month, uncounted);
+  const share = totals ? shareChangeOf(totals, activity.houseIdAtTime, activity.points) : null;
+  return { activity, segments, splitSeconds: upload.splitSeconds, share, totalsAsOfMs: asOfMs };
 }
 
 /** Decoded again only when the route itself changes, not with each edit or refresh. */
@@ -88,8 +74,8 @@ export function useActivity(id: string, enabled = true) {
   function savedView(): ActivityView | null | undefined {
     if (detail.data === null || (deleted && !refusal)) return null;
     if (detail.data) {
-      const { activity: saved, share } = detail.data;
-      const activity = withChange(saved, local);
+      const { activity: saved, share, reasons } = detail.data;
+      const activity = withChange({ ...saved, reasons }, local);
       const { splitSeconds } = saved;
       return activity && { activity, segments, splitSeconds, share: activity.isEstimate ? null : share };
     }

@@ -1,34 +1,23 @@
-import type { ActivityEdit } from '@charity/rules/contract/activities';
 import { useMemo, useState } from 'react';
-import { useFinishDraftStore } from '../stores/finishDraftStore';
-import { useFinishedRecording } from '../stores/recordingStore';
+import { useRecordingStore } from '../stores/recordingStore';
 import { useEstimatedView } from './useActivities';
 
 /**
- * The recording that waits on Finish, with the title and type chosen so far. It outlives a save or a discard,
- * so that the screen does not empty while it slides away.
+ * The recording that waits on Finish, with the title, type and trim chosen so far. It outlives a save, a discard
+ * and a resume, so that the screen does not empty while it slides away.
  */
 export function useFinishDraft() {
-  const current = useFinishedRecording();
-  const [finished, setFinished] = useState(current);
-  if (current && current !== finished) setFinished(current);
+  const current = useRecordingStore(({ recording }) => (recording?.finished ? recording : null));
+  const [recording, setRecording] = useState(current);
+  if (current && current !== recording) setRecording(current);
 
-  const upload = finished?.upload;
-  const typed = useFinishDraftStore((state) => (state.id === upload?.id ? state.draft : undefined));
-  const drafted = useMemo(
-    () => upload && { ...upload, ...typed, title: typed?.title.trim() ?? '' },
-    [upload, typed],
-  );
-  const view = useEstimatedView(drafted);
-  if (!finished || !view) return null;
-
-  const { id, title, type } = finished.upload;
-  return {
-    view,
-    draft: typed ?? { title, type },
-    setDraft: (draft: Required<ActivityEdit>) => useFinishDraftStore.setState({ id, draft }),
-    suggestedType: finished.suggestedType === type ? null : finished.suggestedType,
-  };
+  const measured = recording?.finished?.upload;
+  const title = recording?.header.title ?? '';
+  const upload = useMemo(() => measured && { ...measured, title: title.trim() }, [measured, title]);
+  const view = useEstimatedView(upload);
+  if (!recording?.finished || !recording.untrimmed || !view) return null;
+  const { finished, untrimmed, header } = recording;
+  return { recording, finished, untrimmed, view, draft: { title, type: header.type } };
 }
 
 export type FinishDraft = NonNullable<ReturnType<typeof useFinishDraft>>;

@@ -1,5 +1,6 @@
 import { getActivity, listActivities } from '@charity/rules/contract/activities';
 import { ApiError } from '@charity/rules/contract/errors';
+import { getProgress } from '@charity/rules/contract/progress';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { byCursor } from './paging';
@@ -11,6 +12,12 @@ export const historyQuery = infiniteQueryOptions({
   queryFn: ({ pageParam }) => api(listActivities, { query: { cursor: pageParam } }),
   meta: { essential: true },
   ...byCursor,
+});
+
+export const progressQuery = queryOptions({
+  queryKey: [...ACTIVITIES_KEY, 'progress'],
+  queryFn: () => api(getProgress),
+  meta: { essential: true },
 });
 
 /** A link with a malformed id is refused as a bad request. */

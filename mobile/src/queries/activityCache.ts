@@ -1,13 +1,16 @@
 import type { ActivityLine, ActivityWithShare } from '@charity/rules/contract/activities';
 import type { ReplyOf } from '@charity/rules/contract/endpoint';
-import type { getMyPoints } from '@charity/rules/contract/points';
+import type { getMyPoints, ScoringBasis } from '@charity/rules/contract/points';
+import { monthOf } from '@charity/rules/months';
+import { progressWith, progressWithout } from '@charity/rules/progress';
 import { decodeRoute, routeThumbnail } from '@charity/rules/route';
+import { housePointsWith } from '@charity/rules/scoring/share';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import { newestFirst } from '../services/sync/localView';
-import { ACTIVITIES_KEY, activityQuery, historyQuery } from './activities';
+import { factsOfLine, newestFirst } from '../services/sync/localView';
+import { ACTIVITIES_KEY, activityQuery, historyQuery, progressQuery } from './activities';
 import { FEED_KEY } from './feed';
 import { LEADERBOARDS_KEY } from './leaderboards';
-import { POINTS_KEY, SCORING_BASIS_KEY } from './points';
+import { POINTS_KEY, SCORING_BASIS_KEY, scoringBasisQuery } from './points';
 import { PROGRAMS_KEY } from './programs';
 
 const LISTS = [ACTIVITIES_KEY, POINTS_KEY];
@@ -48,8 +51,32 @@ function withLine(data: PointsPages, id: string, line: ActivityLine | null): Poi
   };
 }
 
+function basisWith(basis: ScoringBasis, id: string, was: ActivityLine[], is: ActivityLine[]): ScoringBasis {
+  return {
+    ...basis,
+    housePoints: housePointsWith(basis.housePoints, monthOf(basis.asOf), is, was),
+    recent: [...basis.recent.filter((facts) => facts.id !== id), ...is.map(factsOfLine)],
+  };
+}
+
+/** Call it while the lists still hold the activity as it was. */
+function updateTotals(client: QueryClient, id: string, is: ActivityWithShare['activity'] | undefined): void {
+  const listed = client.getQueryData(historyQuery.queryKey)?.pages.flatMap((page) => page.activities);
+  const was =
+    listed?.find((each) => each.id === id) ?? client.getQueryData(activityQuery(id).queryKey)?.activity;
+  const basis = client.getQueryData(scoringBasisQuery.queryKey);
+  // An earlier answer was lost, and the totals have been read since.
+  if (!was && basis?.recent.some((facts) => facts.id === id)) return;
+  if (basis)
+    client.setQueryData(scoringBasisQuery.queryKey, basisWith(basis, id, was ? [was] : [], is ? [is] : []));
+  client.setQueryData(progressQuery.queryKey, (progress) => {
+    if (progress && is && !was) return progressWith(progress, is, is.splitSeconds);
+    return progress && was && !is ? progressWithout(progress, was) : undefined;
+  });
+}
+
 /**
- * Writes the server's answer into every list at once. The row then never vanishes between leaving the queue
+ * Writes the server's answer into every list and total at once. The row then never vanishes between leaving the queue
  * and the next fetch, and it is still there if the network drops in between.
  */
 export function cacheAnswer(client: QueryClient, id: string, saved: ActivityWithShare | null): void {
@@ -60,6 +87,7 @@ export function cacheAnswer(client: QueryClient, id: string, saved: ActivityWith
     line = rest;
     summary = { ...rest, thumbnail: routeThumbnail(decodeRoute(saved.activity)) };
   }
+  updateTotals(client, id, saved?.activity);
   client.setQueryData(activityQuery(id).queryKey, saved);
   client.setQueryData(historyQuery.queryKey, (data) => ({
     pageParams: data?.pageParams ?? [historyQuery.initialPageParam],

@@ -1,5 +1,7 @@
+import { getLeaderboard } from '@charity/rules/contract/leaderboards';
 import { getMyPoints, getScoringBasis } from '@charity/rules/contract/points';
-import { queryOptions, useInfiniteQuery } from '@tanstack/react-query';
+import { perHouse } from '@charity/rules/houses';
+import { queryOptions, skipToken, useInfiniteQuery } from '@tanstack/react-query';
 import { api } from '../services/api';
 import { byCursor } from './paging';
 
@@ -22,3 +24,15 @@ export const scoringBasisQuery = queryOptions({
   queryFn: () => api(getScoringBasis),
   meta: { essential: true },
 });
+
+async function fetchHousePoints(month: string) {
+  const { houses } = await api(getLeaderboard, { query: { scope: 'houses', month } });
+  return perHouse((houseId) => houses.find((house) => house.houseId === houseId)?.points ?? 0);
+}
+
+/** For an activity of another month than the basis. */
+export const housePointsQuery = (month: string | undefined) =>
+  queryOptions({
+    queryKey: [...SCORING_BASIS_KEY, month],
+    queryFn: month ? () => fetchHousePoints(month) : skipToken,
+  });

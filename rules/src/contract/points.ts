@@ -40,14 +40,16 @@ const scoringBasis = z.object({
   config: pointConfig,
   plan: planId,
   planExpiresAt: instant.nullable(),
-  /** The caller's plan periods of the last month. Absent from what release 1.0 cached. */
-  plans: z.array(z.object({ plan: planId, startsAtMs: z.number(), endsAtMs: z.number() })).optional(),
   /** Of the month that `asOf` is in. */
   housePoints: z.record(houseId, count),
-  /** The caller's first House and each change, oldest first. Absent from what release 1.0 cached. */
-  housePicks: z.array(z.object({ sinceMs: z.number(), houseId })).optional(),
   /** The caller's activities that can bear on a new one's bonuses. */
   recent: z.array(scoringFacts),
+  // These three tell what stood when an activity started. They are absent from what release 1.0 cached.
+  /** The changes of the last month, and the one before them; newest first. */
+  configs: z.array(z.object({ effectiveAtMs: z.number(), config: pointConfig })).optional(),
+  plans: z.array(z.object({ plan: planId, startsAtMs: z.number(), endsAtMs: z.number() })).optional(),
+  /** Oldest first. */
+  housePicks: z.array(z.object({ sinceMs: z.number(), houseId })).optional(),
 });
 export type ScoringBasis = z.infer<typeof scoringBasis>;
 

@@ -1,6 +1,6 @@
-import type { ShareChange } from '../contract/activities';
+import type { ActivityLine, ShareChange } from '../contract/activities';
 import type { HouseTotal } from '../contract/leaderboards';
-import { HOUSE_IDS, type HouseId } from '../houses';
+import { HOUSE_IDS, perHouse, type HouseId } from '../houses';
 
 export type HousePoints = Record<HouseId, number>;
 
@@ -23,4 +23,23 @@ export function shareChangeOf(points: HousePoints, houseId: HouseId, activityPoi
     before: fraction(points[houseId] - activityPoints, all - activityPoints),
     after: fraction(points[houseId], all),
   };
+}
+
+type Counted = Pick<ActivityLine, 'month' | 'houseIdAtTime' | 'points'>;
+
+/** The phone's estimate of a month's totals, once the server has heard of these activities. */
+export function housePointsWith(
+  points: HousePoints,
+  month: string,
+  added: Counted[],
+  removed: Counted[] = [],
+): HousePoints {
+  const sumOf = (activities: Counted[], houseId: HouseId) =>
+    activities.reduce(
+      (sum, each) => sum + (each.month === month && each.houseIdAtTime === houseId ? each.points : 0),
+      0,
+    );
+  return perHouse(
+    (houseId) => Math.max(0, points[houseId] - sumOf(removed, houseId)) + sumOf(added, houseId),
+  );
 }

@@ -53,6 +53,15 @@ export function readScoringBasis({ db, clock }: Context, userId: string): Promis
       readHousePoints(db, monthOf(now)),
     ]);
     const config = configAt(configs, now.getTime());
-    return { asOf: now.toISOString(), config, ...plan, plans, housePoints, housePicks, recent: entries };
+    return {
+      asOf: now.toISOString(),
+      config,
+      ...plan,
+      housePoints,
+      recent: entries,
+      configs,
+      plans,
+      housePicks,
+    };
   });
 }

@@ -1,5 +1,6 @@
 import { formatElapsed, formatTimePerKm } from '@charity/rules/format';
 import { decodeLine } from '@charity/rules/route';
+import { pointsOfKind } from '@charity/rules/scoring/formula';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -42,7 +43,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, dated, onOpen }
   const styles = useStyles();
   const format = useFormat();
   const text = useActivityText(activity);
-  const distancePoints = activity.pointLines.find(({ kind }) => kind === 'distance')?.points ?? 0;
+  const distancePoints = pointsOfKind(activity.pointLines, 'distance');
   const bonus = activity.points - distancePoints;
   return (
     <Touchable testID="activity-row" style={styles.row} onPress={() => onOpen(activity.id)}>

@@ -1,5 +1,6 @@
 import { formatElapsed, formatTimePerKm } from '@charity/rules/format';
 import type { Segments } from '@charity/rules/route';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import type { ShownActivity } from '../../services/sync/localView';
@@ -18,9 +19,11 @@ interface Props {
   activity: ShownActivity;
   segments: Segments;
   mapHeight: number;
+  /** Under the figures. */
+  children?: ReactNode;
 }
 
-export function SummaryCard({ activity, segments, mapHeight }: Props) {
+export function SummaryCard({ activity, segments, mapHeight, children }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const time = { label: t('common.time'), value: formatElapsed(activity.movingSeconds) };
@@ -48,6 +51,7 @@ export function SummaryCard({ activity, segments, mapHeight }: Props) {
           </>
         )}
       </Column>
+      {children}
     </Card>
   );
 }

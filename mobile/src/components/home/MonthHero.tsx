@@ -10,7 +10,7 @@ import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 
 interface Props {
-  totals: { month: string; points: number; distanceM: number; activityCount: number };
+  totals: { month: string; points: number; distanceM: number; activityCount: number; isEstimate: boolean };
   onPress: () => void;
 }
 
@@ -73,6 +73,11 @@ export function MonthHero({ totals, onPress }: Props) {
           <Icon name="chevron-forward" size={16} color={DARK.muted} />
         </View>
       </Row>
+      {totals.isEstimate && (
+        <AppText variant="small" color={DARK.muted}>
+          {t('activities.sync.counted')}
+        </AppText>
+      )}
     </Touchable>
   );
 }

@@ -2,6 +2,7 @@ import { ApiError, type ErrorReply } from '@charity/rules/contract/errors';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PointsCard } from '../../components/activities/PointsCard';
 import { splitsOf } from '../../components/activities/splits';
 import { SplitsCard } from '../../components/activities/SplitsCard';
 import { SummaryCard } from '../../components/activities/SummaryCard';
@@ -10,14 +11,19 @@ import { AppText } from '../../components/common/AppText';
 import { Button, IconButton } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
+import { Column } from '../../components/common/Stack';
 import { showError } from '../../components/common/toast';
 import { useAccountId } from '../../hooks/useAccountId';
 import { useActivity, type ActivityView } from '../../hooks/useActivities';
+import { useQueue } from '../../hooks/useQueue';
 import { errorMessage } from '../../i18n/errorMessage';
 import { retryRefused, sendNow } from '../../services/sync/uploadQueue';
 import type { ScreenProps } from '../../types/navigation';
+import { UnstoredNotice } from '../recording/UnstoredNotice';
 import { DeleteDialog, EditDialog } from './ActivityDialogs';
 import { ActivityGate } from './ActivityGate';
+import { ExportGpxButton } from './ExportGpxButton';
+import { HowPointsWorkLink } from './HowPointsWorkLink';
 import { Outcome } from './Outcome';
 
 function Refusal({ id, refusal }: { id: string; refusal: ErrorReply }) {
@@ -52,11 +58,11 @@ function Detail({ view, onRefresh, onDelete }: DetailProps) {
   const { activity, segments, splitSeconds } = view;
   const text = useActivityText(activity);
   const [editing, setEditing] = useState(false);
+  const isOnServer = !useQueue()?.changes.get(activity.id)?.upload;
   const splits = splitSeconds && splitsOf(splitSeconds, activity.distanceM, activity.movingSeconds);
   return (
     <Screen
-      title={text.title}
-      subtitle={text.dateTime}
+      title={t('activities.detail.title')}
       onRefresh={activity.isPending ? () => Promise.resolve(sendNow()) : onRefresh}
       right={
         <IconButton
@@ -73,11 +79,22 @@ function Detail({ view, onRefresh, onDelete }: DetailProps) {
         />
       }
     >
+      <Column>
+        <AppText role="heading" variant="title">
+          {text.title}
+        </AppText>
+        <AppText variant="small" tone="faint">
+          {text.dateTime}
+        </AppText>
+      </Column>
+      <UnstoredNotice id={activity.id} />
       {activity.refusal && <Refusal id={activity.id} refusal={activity.refusal} />}
       <SummaryCard activity={activity} segments={segments} mapHeight={240} />
       <Outcome view={view} />
+      <PointsCard activity={activity} link={<HowPointsWorkLink />} />
       {!splits && <Notice icon="cloud-offline-outline" message={t('activities.detail.partial')} />}
       {splits && splits.length > 0 && <SplitsCard splits={splits} />}
+      {isOnServer && segments.length > 0 && <ExportGpxButton activity={activity} />}
       <Button label={t('activities.detail.delete')} icon="trash-outline" look="danger" onPress={onDelete} />
       {editing && <EditDialog activity={activity} onClose={() => setEditing(false)} />}
     </Screen>

@@ -1,63 +1,63 @@
-import type { ActivityType } from '@charity/rules/contract/activities';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { ActivityFields, checkedDraft, useTitleProblem } from '../../components/activities/ActivityFields';
+import { PointsCard } from '../../components/activities/PointsCard';
 import { SummaryCard } from '../../components/activities/SummaryCard';
 import { useActivityText } from '../../components/activities/useActivityText';
+import { WeekSummary } from '../../components/activities/WeekSummary';
 import { Button, IconButton } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { ConfirmDialog } from '../../components/common/Dialog';
-import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
-import { useGoBack } from '../../components/common/ScreenHeader';
-import { Skeleton } from '../../components/common/Skeleton';
 import { Row } from '../../components/common/Stack';
-import { useFinishDraft, type FinishDraft } from '../../hooks/useFinishDraft';
+import { showError } from '../../components/common/toast';
+import { SessionOutcome } from '../../components/programs/SessionOutcome';
+import type { FinishDraft } from '../../hooks/useFinishDraft';
+import { useProgress } from '../../hooks/useLocalTotals';
+import { useToday } from '../../hooks/useToday';
 import { errorMessage } from '../../i18n/errorMessage';
+import { progressQuery } from '../../queries/activities';
 import { scoringBasisQuery } from '../../queries/points';
 import { buzzSuccess } from '../../services/haptics';
-import { discardRecording, saveRecording, useRecordingStore } from '../../stores/recordingStore';
-import { SPACE } from '../../theme/tokens';
+import { canResume } from '../../services/recording/recording';
+import { editRecording, resumeRecording, saveRecording } from '../../stores/recordingStore';
 import type { ScreenProps } from '../../types/navigation';
+import { UnstoredNotice } from '../recording/UnstoredNotice';
+import { DiscardButton } from './DiscardButton';
+import { FinishGate } from './FinishGate';
+import { FinishNotices } from './FinishNotices';
+import { HowPointsWorkLink } from './HowPointsWorkLink';
 import { Outcome } from './Outcome';
+import { TrimLink } from './TrimScreen';
 
-function Suggestion({ type, onAccept }: { type: Exclude<ActivityType, 'run'>; onAccept: () => void }) {
+type Props = FinishDraft & Pick<ScreenProps<'Finish'>, 'navigation'>;
+
+function Finish({ recording, finished, untrimmed, view, draft, navigation }: Props) {
   const { t } = useTranslation();
-  return (
-    <Notice icon="bulb-outline" message={t(`activities.finish.suggest.${type}`)}>
-      <Button
-        label={t(`activities.finish.accept.${type}`)}
-        look="outline"
-        size="small"
-        style={{ marginTop: SPACE.xs }}
-        onPress={onAccept}
-      />
-    </Notice>
-  );
-}
-
-interface SummaryProps {
-  finished: FinishDraft;
-  onSaved: (id: string) => void;
-  onDiscarded: () => void;
-  onStory: (id: string) => void;
-}
-
-function Summary({ finished, onSaved, onDiscarded, onStory }: SummaryProps) {
-  const { t } = useTranslation();
-  const { view, draft, setDraft, suggestedType } = finished;
   const { activity } = view;
   const text = useActivityText(activity);
+  const today = useToday();
+  const { progress } = useProgress(view);
   const titleRef = useRef<TextInput>(null);
-  const [confirming, setConfirming] = useState(false);
   const [hasTried, setHasTried] = useState(false);
+  // Saving seals the recording, and the buttons must not shift under the thumb.
+  const [offersResume] = useState(canResume(recording));
   const titleProblem = useTitleProblem(draft);
-  const save = useMutation({ mutationFn: saveRecording, onSuccess: ({ id }) => onSaved(id) });
-  const discard = useMutation({ mutationFn: discardRecording, onSuccess: onDiscarded });
   const editTitle = () => titleRef.current?.focus();
+  const save = useMutation({
+    mutationFn: saveRecording,
+    onSuccess: ({ id }) => {
+      buzzSuccess();
+      navigation.replace('Activity', { id });
+    },
+  });
+  const resume = useMutation({
+    mutationFn: resumeRecording,
+    onSuccess: () => navigation.replace('Record'),
+    onError: showError,
+  });
 
   function submit() {
     const checked = checkedDraft(draft);
@@ -75,7 +75,28 @@ function Summary({ finished, onSaved, onDiscarded, onStory }: SummaryProps) {
       {save.error && (
         <Notice tone="bad" title={t('activities.finish.saveFailed')} message={errorMessage(save.error)} />
       )}
-      <Button label={t('common.save')} icon="checkmark" size="large" busy={save.isPending} onPress={submit} />
+      <Row wrap gap="sm">
+        {offersResume && (
+          <Button
+            label={t('activities.finish.resume')}
+            accessibilityHint={t('activities.finish.resumeHint')}
+            look="secondary"
+            size="small"
+            disabled={!canResume(recording) || resume.isPending}
+            style={{ alignSelf: 'stretch', flexGrow: 1 }}
+            onPress={() => resume.mutate()}
+          />
+        )}
+        <Button
+          label={t('common.save')}
+          icon="checkmark"
+          size="large"
+          busy={save.isPending}
+          disabled={resume.isPending}
+          style={{ flexGrow: 4 }}
+          onPress={submit}
+        />
+      </Row>
     </>
   );
   return (
@@ -87,17 +108,21 @@ function Summary({ finished, onSaved, onDiscarded, onStory }: SummaryProps) {
       }
       footer={footer}
     >
-      <SummaryCard activity={activity} segments={view.segments} mapHeight={160} />
-      {suggestedType && suggestedType !== 'run' && suggestedType !== draft.type && (
-        <Suggestion type={suggestedType} onAccept={() => setDraft({ ...draft, type: suggestedType })} />
-      )}
-      <Outcome view={view} />
+      <UnstoredNotice id={activity.id} />
+      <Outcome isUnsaved view={view} />
+      <FinishNotices finished={finished} />
+      <SessionOutcome training={recording.header.training} activity={finished.upload} />
+      <SummaryCard activity={activity} segments={view.segments} mapHeight={160}>
+        {!recording.header.sealed && <TrimLink wholeM={untrimmed.distanceM} keptM={activity.distanceM} />}
+      </SummaryCard>
+      <PointsCard activity={activity} link={<HowPointsWorkLink />} />
+      {progress && <WeekSummary progress={progress} today={today} />}
       <Card>
         <ActivityFields
           draft={draft}
           defaultTitle={text.defaultTitle}
           titleRef={titleRef}
-          onChange={setDraft}
+          onChange={editRecording}
         />
       </Card>
       <Row wrap gap="md">
@@ -106,64 +131,17 @@ function Summary({ finished, onSaved, onDiscarded, onStory }: SummaryProps) {
           icon="share-social"
           look="outline"
           style={{ flexGrow: 1 }}
-          onPress={() => onStory(activity.id)}
+          onPress={() => navigation.navigate('Story', { id: activity.id })}
         />
-        <Button
-          label={t('activities.finish.discard')}
-          look="danger"
-          disabled={save.isPending}
-          style={{ flexGrow: 1 }}
-          onPress={() => setConfirming(true)}
-        />
+        <DiscardButton disabled={save.isPending} />
       </Row>
-      {confirming && (
-        <ConfirmDialog
-          danger
-          title={t('activities.finish.discardTitle')}
-          message={t('activities.finish.discardMessage')}
-          confirmLabel={t('activities.finish.discardConfirm')}
-          cancelLabel={t('activities.finish.keep')}
-          busy={discard.isPending}
-          onConfirm={() => discard.mutate()}
-          onClose={() => setConfirming(false)}
-        >
-          {discard.error && <Notice tone="bad" message={errorMessage(discard.error)} />}
-        </ConfirmDialog>
-      )}
     </Screen>
   );
 }
 
 export function FinishScreen({ navigation }: ScreenProps<'Finish'>) {
-  const { t } = useTranslation();
-  const goBack = useGoBack();
-  const finished = useFinishDraft();
-  const isLoading = useRecordingStore(({ status }) => status === 'loading');
-  // Other runners have moved the totals since this one set off.
+  // Other runners have moved the totals since this one set off, and another phone may have set a best.
   useQuery({ ...scoringBasisQuery, refetchOnMount: 'always' });
-
-  if (!finished) {
-    return (
-      <Screen title={t('activities.detail.title')}>
-        {isLoading ? (
-          <Skeleton heights={[320, 200]} />
-        ) : (
-          <EmptyState icon="flag-outline" title={t('activities.finish.nothing')}>
-            <Button label={t('common.close')} look="secondary" onPress={goBack} />
-          </EmptyState>
-        )}
-      </Screen>
-    );
-  }
-  return (
-    <Summary
-      finished={finished}
-      onSaved={(id) => {
-        buzzSuccess();
-        navigation.replace('Activity', { id });
-      }}
-      onDiscarded={goBack}
-      onStory={(id) => navigation.navigate('Story', { id })}
-    />
-  );
+  useQuery({ ...progressQuery, refetchOnMount: 'always' });
+  return <FinishGate>{(draft) => <Finish {...draft} navigation={navigation} />}</FinishGate>;
 }

@@ -13,11 +13,12 @@ import { Screen } from '../../components/common/Screen';
 import { Column, Row } from '../../components/common/Stack';
 import { StatRow } from '../../components/common/StatRow';
 import { useForgetDeepPages, useMergedPages } from '../../hooks/useActivities';
+import { useMonthTotals } from '../../hooks/useLocalTotals';
 import { useNow } from '../../hooks/useNow';
-import { useQueue } from '../../hooks/useQueue';
 import { useFormat } from '../../i18n/useFormat';
 import { POINTS_KEY, useMyPoints } from '../../queries/points';
 import { GUTTER, SPACE } from '../../theme/tokens';
+import { HowPointsWorkLink } from './HowPointsWorkLink';
 import { useOpenActivity } from './useOpenActivity';
 
 function MonthSelector(props: { month: string; latest: string; onChange: (month: string) => void }) {
@@ -26,6 +27,7 @@ function MonthSelector(props: { month: string; latest: string; onChange: (month:
   return (
     <Row style={{ marginHorizontal: GUTTER }}>
       <IconButton
+        repeatable
         icon="chevron-back-circle-outline"
         label={t('activities.myPoints.previous')}
         onPress={() => onChange(addMonths(month, -1))}
@@ -34,6 +36,7 @@ function MonthSelector(props: { month: string; latest: string; onChange: (month:
         {useFormat().monthTitle(month)}
       </AppText>
       <IconButton
+        repeatable
         icon="chevron-forward-circle-outline"
         label={t('activities.myPoints.next')}
         disabled={month >= latest}
@@ -66,6 +69,7 @@ function Totals({ totals }: { totals: { points: number; distanceM: number; activ
           },
         ]}
       />
+      <HowPointsWorkLink />
     </Card>
   );
 }
@@ -79,14 +83,9 @@ export function MyPointsScreen() {
   const serverMonth = useMyPoints().data?.pages[0]?.month ?? deviceMonth;
   const [chosen, setChosen] = useState<string>();
   const month = chosen ?? serverMonth;
-  const query = useMyPoints(month === serverMonth ? undefined : month);
-  const totals = query.data?.pages[0];
+  const { query, totals } = useMonthTotals(month === serverMonth ? undefined : month);
   const merged = useMergedPages(query.data?.pages);
   const lines = useMemo(() => merged.filter((line) => line.month === month), [merged, month]);
-  const changes = useQueue()?.changes;
-  const isBehind =
-    lines.some((line) => line.isEstimate) ||
-    query.data?.pages.some((page) => page.activities.some(({ id }) => changes?.get(id)?.deleted));
   useForgetDeepPages(POINTS_KEY);
 
   return (
@@ -107,8 +106,8 @@ export function MyPointsScreen() {
           <Column gap="sm" style={{ marginBottom: SPACE.xs }}>
             {totals && <Totals totals={totals} />}
             {totals && query.isError && <LastUpdated atMs={query.dataUpdatedAt} />}
-            {totals && isBehind && (
-              <Notice tone="caution" icon="cloud-upload" message={t('activities.myPoints.behind')} />
+            {totals?.isEstimate && (
+              <Notice tone="caution" icon="cloud-upload" message={t('activities.sync.counted')} />
             )}
           </Column>
         }

@@ -1,3 +1,4 @@
+import { houseShares } from '@charity/rules/scoring/share';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
@@ -8,10 +9,11 @@ import { LastUpdated } from '../../components/common/QueryView';
 import { Skeleton } from '../../components/common/Skeleton';
 import { MonthHero } from '../../components/home/MonthHero';
 import { HouseShare } from '../../components/house/HouseShare';
+import { useHousePoints, useMonthTotals } from '../../hooks/useLocalTotals';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { errorMessage } from '../../i18n/errorMessage';
-import { useHouseTotals } from '../../queries/leaderboards';
 import { useMe } from '../../queries/me';
-import { useMyPoints } from '../../queries/points';
+import { SCORING_BASIS_KEY } from '../../queries/points';
 
 /** A failure stays small here, so that Start is never pushed off the screen. */
 function Unloaded({
@@ -35,8 +37,7 @@ function Unloaded({
 export function MonthPoints() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const query = useMyPoints();
-  const totals = query.data?.pages[0];
+  const { query, totals } = useMonthTotals();
   if (!totals) return <Unloaded query={query} title={t('home.pointsFailed')} height={158} />;
   return <MonthHero totals={totals} onPress={() => navigate('MyPoints')} />;
 }
@@ -45,8 +46,9 @@ export function OwnHouseShare() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { houseId } = useMe();
-  const query = useHouseTotals();
-  const total = query.data?.houses.find((house) => house.houseId === houseId);
+  const { query, housePoints } = useHousePoints();
+  useRefreshOnFocus(SCORING_BASIS_KEY);
+  const total = housePoints && houseShares(housePoints).find((house) => house.houseId === houseId);
   if (!total) return <Unloaded query={query} title={t('home.shareFailed')} height={134} />;
   return (
     <Card onPress={() => navigate('Tabs', { screen: 'Leaderboards', params: { scope: 'houses' } })}>

@@ -3,22 +3,25 @@ import {
   type ActivityLine,
   type ActivitySummary,
   type ActivityUpload,
+  type PointReasons,
 } from '@charity/rules/contract/activities';
 import type { ErrorReply } from '@charity/rules/contract/errors';
 import type { ScoringBasis, ScoringFacts } from '@charity/rules/contract/points';
 import { paceSecPerKm } from '@charity/rules/format';
-import type { HouseId } from '@charity/rules/houses';
 import { monthOf } from '@charity/rules/months';
 import { decodeRoute, routeThumbnail } from '@charity/rules/route';
 import { factsOf, MAX_SCORING_SECONDS, MIN_SCORING_DISTANCE_M } from '@charity/rules/scoring/flaws';
 import { previewScores } from '@charity/rules/scoring/preview';
 import { scoreOf } from '@charity/rules/scoring/score';
+import { houseAt, type HousePick } from '@charity/rules/scoring/terms';
 import type { Queue } from './queueStorage';
 import { uploadsIn } from './uploadQueue';
 
 /** An activity as the runner should see it: the server's copy with this device's unsent changes on top. */
 export interface ShownActivity extends ActivityLine {
   thumbnail?: string[];
+  /** Lists do not carry them. */
+  reasons?: PointReasons | null;
   isPending?: boolean;
   /** The points were worked out on the device. */
   isEstimate?: boolean;
@@ -28,21 +31,25 @@ export interface ShownActivity extends ActivityLine {
 export interface LocalState {
   changes: Queue['changes'];
   basis: ScoringBasis | undefined;
-  houseId: HouseId;
+  /** The present House, which the basis may not know of yet. */
+  latestPick: HousePick;
 }
 
 const DIGESTS_KEPT = 200;
-const digests = new Map<string, { polyline: string; facts: ScoringFacts; thumbnail: string[] }>();
+const digests = new Map<
+  string,
+  { polyline: string; figures: string; facts: ScoringFacts; thumbnail: string[] }
+>();
 
 /** Decoding a long route is the costly part of drawing a queued run, so it is done once. */
 function digestOf(upload: ActivityUpload) {
   const known = digests.get(upload.id);
-  if (known?.polyline === upload.polyline && known.facts.endedAtMs === Date.parse(upload.endedAt))
-    return known;
+  const figures = [upload.startedAt, upload.endedAt, upload.distanceM, upload.movingSeconds].join();
+  if (known?.polyline === upload.polyline && known.figures === figures) return known;
   const route = decodeRoute(upload);
   // The device's clock stamped it, so only the server can tell that it starts in the future.
   const facts = factsOf(upload, Date.parse(upload.endedAt), route);
-  const digest = { polyline: upload.polyline, facts, thumbnail: routeThumbnail(route) };
+  const digest = { polyline: upload.polyline, figures, facts, thumbnail: routeThumbnail(route) };
   if (digests.size >= DIGESTS_KEPT) digests.clear();
   digests.set(upload.id, digest);
   return digest;
@@ -50,9 +57,14 @@ function digestOf(upload: ActivityUpload) {
 
 const factsOfUpload = (upload: ActivityUpload) => ({ ...digestOf(upload).facts, type: upload.type });
 
-function factsOfLine({ startedAt, endedAt, zeroReason, ...line }: ActivityLine): ScoringFacts {
+export function factsOfLine(line: ActivityLine): ScoringFacts {
+  const { id, type, timeZone, distanceM, movingSeconds, startedAt, endedAt, zeroReason } = line;
   return {
-    ...line,
+    id,
+    type,
+    timeZone,
+    distanceM,
+    movingSeconds,
     startedAtMs: Date.parse(startedAt),
     endedAtMs: Date.parse(endedAt),
     flaw: flaw.safeParse(zeroReason).data ?? null,
@@ -83,13 +95,14 @@ export function pointsSoFar(
 export function estimateUploads(uploads: ActivityUpload[], local: LocalState): ShownActivity[] {
   if (uploads.length === 0) return [];
   const scores = estimateScores(uploads.map(factsOfUpload), local);
+  const picks = [...(local.basis?.housePicks ?? []), local.latestPick];
   return uploads.map((upload) => {
     const { splitSeconds, polyline, segmentBreaks, ...line } = upload;
     const summary: ActivitySummary = {
       ...line,
       ...scoreOf(scores, upload.id),
       avgPaceSecPerKm: paceSecPerKm(upload.distanceM, upload.movingSeconds),
-      houseIdAtTime: local.houseId,
+      houseIdAtTime: houseAt(picks, Date.parse(upload.startedAt)) ?? local.latestPick.houseId,
       month: monthOf(upload.startedAt),
       voidNote: null,
       thumbnail: digestOf(upload).thumbnail,
@@ -100,7 +113,7 @@ export function estimateUploads(uploads: ActivityUpload[], local: LocalState): S
 }
 
 /** Null once it has been deleted on this device. */
-export function withChange(saved: ActivityLine, local: LocalState): ShownActivity | null {
+export function withChange(saved: ShownActivity, local: LocalState): ShownActivity | null {
   const change = local.changes.get(saved.id);
   if (!change) return saved;
   if (change.deleted && !change.refusal) return null;
@@ -121,4 +134,14 @@ export function mergeQueue(saved: ActivityLine[], local: LocalState): ShownActiv
   return [...estimateUploads(unsent, local), ...saved.flatMap((each) => withChange(each, local) ?? [])].sort(
     newestFirst,
   );
+}
+
+/**
+ * What sending the queue will add to the server's totals, and take from them. An edited activity is in both.
+ * `saved` are the activities that those totals are known to count.
+ */
+export function unsentEffect(saved: ActivityLine[], local: LocalState) {
+  const isUnsent = ({ id }: ActivityLine) => local.changes.has(id) && !local.changes.get(id)?.refusal;
+  const removed = saved.filter(isUnsent);
+  return { added: mergeQueue(removed, local).filter(isUnsent), removed };
 }

@@ -1,0 +1,73 @@
+import Slider from '@react-native-community/slider';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { useFormat } from '../../i18n/useFormat';
+import { usePalette } from '../../theme/ThemeProvider';
+import { TARGET } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/Button';
+import { Column, Row } from '../common/Stack';
+
+const SLIDE_STEP_M = 10;
+const BUTTON_STEP_M = 50;
+
+interface Props {
+  end: 'start' | 'end';
+  cutM: number;
+  mostM: number;
+  wholeM: number;
+  onChange: (cutM: number) => void;
+}
+
+/** The track stands for the whole activity; its orange part is what this cut leaves. */
+export function TrimSlider({ end, cutM, mostM, wholeM, onChange }: Props) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const format = useFormat();
+  const change = (metres: number) => onChange(Math.max(0, Math.min(Math.round(metres), mostM)));
+  return (
+    <Column>
+      <Row accessible gap="sm" justify="space-between">
+        <AppText variant="strong">{t(`activities.trim.${end}.label`)}</AppText>
+        <AppText aria-live="polite" variant="value" tone={cutM > 0 ? 'accent' : 'faint'}>
+          {format.distance(cutM)}
+        </AppText>
+      </Row>
+      <Row gap="xs" style={end === 'end' && { flexDirection: 'row-reverse' }}>
+        <IconButton
+          repeatable
+          icon="remove-circle-outline"
+          label={t(`activities.trim.${end}.less`)}
+          disabled={cutM <= 0}
+          onPress={() => change(cutM - BUTTON_STEP_M)}
+        />
+        {/* In a browser the slider takes no keys, so there the buttons stand in for it. */}
+        <View aria-hidden={Platform.OS === 'web'} style={{ flex: 1 }}>
+          <Slider
+            tapToSeek
+            testID={`trim-${end}`}
+            accessibilityLabel={t(`activities.trim.${end}.label`)}
+            inverted={end === 'end'}
+            value={cutM}
+            maximumValue={wholeM}
+            upperLimit={Math.max(mostM, 1)}
+            step={SLIDE_STEP_M}
+            minimumTrackTintColor={palette.insetStrong}
+            maximumTrackTintColor={palette.brand}
+            thumbTintColor={palette.accent}
+            thumbSize={28}
+            style={{ height: TARGET }}
+            onValueChange={change}
+          />
+        </View>
+        <IconButton
+          repeatable
+          icon="add-circle-outline"
+          label={t(`activities.trim.${end}.more`)}
+          disabled={cutM >= mostM}
+          onPress={() => change(cutM + BUTTON_STEP_M)}
+        />
+      </Row>
+    </Column>
+  );
+}
