@@ -11,6 +11,8 @@ export async function backUp(settings: Settings, path: string): Promise<void> {
   if (!settings.databaseUrl && !existsSync(embeddedDirectory(settings))) {
     throw new StartupError(`There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL.`);
   }
+  // A signal's own way of ending skips the handler that removes the unfinished file.
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, () => process.exit(1));
   const database = await connectDatabase(settings);
   const rowCount = await writeBackup(database.db, path).finally(() => database.close());
   console.log(`Backed up ${rowCount} rows from ${placeOf(settings)} to ${path}.`);

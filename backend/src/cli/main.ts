@@ -4,6 +4,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import manifest from '../../package.json';
 import { readSettings } from '../core/settings';
 import { StartupError } from '../core/startupError';
+import { DatabaseStopped } from '../db/errors';
 import { openDatabase } from '../db/open';
 import { backUp, restore } from './backups';
 import { serve } from './serve';
@@ -65,6 +66,7 @@ program
 /** What to tell the operator, where a stack trace would not help. */
 function plainReason(error: unknown): string | undefined {
   if (error instanceof DrizzleQueryError) return `The database refused: ${error.cause?.message}`;
+  if (error instanceof DatabaseStopped) return error.message;
   // The system's own errors, such as a folder that cannot be written, name their path.
   if (error instanceof StartupError || (error instanceof Error && 'syscall' in error)) return error.message;
   return undefined;

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { createWriteStream, existsSync, rmSync } from 'node:fs';
+import { createWriteStream, existsSync, openSync, rmSync } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { putInPlace } from '../core/putInPlace';
@@ -20,7 +20,7 @@ async function* rowBatches(tx: Db, table: Table): AsyncGenerator<string[]> {
     select row_to_json(whole_row)::text as json from ${sql.identifier(table.name)} whole_row`);
   for (;;) {
     const { rows } = await tx.execute<{ json: string }>(
-      sql.raw(`fetch ${table.holdsFiles ? 4 : 200} from backup`),
+      sql.raw(`fetch ${table.holdsFiles ? 1 : 50} from backup`),
     );
     if (rows.length === 0) break;
     // Only a json column's own layout can hold a raw line break.
@@ -49,17 +49,20 @@ export async function writeBackup(db: Db, path: string): Promise<number> {
   }
 
   const draft = `${path}.${process.pid}.part`;
+  // Opened here, since a stream would make the file later, perhaps after a failure had been cleared up.
+  const file = createWriteStream(draft, { fd: openSync(draft, 'w', 0o600) });
+  const removeDraft = () => rmSync(draft, { force: true });
+  process.once('exit', removeDraft);
   try {
-    await db.transaction(
-      (tx) => pipeline(lines(tx), createGzip(), createWriteStream(draft, { mode: 0o600 })),
-      {
-        isolationLevel: 'repeatable read',
-        accessMode: 'read only',
-      },
-    );
+    await db.transaction((tx) => pipeline(lines(tx), createGzip(), file), {
+      isolationLevel: 'repeatable read',
+      accessMode: 'read only',
+    });
     putInPlace(draft, path);
   } finally {
-    rmSync(draft, { force: true });
+    file.destroy();
+    removeDraft();
+    process.off('exit', removeDraft);
   }
   return rowCount;
 }

@@ -47,6 +47,14 @@ test('every commit is flushed to the disk', async () => {
   }
 });
 
+test('in a folder that others can open, files old and new are for their owner alone', async () => {
+  fs.chmodSync(dataDir, 0o755);
+  fs.chmodSync(join(dataDir, 'database', 'PG_VERSION'), 0o666);
+  await (await open()).execute(sql`create table private as select 1`);
+  const isOpen = (name) => fs.statSync(join(dataDir, name)).mode & 0o077;
+  expect(fs.readdirSync(dataDir, { recursive: true }).filter(isOpen)).toEqual([]);
+});
+
 test('upkeep gives back the space of dead rows', async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   onTestFinished(() => void vi.useRealTimers());

@@ -1,5 +1,11 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
+export class DatabaseStopped extends Error {
+  constructor(reason: string) {
+    super(`The embedded database has stopped: ${reason}.`);
+  }
+}
+
 function driverError(error: unknown): { code?: unknown; message?: string } {
   const inner = error instanceof DrizzleQueryError ? error.cause : error;
   return inner instanceof Error ? inner : {};
@@ -15,9 +21,13 @@ export const isMissingReference = (error: unknown) => driverError(error).code ==
 const TEMPORARY_CODE =
   /^(08...|40001|40P01|53...|57...|25006|ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN)$/;
 // `pg` gives these no code.
-const TEMPORARY_MESSAGE = /^Connection terminated|is not queryable$|^timeout exceeded when trying to connect/;
+const TEMPORARY_MESSAGE =
+  /^Connection terminated|is not queryable$|^timeout exceeded when trying to connect|^Query read timeout/;
 
 export function isUnavailable(error: unknown): boolean {
-  const { code, message = '' } = driverError(error);
-  return TEMPORARY_CODE.test(String(code)) || TEMPORARY_MESSAGE.test(message);
+  const cause = driverError(error);
+  const { code, message = '' } = cause;
+  return (
+    cause instanceof DatabaseStopped || TEMPORARY_CODE.test(String(code)) || TEMPORARY_MESSAGE.test(message)
+  );
 }

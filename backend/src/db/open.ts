@@ -5,6 +5,9 @@ import type { Db, OpenDatabase } from './types';
 
 type Location = Pick<Settings, 'databaseUrl' | 'dataDir'>;
 
+/** Far longer than any request's query takes. Migrations, backups and restores have no limit. */
+const QUERY_TIMEOUT_MS = 5000;
+
 export const embeddedDirectory = ({ dataDir }: Location) => join(dataDir, 'database');
 
 /** Leaves the schema as it is. Only the driver in use is loaded. `fill` is for a new embedded database. */
@@ -28,5 +31,7 @@ export async function openDatabase(
     await database.close();
     throw error;
   }
-  return database;
+  if (!location.databaseUrl) return database;
+  await database.close();
+  return (await import('./postgres')).connectPostgres(location.databaseUrl, QUERY_TIMEOUT_MS);
 }

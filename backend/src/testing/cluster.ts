@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -37,11 +37,21 @@ export async function startCluster() {
   await control('initdb', '-o', '-U postgres -A trust -E UTF8 --no-sync');
   await start();
 
+  /** Freezes this cluster's processes. Their sockets stay open, and nothing answers. */
+  async function whileHung(work: () => Promise<unknown>) {
+    const main = parseInt(readFileSync(join(folder, 'data', 'postmaster.pid'), 'utf8'));
+    process.kill(main, 'SIGSTOP');
+    const { stdout } = await promisify(execFile)('pgrep', ['-P', String(main)]);
+    const children = stdout.trim().split('\n').map(Number);
+    for (const id of children) process.kill(id, 'SIGSTOP');
+    await work().finally(() => [...children, main].forEach((id) => process.kill(id, 'SIGCONT')));
+  }
+
   async function remove() {
     if (existsSync(join(folder, 'data', 'postmaster.pid'))) await stop('immediate');
     rmSync(folder, { recursive: true });
   }
-  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, stop, remove };
+  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, stop, whileHung, remove };
 }
 
 export type Cluster = Awaited<ReturnType<typeof startCluster>>;
