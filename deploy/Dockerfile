@@ -1,4 +1,4 @@
-# Not yet run: it was written on a machine without Docker.
+# This image has never been built.
 FROM node:22-slim AS build
 WORKDIR /source
 COPY . .

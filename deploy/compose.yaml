@@ -1,4 +1,4 @@
-# Not yet run: it was written on a machine without Docker. See docs/operating.md.
+# Its containers have never been started. See docs/operating.md.
 name: charity-running-tracker
 
 services:
@@ -21,7 +21,9 @@ services:
     restart: unless-stopped
     env_file: .env
     environment:
-      DATABASE_URL: postgres://postgres:${POSTGRES_PASSWORD}@database/charity
+      DATABASE_URL: postgres://postgres@database/charity
+      # Apart from the URL, so that it may hold any character.
+      PGPASSWORD: ${POSTGRES_PASSWORD}
       # The server publishes no port, so only Caddy reaches it from a private address.
       TRUSTED_PROXIES: uniquelocal
     depends_on:
