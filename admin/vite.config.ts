@@ -24,6 +24,17 @@ function pdfjsData(): Plugin {
 export default defineConfig({
   base: '/admin/',
   plugins: [react(), pdfjsData()],
+  // For `npm run dev`: the app's pages, bundles and reloads are Metro's, and the rest is the API.
+  server: {
+    proxy: {
+      '^/(app|assets|mobile|rules|node_modules|_expo|hot|message|symbolicate)\\b': {
+        target: `http://localhost:${process.env.DEV_METRO_PORT}`,
+        ws: true,
+      },
+      '^/admin$': { target: 'unused', bypass: () => '/admin/' },
+      '^/(?!admin/(?!api/))': `http://127.0.0.1:${process.env.DEV_SERVER_PORT}`,
+    },
+  },
   build: {
     // The viewer runs in phones' web views, which lag behind browsers.
     target: ['chrome100', 'safari15.4', 'firefox115'],

@@ -1,4 +1,5 @@
 // The root commands. Each installs and builds what it needs first.
+import { dev } from './dev.mjs';
 import { build, expoExport, install, node, tool } from './steps.mjs';
 
 const [command, ...args] = process.argv.slice(2);
@@ -10,6 +11,7 @@ async function serve(subcommand) {
 
 const commands = {
   build,
+  dev,
   start: () => serve('start'),
   demo: () => serve('demo'),
   async test() {
