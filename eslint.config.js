@@ -35,6 +35,21 @@ const ABOVE_HOOKS = layers('Imports run navigation → screens → hooks → ser
 const ABOVE_SERVICES = layers('Services know nothing of the UI.', 'hooks', 'queries', 'stores', 'components');
 const APP_STATE = layers('Components take props.', 'queries', 'stores', 'services');
 
+const NEWER_THAN_HERMES = [
+  'toSorted',
+  'toReversed',
+  'toSpliced',
+  'groupBy',
+  'fromAsync',
+  'withResolvers',
+  'isWellFormed',
+  'toWellFormed',
+  'Segmenter',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'DisplayNames',
+];
+
 const restrict = (files, ...patterns) => ({
   files: [files],
   ignores: TESTS,
@@ -80,6 +95,20 @@ export default defineConfig(
         'error',
         { object: 'Date', property: 'now', message: 'Take the time as an argument.' },
         { object: 'Math', property: 'random', message: 'Rules have no randomness.' },
+      ],
+    },
+  },
+  {
+    files: ['{rules,mobile}/src/**', 'mobile/{App.tsx,index.ts}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `MemberExpression[property.name=/^(${NEWER_THAN_HERMES.join('|')})$/]`,
+          message:
+            'This runs on phones, whose engine, Hermes, lags behind Node and browsers. Use an older method.',
+        },
       ],
     },
   },

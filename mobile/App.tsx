@@ -5,9 +5,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppFrame } from './src/components/common/AppFrame';
 import { useLaunch } from './src/hooks/useLaunch';
-import { expectLaunchLink } from './src/navigation/requestedLink';
+import { expectLaunchLink, forgetLink } from './src/navigation/requestedLink';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { AccountCacheProvider } from './src/queries/AccountCacheProvider';
+import { CrashGuard } from './src/screens/shell/CrashGuard';
 import { usePreferencesStore } from './src/stores/preferencesStore';
 import { useSessionStore } from './src/stores/sessionStore';
 import { FONT_FILES } from './src/theme/fonts';
@@ -35,7 +36,9 @@ export function App() {
         <ThemeProvider choice={theme}>
           <AppFrame>
             <AccountCacheProvider key={accountId} accountId={accountId}>
-              <RootNavigator />
+              <CrashGuard onRetry={forgetLink}>
+                <RootNavigator />
+              </CrashGuard>
             </AccountCacheProvider>
           </AppFrame>
         </ThemeProvider>

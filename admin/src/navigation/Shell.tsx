@@ -1,6 +1,7 @@
 import { getFeatures } from '@charity/rules/contract/server';
 import {
   calendarOutline,
+  cardOutline,
   documentTextOutline,
   footstepsOutline,
   peopleOutline,
@@ -20,6 +21,7 @@ import { eraseUnsaved, useUnsavedStore } from '../stores/unsavedStore';
 const SECTIONS = [
   ['/months', 'Months', calendarOutline],
   ['/runners', 'Runners', peopleOutline],
+  ['/subscribers', 'Subscribers', cardOutline],
   ['/programs', 'Programs', footstepsOutline],
   ['/settings', 'Settings', settingsOutline],
   ['/legal', 'Legal', documentTextOutline],

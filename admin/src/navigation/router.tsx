@@ -9,6 +9,7 @@ import { ProgramsPage } from '../pages/programs/ProgramsPage';
 import { RunnerPage } from '../pages/runners/RunnerPage';
 import { RunnersPage } from '../pages/runners/RunnersPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
+import { SubscribersPage } from '../pages/subscribers/SubscribersPage';
 import { Gate } from './Gate';
 
 const pages = [
@@ -17,6 +18,7 @@ const pages = [
   { path: 'months/:month/:step?/:payment?', Component: MonthPage },
   { path: 'runners', Component: RunnersPage },
   { path: 'runners/:id', Component: RunnerPage },
+  { path: 'subscribers', Component: SubscribersPage },
   { path: 'programs', Component: ProgramsPage },
   { path: 'programs/:id', Component: ProgramPage },
   { path: 'settings', Component: SettingsPage },

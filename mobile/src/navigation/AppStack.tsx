@@ -5,8 +5,11 @@ import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import { ActivityScreen } from '../screens/activities/ActivityScreen';
 import { FinishScreen } from '../screens/activities/FinishScreen';
 import { HistoryScreen } from '../screens/activities/HistoryScreen';
+import { HowPointsWorkScreen } from '../screens/activities/HowPointsWorkScreen';
 import { MyPointsScreen } from '../screens/activities/MyPointsScreen';
+import { ProgressScreen } from '../screens/activities/ProgressScreen';
 import { StoryScreen } from '../screens/activities/StoryScreen';
+import { TrimScreen } from '../screens/activities/TrimScreen';
 import { PlansScreen } from '../screens/plans/PlansScreen';
 import { ProgramScreen } from '../screens/programs/ProgramScreen';
 import { ProgramsScreen } from '../screens/programs/ProgramsScreen';
@@ -34,10 +37,13 @@ export function AppStack({ standing }: { standing: Standing }) {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Record" component={RecordScreen} options={{ gestureEnabled: false }} />
           <Stack.Screen name="Finish" component={FinishScreen} />
+          <Stack.Screen name="Trim" component={TrimScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="Activity" component={ActivityScreen} />
           <Stack.Screen name="Story" component={StoryScreen} />
           <Stack.Screen name="MyPoints" component={MyPointsScreen} />
+          <Stack.Screen name="HowPointsWork" component={HowPointsWorkScreen} />
+          <Stack.Screen name="Progress" component={ProgressScreen} />
           <Stack.Screen name="ChangeHouse" component={HousePickerScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="Friends" component={FriendsScreen} />

@@ -15,6 +15,13 @@ export function expectLaunchLink(): void {
   launchLinkIsSpent = false;
 }
 
+/** The next navigator opens on its first screen, and not on the one that the last was showing. */
+export function forgetLink(): void {
+  launchLinkIsSpent = true;
+  requested = undefined;
+  if (Platform.OS === 'web') history.replaceState(null, '', '/app');
+}
+
 export function currentLinking(): typeof linking {
   return launchLinkIsSpent ? { ...linking, getInitialURL: () => null } : linking;
 }

@@ -8,8 +8,8 @@ import { useNow } from '../../hooks/useNow';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useFormat } from '../../i18n/useFormat';
 import { ACTIVITIES_KEY } from '../../queries/activities';
-import { LEADERBOARDS_KEY } from '../../queries/leaderboards';
 import { POINTS_KEY } from '../../queries/points';
+import { ProgressCard } from '../activities/ProgressCard';
 import { RecentActivities } from '../activities/RecentActivities';
 import { NextSessionCard } from '../programs/NextSessionCard';
 import { StartButton } from '../recording/StartButton';
@@ -21,7 +21,7 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const client = useQueryClient();
-  useRefreshOnFocus(POINTS_KEY, LEADERBOARDS_KEY, ACTIVITIES_KEY);
+  useRefreshOnFocus(POINTS_KEY, ACTIVITIES_KEY);
   return (
     <Screen
       tab
@@ -41,6 +41,7 @@ export function HomeScreen() {
       <StartButton />
       <NextSessionCard />
       <OwnHouseShare />
+      <ProgressCard />
       <NextReminderCard />
       <RecentActivities />
       <SettingsGroup>
