@@ -6,12 +6,26 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_user_id_blocked_id_pk" PRIMARY KEY("user_id","blocked_id")
 );
 --> statement-breakpoint
+CREATE TABLE "direct_donations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"period_id" uuid,
+	"month" text NOT NULL,
+	"house_id" text,
+	"counted_in" text
+);
+--> statement-breakpoint
 CREATE TABLE "operator_details" (
 	"version" integer PRIMARY KEY NOT NULL,
 	"saved_at" timestamp (3) with time zone NOT NULL,
 	"name" text NOT NULL,
 	"contact" text NOT NULL,
 	"texts" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "plan_settings" (
+	"version" integer PRIMARY KEY NOT NULL,
+	"values" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "proof_chunks" (
@@ -57,12 +71,17 @@ ALTER TABLE "users" ADD COLUMN "is_private" boolean DEFAULT false NOT NULL;--> s
 ALTER TABLE "users" ADD COLUMN "suspension_reason" text;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "direct_donations" ADD CONSTRAINT "direct_donations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "direct_donations" ADD CONSTRAINT "direct_donations_period_id_plan_periods_id_fk" FOREIGN KEY ("period_id") REFERENCES "public"."plan_periods"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proof_chunks" ADD CONSTRAINT "proof_chunks_sha256_proofs_sha256_fk" FOREIGN KEY ("sha256") REFERENCES "public"."proofs"("sha256") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_id_users_id_fk" FOREIGN KEY ("reported_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "long_sign_in_codes" ADD CONSTRAINT "long_sign_in_codes_email_sign_in_codes_email_fk" FOREIGN KEY ("email") REFERENCES "public"."sign_in_codes"("email") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "direct_donations_user" ON "direct_donations" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "direct_donations_period" ON "direct_donations" USING btree ("period_id");--> statement-breakpoint
+CREATE INDEX "direct_donations_counted" ON "direct_donations" USING btree ("counted_in","month");--> statement-breakpoint
 CREATE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id","created_at");--> statement-breakpoint
 CREATE INDEX "reports_reported" ON "reports" USING btree ("reported_id");--> statement-breakpoint
 CREATE INDEX "reports_activity" ON "reports" USING btree ("activity_id");--> statement-breakpoint
@@ -102,6 +121,55 @@ UPDATE "activities" SET "starts_streak" = true WHERE "id" IN (
   ) scoring
   WHERE last_start IS NULL OR (own_start + ahead)::date - (last_start + ahead)::date > 1
 );--> statement-breakpoint
+-- One direct donation for each paid month of Solidaire. A month is 30.436875 days, as in `paidMonthsOf`.
+INSERT INTO "direct_donations" ("user_id", "period_id", "month")
+SELECT user_id, id, to_char((starts_at AT TIME ZONE 'UTC') + make_interval(months => n - 1), 'YYYY-MM')
+FROM plan_periods,
+  generate_series(1, greatest(1, round(extract(epoch FROM ends_at - starts_at) / 86400 / 30.436875))::int) AS n
+WHERE plan = 'solidaire' AND source = 'paid';
+--> statement-breakpoint
+-- Release 1.0 counted a member once in every month that a period touched, if the period was on record and the member
+-- had a House when that month closed; the log tells which came first. Each such count settles one donation: that
+-- month's own, or else the oldest still unsettled before it. A count for a period since removed is kept as withdrawn.
+DO $$
+DECLARE counted record;
+BEGIN
+  FOR counted IN
+    WITH closings AS (
+      SELECT month, (month || '-01')::timestamp AS first_day, max(entry.id) AS entry_id, max(entry.at) AS closed_at
+      FROM fund_months LEFT JOIN audit_log entry ON action = 'month_closed' AND subject = month
+      WHERE stage <> 'open' GROUP BY month
+    ), events AS (
+      SELECT details->>'id' AS period_id, subject AS user_id, action, id AS entry_id,
+        (details->>'startsAt')::timestamptz AS starts_at, (details->>'endsAt')::timestamptz AS ends_at
+      FROM audit_log
+      WHERE action LIKE 'plan\_period\_%' AND details->>'plan' = 'solidaire' AND details->>'source' = 'paid'
+      UNION ALL
+      SELECT id::text, user_id::text, NULL, NULL, starts_at, ends_at
+      FROM plan_periods WHERE plan = 'solidaire' AND source = 'paid'
+    ), periods AS (
+      SELECT period_id::uuid, user_id::uuid, starts_at, ends_at,
+        min(entry_id) FILTER (WHERE action = 'plan_period_recorded') AS recorded,
+        min(entry_id) FILTER (WHERE action = 'plan_period_removed') AS removed
+      FROM events GROUP BY 1, 2, 3, 4
+    )
+    SELECT periods.user_id, closings.month, bool_and(removed IS NOT NULL) AS is_removed
+    FROM closings JOIN periods
+      ON starts_at AT TIME ZONE 'UTC' < first_day + interval '1 month' AND ends_at AT TIME ZONE 'UTC' > first_day
+      AND (recorded < entry_id) IS NOT FALSE AND (removed < entry_id) IS NOT TRUE
+    WHERE EXISTS (SELECT FROM house_history WHERE user_id = periods.user_id AND (since <= closed_at) IS NOT FALSE)
+    GROUP BY 1, 2 ORDER BY 2
+  LOOP
+    UPDATE direct_donations SET counted_in = counted.month WHERE id = (
+      SELECT id FROM direct_donations
+      WHERE user_id = counted.user_id AND counted_in IS NULL AND month <= counted.month
+      ORDER BY month = counted.month DESC, month LIMIT 1
+    );
+    IF NOT FOUND AND counted.is_removed THEN
+      INSERT INTO direct_donations (user_id, month, counted_in) VALUES (counted.user_id, counted.month, counted.month);
+    END IF;
+  END LOOP;
+END $$;--> statement-breakpoint
 -- "|| ''" unpacks each file once, and "offset 0" keeps the planner from doing it again for every chunk.
 INSERT INTO "proof_chunks" ("sha256", "offset_bytes", "bytes")
 SELECT "sha256", "offset_bytes", substring("whole" from "offset_bytes" + 1 for 65536)
