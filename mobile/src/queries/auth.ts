@@ -6,6 +6,8 @@ import { api } from '../services/api';
 import { askApple, isAppleSignInAvailable } from '../services/appleSignIn';
 import { useFeatures } from './features';
 
+const APPLE_KEY = ['apple'] as const;
+
 export const useRequestCode = () =>
   useMutation({ mutationFn: (email: string) => api(requestCode, { body: { email } }) });
 
@@ -19,7 +21,7 @@ export function useVerifyCode() {
 /** Both the device and the server must be able to do it. */
 export function useCanSignInWithApple(): boolean {
   const onDevice = useQuery({
-    queryKey: ['apple'],
+    queryKey: APPLE_KEY,
     queryFn: isAppleSignInAvailable,
     meta: { persist: false },
   });

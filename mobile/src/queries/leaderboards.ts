@@ -1,6 +1,7 @@
 import { getLeaderboard, type BoardScope } from '@charity/rules/contract/leaderboards';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from '../services/api';
+import { dated } from './pageAge';
 import { byCursor } from './paging';
 
 export const LEADERBOARDS_KEY = ['leaderboards'] as const;
@@ -14,10 +15,11 @@ export function useHouseTotals(month?: string) {
   });
 }
 
-export function useRunnerBoard(scope: Exclude<BoardScope, 'houses'>) {
+export function useRunnerBoard(scope: Exclude<BoardScope, 'houses'>, month?: string) {
   return useInfiniteQuery({
-    queryKey: [...LEADERBOARDS_KEY, scope],
-    queryFn: ({ pageParam }) => api(getLeaderboard, { query: { scope, cursor: pageParam } }),
+    queryKey: [...LEADERBOARDS_KEY, scope, ...(month ? [month] : [])],
+    queryFn: async ({ pageParam }) =>
+      dated(await api(getLeaderboard, { query: { scope, month, cursor: pageParam } })),
     ...byCursor,
   });
 }

@@ -1,8 +1,10 @@
 import type { InputOf } from '@charity/rules/contract/endpoint';
-import { getMe, setAvatar, updateMe, type Me } from '@charity/rules/contract/me';
+import { getMe, removeAvatar, setAvatar, updateMe, type Me } from '@charity/rules/contract/me';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { showError } from '../components/common/toast';
+import { shareAccountExport } from '../services/account';
 import { api } from '../services/api';
-import { pickPhoto } from '../services/photoPicker';
+import { pickPhoto, type Photo } from '../services/photoPicker';
 
 export const ME_KEY = ['me'] as const;
 
@@ -26,20 +28,30 @@ function useMeMutation<Input>(change: (input: Input) => Promise<Me>) {
   const client = useQueryClient();
   return useMutation({
     mutationFn: change,
-    onSuccess: (me) => {
-      client.setQueryData(meQuery.queryKey, me);
-      void client.invalidateQueries();
-    },
+    onSuccess: (me) => client.setQueryData(meQuery.queryKey, me),
+    // Also after a failure, which may have come half-way or only lost the answer.
+    onSettled: () => void client.invalidateQueries(),
   });
 }
 
 export const useUpdateMe = () =>
   useMeMutation((body: InputOf<typeof updateMe>['body']) => api(updateMe, { body }));
 
-export function useChangeAvatar() {
-  const me = useMe();
-  return useMeMutation<void>(async () => {
-    const imageBase64 = await pickPhoto();
-    return imageBase64 === null ? me : api(setAvatar, { body: { imageBase64 } });
-  });
+/** Only what was touched, so that a change made on another device stands. A null photo removes it. */
+export interface ProfileEdits {
+  displayName?: string;
+  username?: string;
+  photo?: Photo | null;
 }
+
+/** The names go first: if one is refused, the photo is not published either. */
+export const useSaveProfile = () =>
+  useMeMutation(async ({ photo, ...body }: ProfileEdits) => {
+    const me = await api(updateMe, { body });
+    if (photo === undefined) return me;
+    return photo ? api(setAvatar, { body: { imageBase64: photo.base64 } }) : api(removeAvatar);
+  });
+
+export const usePickPhoto = () => useMutation({ mutationFn: pickPhoto });
+
+export const useExportAccount = () => useMutation({ mutationFn: shareAccountExport, onError: showError });

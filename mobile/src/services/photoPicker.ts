@@ -1,25 +1,38 @@
 import { ApiError } from '@charity/rules/contract/errors';
-import { MAX_AVATAR_BYTES } from '@charity/rules/contract/me';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import { AVATAR_SIDE_PX } from '@charity/rules/contract/me';
 
-const unreadable = (cause?: unknown) =>
-  new ApiError(400, { code: 'not_an_image', message: 'This file is not a photo.' }, { cause });
+export interface Photo {
+  uri: string;
+  base64: string;
+}
 
-/** The chosen photo in base64, or null if none was chosen. A phone crops it and turns HEIC into JPEG. */
-export async function pickPhoto(): Promise<string | null> {
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: 'images',
-    allowsEditing: true,
-    aspect: [1, 1],
-    quality: 0.8,
-    base64: true,
-  }).catch((cause: unknown) => {
-    throw unreadable(cause);
-  });
-  if (!assets) return null;
-  const base64 = assets[0]?.base64;
-  if (!base64) throw unreadable();
-  if (base64.length * 0.75 > MAX_AVATAR_BYTES)
-    throw new ApiError(413, { code: 'photo_too_large', message: 'This photo is too large.' });
-  return base64;
+/** Whatever the camera, the upload is then small. As a PNG it keeps transparency and is compressed only once. */
+async function shrink({ uri, width, height }: ImagePickerAsset): Promise<Photo> {
+  const context = ImageManipulator.manipulate(uri);
+  try {
+    const image = await context
+      .resize({ [width < height ? 'width' : 'height']: AVATAR_SIDE_PX })
+      .renderAsync();
+    const saved = await image.saveAsync({ format: SaveFormat.PNG, base64: true });
+    if (!saved.base64) throw new Error('The photo was saved without its data.');
+    return { uri: saved.uri, base64: saved.base64 };
+  } finally {
+    context.release();
+  }
+}
+
+/** Null if none was chosen. */
+export async function pickPhoto(): Promise<Photo | null> {
+  try {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsEditing: true,
+      aspect: [1, 1],
+    });
+    return assets?.[0] ? await shrink(assets[0]) : null;
+  } catch (cause) {
+    throw new ApiError(400, { code: 'not_an_image', message: 'This file is not a photo.' }, { cause });
+  }
 }

@@ -1,9 +1,8 @@
 import * as SecureStore from 'expo-secure-store';
 
-const KEY = 'session-token';
 // The default cannot be read while an iPhone is locked, which is when a run is recorded.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export const readToken = () => SecureStore.getItemAsync(KEY, OPTIONS);
-export const writeToken = (token: string) => SecureStore.setItemAsync(KEY, token, OPTIONS);
-export const removeToken = () => SecureStore.deleteItemAsync(KEY, OPTIONS);
+export const readSecret = (key: string) => SecureStore.getItemAsync(key, OPTIONS);
+export const writeSecret = (key: string, secret: string) => SecureStore.setItemAsync(key, secret, OPTIONS);
+export const removeSecret = (key: string) => SecureStore.deleteItemAsync(key, OPTIONS);

@@ -1,7 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-const KEY = 'session-token';
-
-export const readToken = () => AsyncStorage.getItem(KEY);
-export const writeToken = (token: string) => AsyncStorage.setItem(KEY, token);
-export const removeToken = () => AsyncStorage.removeItem(KEY);
+export const readSecret = (key: string) => AsyncStorage.getItem(key);
+export const writeSecret = (key: string, secret: string) => AsyncStorage.setItem(key, secret);
+export const removeSecret = (key: string) => AsyncStorage.removeItem(key);

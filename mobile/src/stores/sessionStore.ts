@@ -1,6 +1,7 @@
-import { create } from 'zustand';
-import { currentAccountId, onAccountChange } from '../services/session';
+import { useStore, type ExtractState } from 'zustand';
+import { accountStore, refusalStore } from '../services/session';
 
-export const useSessionStore = create(() => ({ accountId: currentAccountId() }));
+export const useSessionStore = <Part>(select: (session: ExtractState<typeof accountStore>) => Part) =>
+  useStore(accountStore, select);
 
-onAccountChange((accountId) => useSessionStore.setState({ accountId }));
+export const useTokenRefusal = () => useStore(refusalStore, ({ refusal }) => refusal);

@@ -43,7 +43,7 @@ export const listCheers = endpoint({
   response: z.object({ users: z.array(publicUser) }),
 });
 
-const cheeredActivity = z.object({ id, type: activityType, distanceM: count, users: z.array(publicUser) });
+const cheeredActivity = z.object({ id, distanceM: count, users: z.array(publicUser) });
 export type CheeredActivity = z.infer<typeof cheeredActivity>;
 
 export const getNews = endpoint({

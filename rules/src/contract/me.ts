@@ -3,6 +3,7 @@ import { withoutInvisibles } from '../invisibles';
 import { endpoint } from './endpoint';
 import { done, houseId, instant, planId, publicUser, text } from './fields';
 
+export const AVATAR_SIDE_PX = 320;
 export const MAX_AVATAR_BYTES = 10 * 1024 * 1024;
 
 export const username = z

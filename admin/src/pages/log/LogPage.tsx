@@ -21,9 +21,11 @@ function Entry({ entry }: { entry: AuditEntry }) {
           </p>
         </div>
         {subject.to ? (
-          <LinkButton to={subject.to}>{subject.label}</LinkButton>
+          <LinkButton to={subject.to}>
+            <bdi>{subject.label}</bdi>
+          </LinkButton>
         ) : (
-          <code className="second small">{subject.label}</code>
+          <bdi className="second">{subject.label}</bdi>
         )}
       </div>
       <ul className="facts">

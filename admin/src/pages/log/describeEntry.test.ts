@@ -44,3 +44,27 @@ test('something new lists all of its values, with typed text as it was typed', (
     ['Proofs', 'a.pdf (ffffffff)'],
   ]);
 });
+
+test('a subject is called by its name, and never by a piece of its id', () => {
+  const id = '6f1c2b9e-8a47-4c55-9d3e-0b7a1f2c3d4e';
+  const runner = { id, displayName: 'Sample Runner' };
+  const describe = (known: object) => describeEntry({ ...entry, subject: id, details: {}, ...known });
+  expect(
+    describe({ action: 'activity_voided', runner, subjectName: '5.00 km run of 2027-01-14' }),
+  ).toMatchObject({
+    subject: { label: 'Sample Runner', to: `/runners/${id}` },
+    facts: [['Activity', '5.00 km run of 2027-01-14']],
+  });
+  const others = [
+    { action: 'program_edited', subject: 'first-5k', subjectName: 'First 5K' },
+    { action: 'proof_taken_down', subject: 'f'.repeat(64), subjectName: 'receipt.pdf' },
+    { action: 'activity_voided' },
+    { action: 'account_suspended' },
+  ];
+  expect(others.map((known) => describe(known).subject.label)).toEqual([
+    'First 5K',
+    'receipt.pdf',
+    'A deleted activity',
+    'A deleted account',
+  ]);
+});

@@ -1,4 +1,4 @@
-import { month } from '@charity/rules/contract/fields';
+import { id, month } from '@charity/rules/contract/fields';
 import type { AuditEntry } from '@charity/rules/contract/operators';
 import { HOUSE_NAMES } from '@charity/rules/houses';
 import { formatMonth } from '../../utils/dates';
@@ -45,17 +45,22 @@ function flatten(value: unknown, path: string[] = []): [string, string][] {
   return line(key === 'houseId' || key === 'kind' ? inWords(value) : value);
 }
 
-function subjectOf({ action, subject }: AuditEntry): { label: string; to?: string } {
+const SETTINGS_SUBJECTS = ['fund', 'points', 'operator'];
+
+function subjectOf({ action, subject, subjectName, runner }: AuditEntry): { label: string; to?: string } {
   if (month.safeParse(subject).success) return { label: formatMonth(subject), to: `/months/${subject}` };
-  if (action.startsWith('plan_period')) return { label: 'Runner', to: `/runners/${subject}` };
-  if (action.startsWith('program')) return { label: subject, to: `/programs/${subject}` };
-  if (subject === 'fund' || subject === 'points') return { label: 'Settings', to: '/settings' };
-  return { label: subject.slice(0, 8) };
+  if (runner) return { label: runner.displayName, to: `/runners/${runner.id}` };
+  if (action.startsWith('program')) return { label: subjectName ?? subject, to: `/programs/${subject}` };
+  if (action.startsWith('proof')) return { label: subjectName ?? 'A file in no payment' };
+  if (SETTINGS_SUBJECTS.includes(subject)) return { label: 'Settings', to: '/settings' };
+  if (!id.safeParse(subject).success) return { label: capitalized(subject) };
+  return { label: action.startsWith('activity') ? 'A deleted activity' : 'A deleted account' };
 }
 
 /** An entry as people read it: what was done, to what, the values that changed, and the other facts. */
 export function describeEntry(entry: AuditEntry) {
   const { before, after, ...rest } = entry.details;
+  const activity = entry.runner && entry.subjectName;
   const [old, now] = [new Map(flatten(before)), new Map(flatten(after))];
   const changedLabels = before
     ? [...new Set([...old.keys(), ...now.keys()])].filter((label) => old.get(label) !== now.get(label))
@@ -68,6 +73,6 @@ export function describeEntry(entry: AuditEntry) {
       before: old.get(label) ?? null,
       after: now.get(label) ?? null,
     })),
-    facts: [...now].filter(([label]) => !before || label === 'House').concat(flatten(rest)),
+    facts: [...now].filter(([label]) => !before || label === 'House').concat(flatten({ activity, ...rest })),
   };
 }

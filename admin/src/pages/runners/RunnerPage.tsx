@@ -8,6 +8,7 @@ import { useReply } from '../../queries/client';
 import { capitalized } from '../../utils/words';
 import { Activities } from './Activities';
 import { describeRunner } from './describeRunner';
+import { Moderation } from './Moderation';
 import { PlanPeriods } from './PlanPeriods';
 
 export function RunnerPage() {
@@ -25,6 +26,7 @@ export function RunnerPage() {
         {() =>
           runner ? (
             <>
+              <Moderation runner={runner} />
               <PlanPeriods key={id} runner={runner} />
               <Activities userId={id} />
             </>

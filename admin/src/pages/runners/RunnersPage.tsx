@@ -12,6 +12,7 @@ import { Page } from '../../components/Page';
 import { RowLink } from '../../components/RowLink';
 import { useReply } from '../../queries/client';
 import { capitalized } from '../../utils/words';
+import { FutureActivities } from './Activities';
 import { describeRunner } from './describeRunner';
 
 function Results({ search }: { search: string }) {
@@ -20,13 +21,13 @@ function Results({ search }: { search: string }) {
       {({ users }) =>
         users.length === 0 ? (
           <Notice>
-            Nobody matches “<bdi>{search}</bdi>”. Try fewer letters of the username, or the whole email
-            address.
+            Nobody matches “<bdi>{search}</bdi>”. Try fewer letters of the name, or the whole email address.
           </Notice>
         ) : (
           <ul className="card flush rows">
             {users.map((user) => (
               <RowLink key={user.id} to={user.id} title={user.displayName} detail={describeRunner(user)}>
+                {user.suspensionReason && <Badge tone="bad">Suspended</Badge>}
                 <Badge>{capitalized(user.plan)}</Badge>
               </RowLink>
             ))}
@@ -44,7 +45,7 @@ export function RunnersPage() {
   return (
     <Page
       title="Runners"
-      intro="Find an account to record a paid plan period, or to void or restore an activity’s points."
+      intro="Find an account to record a paid plan period, void or restore points, clear a name or photo, or suspend it."
     >
       <form
         className="card"
@@ -55,8 +56,8 @@ export function RunnersPage() {
         <TextField
           control={control}
           name="search"
-          label="Username or email"
-          hint="The start of a username, or a whole email address."
+          label="Name, username or email"
+          hint="Any part of a name, the start of a username, or a whole email address."
         />
         <div className="actions">
           <Button type="submit" look="main" icon={searchIcon}>
@@ -65,6 +66,7 @@ export function RunnersPage() {
         </div>
       </form>
       {search && <Results search={search} />}
+      <FutureActivities />
     </Page>
   );
 }

@@ -1,7 +1,9 @@
 import { requestCode, verifyCode } from '@charity/rules/contract/auth';
+import { ApiError } from '@charity/rules/contract/errors';
 import { getFeatures } from '@charity/rules/contract/server';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import type { ComponentType, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Failure } from '../../components/Failure';
@@ -14,16 +16,37 @@ import { call } from '../../services/api';
 
 const sendCode = (body: { email: string }) => call(requestCode, { body });
 
-export function SignIn() {
+export interface FrameProps {
+  title: string;
+  intro: string;
+  children: ReactNode;
+}
+
+interface Props {
+  email?: string;
+  Frame?: ComponentType<FrameProps>;
+}
+
+export function SignIn({ email = '', Frame = Page }: Props) {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(requestCode.body),
-    defaultValues: { email: '' },
+    defaultValues: { email },
   });
-  const request = useMutation({ mutationFn: sendCode });
-  if (request.isSuccess) return <CodeForm email={request.variables.email} onBack={request.reset} />;
+  const request = useMutation({
+    mutationFn: (body: { email: string }) =>
+      sendCode(body).catch((error: unknown) => {
+        // The email that was sent a moment ago still works, whoever asked for it.
+        if (!(error instanceof ApiError && error.reply.code === 'too_many_codes')) throw error;
+      }),
+  });
+  if (request.isSuccess)
+    return <CodeForm Frame={Frame} email={request.variables.email} onBack={request.reset} />;
 
   return (
-    <Page title="Sign in" intro="For the operators of Charity Running Tracker. We email you a one-time code.">
+    <Frame
+      title="Sign in"
+      intro="For the operators of Charity Running Tracker. We email you a one-time code."
+    >
       <form
         className="stack"
         noValidate
@@ -35,11 +58,11 @@ export function SignIn() {
           Send code
         </Button>
       </form>
-    </Page>
+    </Frame>
   );
 }
 
-function CodeForm({ email, onBack }: { email: string; onBack: () => void }) {
+function CodeForm({ email, Frame, onBack }: Required<Props> & { onBack: () => void }) {
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(verifyCode.body),
     defaultValues: { email, code: '' },
@@ -55,7 +78,7 @@ function CodeForm({ email, onBack }: { email: string; onBack: () => void }) {
     : `We sent six digits to ${email}. They work for ten minutes.`;
 
   return (
-    <Page title="Enter your code" intro={intro}>
+    <Frame title="Enter your code" intro={intro}>
       <form
         className="stack"
         noValidate
@@ -83,6 +106,6 @@ function CodeForm({ email, onBack }: { email: string; onBack: () => void }) {
           </Button>
         </div>
       </form>
-    </Page>
+    </Frame>
   );
 }

@@ -1,4 +1,4 @@
-import { MAX_AVATAR_BYTES, type Me } from '@charity/rules/contract/me';
+import { AVATAR_SIDE_PX, MAX_AVATAR_BYTES, type Me } from '@charity/rules/contract/me';
 import { eq } from 'drizzle-orm';
 import { fileTypeFromBuffer } from 'file-type';
 import { randomUUID } from 'node:crypto';
@@ -10,7 +10,6 @@ import type { Tx } from '../../db/types';
 import { inPictureTurn, openPicture, PictureError } from '../pictures/pictures';
 import { lockAccount, readMe } from './accounts';
 
-const AVATAR_SIDE_PX = 320;
 /** Above the 200 megapixels of the largest phone cameras. */
 const MAX_PIXELS = 210_000_000;
 // sharp would also take SVG and other formats that no camera writes.

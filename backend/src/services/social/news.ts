@@ -30,7 +30,7 @@ const onWatchedActivity = (db: Db, userId: string) =>
 async function cheersFor(db: Db, userId: string, which: SQL | undefined) {
   const rows = await db
     .select({
-      activity: { id: activities.id, type: activities.type, distanceM: activities.distanceM },
+      activity: { id: activities.id, distanceM: activities.distanceM },
       user: publicUserColumns,
       isNamed: isNamedTo(userId),
       createdAt: cheers.createdAt,

@@ -8,6 +8,8 @@ import { RADIUS, SPACE } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Column, Row } from '../common/Stack';
+import { RunnerTouchable } from '../social/RunnerTouchable';
+import { useNameOf } from '../social/useNameOf';
 
 // By rank and not by position, so that runners who tie stand equally high.
 const STEPS = [
@@ -16,7 +18,13 @@ const STEPS = [
   { medal: 'bronze', height: 60, avatar: 48 },
 ] as const;
 
-function Place({ row }: { row: BoardRow | undefined }) {
+interface Reader {
+  ownId: string;
+  onChoose: (user: BoardRow['user']) => void;
+}
+
+function Place({ row, ownId, onChoose }: Reader & { row: BoardRow | undefined }) {
+  const nameOf = useNameOf();
   const { t } = useTranslation();
   const format = useFormat();
   const palette = usePalette();
@@ -24,12 +32,16 @@ function Place({ row }: { row: BoardRow | undefined }) {
   const step = STEPS[row.rank - 1] ?? STEPS[2];
   const medal = palette[step.medal];
   return (
-    <Column accessible fill align="center" gap="xs">
+    <RunnerTouchable
+      user={row.user}
+      onChoose={row.user.id === ownId ? undefined : onChoose}
+      style={styles.place}
+    >
       <View style={[styles.ring, { borderColor: medal }]}>
         <Avatar user={row.user} size={step.avatar} />
       </View>
       <AppText variant="label" centered numberOfLines={1} style={styles.name}>
-        {row.user.displayName}
+        {nameOf(row.user)}
       </AppText>
       <AppText variant="value">{t('common.pointsValue', { points: format.integer(row.points) })}</AppText>
       <View style={[styles.pillar, { height: step.height, backgroundColor: tint(medal, 0.2) }]}>
@@ -39,21 +51,22 @@ function Place({ row }: { row: BoardRow | undefined }) {
           </AppText>
         </View>
       </View>
-    </Column>
+    </RunnerTouchable>
   );
 }
 
-export function Podium({ rows: [first, second, third] }: { rows: BoardRow[] }) {
+export function Podium({ rows: [first, second, third], ...reader }: Reader & { rows: BoardRow[] }) {
   return (
     <Row align="flex-end" gap="sm">
-      <Place row={second} />
-      <Place row={first} />
-      <Place row={third} />
+      <Place row={second} {...reader} />
+      <Place row={first} {...reader} />
+      <Place row={third} {...reader} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  place: { flex: 1, alignItems: 'center', gap: SPACE.xs },
   ring: { padding: 2, borderWidth: 2, borderRadius: RADIUS.pill },
   name: { alignSelf: 'stretch' },
   pillar: {

@@ -7,40 +7,54 @@ import { themedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
-import { Column, Row } from '../common/Stack';
+import { Column } from '../common/Stack';
+import { RunnerTouchable } from '../social/RunnerTouchable';
+import { useNameOf } from '../social/useNameOf';
 
-export const RankRow = memo(function RankRow({
-  row: { rank, points, user },
-  isOwn,
-}: {
+interface Props {
   row: BoardRow;
   isOwn: boolean;
-}) {
+  onChoose?: (user: BoardRow['user']) => void;
+}
+
+export const RankRow = memo(function RankRow({ row: { rank, points, user }, isOwn, onChoose }: Props) {
+  const nameOf = useNameOf();
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
   const details = [isOwn && t('boards.you'), user.houseId && t(`common.houses.${user.houseId}.name`)];
   return (
-    <Row accessible gap="sm" style={[styles.row, isOwn && styles.own]}>
+    <RunnerTouchable
+      user={user}
+      onChoose={isOwn ? undefined : onChoose}
+      style={[styles.row, isOwn && styles.own]}
+    >
       <AppText variant="value" tone={isOwn ? 'accent' : 'faint'} centered style={styles.rank}>
-        {format.integer(rank)}
+        {points > 0 ? format.integer(rank) : '–'}
       </AppText>
       <Avatar user={user} size={34} />
       <Column fill>
         <AppText variant="strong" numberOfLines={1}>
-          {user.displayName}
+          {nameOf(user)}
         </AppText>
         <AppText variant="caption" tone="faint" numberOfLines={1}>
           {details.filter(Boolean).join(' · ')}
         </AppText>
       </Column>
       <AppText variant="value">{t('common.pointsValue', { points: format.integer(points) })}</AppText>
-    </Row>
+    </RunnerTouchable>
   );
 });
 
 const useStyles = themedStyles((palette) => ({
-  row: { paddingVertical: SPACE.md, paddingLeft: SPACE.sm, paddingRight: SPACE.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.md,
+    paddingLeft: SPACE.sm,
+    paddingRight: SPACE.md,
+  },
   own: {
     borderRadius: RADIUS.md,
     borderWidth: 1,

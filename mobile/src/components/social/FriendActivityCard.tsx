@@ -8,13 +8,20 @@ import { RADIUS, SPACE } from '../../theme/tokens';
 import { TypeBadge } from '../activities/TypeBadge';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
+import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
 import { StatRow } from '../common/StatRow';
 import { Touchable } from '../common/Touchable';
 
-export function FriendActivityCard({ item, onCheer }: { item: FeedItem; onCheer: () => void }) {
+interface Props {
+  item: FeedItem;
+  onCheer: () => void;
+  onOptions: () => void;
+}
+
+export function FriendActivityCard({ item, onCheer, onOptions }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -55,9 +62,15 @@ export function FriendActivityCard({ item, onCheer }: { item: FeedItem; onCheer:
             {t(cheered ? 'social.cheered' : 'social.cheer')}
           </AppText>
         </Touchable>
-        <AppText variant="label" tone="muted">
+        <AppText variant="label" tone="muted" style={{ flex: 1 }}>
           {t('social.cheers', { count: item.cheerCount })}
         </AppText>
+        <IconButton
+          icon="ellipsis-horizontal"
+          tone="faint"
+          label={t('social.optionsName', { name: user.displayName })}
+          onPress={onOptions}
+        />
       </Row>
     </Card>
   );

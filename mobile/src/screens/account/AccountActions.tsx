@@ -9,8 +9,9 @@ import { usePendingCount } from '../../hooks/usePendingCount';
 import { errorMessage } from '../../i18n/errorMessage';
 import { useDeleteAccount, useSignOut } from '../../queries/auth';
 import { useMe } from '../../queries/me';
+import { useRecordingStore } from '../../stores/recordingStore';
 
-function SignOutDialog({ onClose }: { onClose: () => void }) {
+export function SignOutDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const signOut = useSignOut((error) => {
     // A toast is drawn under an open dialog.
@@ -18,6 +19,7 @@ function SignOutDialog({ onClose }: { onClose: () => void }) {
     showError(error);
   });
   const count = usePendingCount();
+  const hasRecording = useRecordingStore(({ recording }) => recording !== null);
   return (
     <ConfirmDialog
       title={t('account.signOut.title')}
@@ -27,6 +29,7 @@ function SignOutDialog({ onClose }: { onClose: () => void }) {
       onConfirm={() => signOut.mutate()}
       onClose={onClose}
     >
+      {hasRecording && <Notice tone="caution" message={t('account.signOut.recording')} />}
       {count > 0 && <Notice tone="caution" message={t('account.signOut.pending', { count })} />}
     </ConfirmDialog>
   );

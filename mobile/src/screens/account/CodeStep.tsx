@@ -64,7 +64,8 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        style={{ letterSpacing: 6 }}
+        // The long code needs the whole width.
+        style={{ letterSpacing: typed.length > 8 ? 0 : 6 }}
       />
       <Button label={t('account.code.signIn')} size="large" busy={verify.isPending} onPress={submit} />
       {resendProblem && <Notice tone="bad" message={resendProblem} />}

@@ -1,15 +1,12 @@
 import { ApiError } from '@charity/rules/contract/errors';
 import { email } from '@charity/rules/contract/fields';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppleButton } from '../../components/account/AppleButton';
-import { WelcomeHero } from '../../components/account/WelcomeHero';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { TextField } from '../../components/common/TextField';
 import { useCanSignInWithApple, useRequestCode, useSignInWithApple } from '../../queries/auth';
-import { useFeatures } from '../../queries/features';
 import { signInProblem } from './signInProblem';
 
 interface Props {
@@ -20,7 +17,6 @@ interface Props {
 
 export function EmailStep({ typed, onType, onSent }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const request = useRequestCode();
   const apple = useSignInWithApple();
   const canUseApple = useCanSignInWithApple();
@@ -42,8 +38,6 @@ export function EmailStep({ typed, onType, onSent }: Props) {
 
   return (
     <>
-      <WelcomeHero />
-      {useFeatures()?.sampleData && <Notice message={t('account.welcome.sample')} />}
       {problem && <Notice tone="bad" message={problem} />}
       <TextField
         label={t('account.welcome.email')}
@@ -65,12 +59,6 @@ export function EmailStep({ typed, onType, onSent }: Props) {
         onPress={send}
       />
       {canUseApple && <AppleButton onPress={() => !apple.isPending && apple.mutate()} />}
-      <Button
-        label={t('account.welcome.seeDonations')}
-        look="text"
-        size="small"
-        onPress={() => navigation.navigate('Transparency')}
-      />
     </>
   );
 }

@@ -11,8 +11,10 @@ import { Column, Row } from '../../components/common/Stack';
 import { HouseBadge } from '../../components/house/HouseEmblem';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { ME_KEY, useMe } from '../../queries/me';
+import { LegalLinks } from '../legal/LegalLinks';
 import { AccountActions } from './AccountActions';
 import { PreferenceSettings } from './PreferenceSettings';
+import { PrivacySettings } from './PrivacySettings';
 
 function Identity() {
   const me = useMe();
@@ -97,7 +99,9 @@ export function ProfileScreen() {
         </SettingsGroup>
       </Section>
       <PreferenceSettings />
+      <PrivacySettings />
       <AccountActions />
+      <LegalLinks />
       <AppText variant="caption" tone="faint" centered>
         {t('common.appName')} {Constants.expoConfig?.version}
       </AppText>

@@ -1,24 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { BoardCaption } from '../../components/boards/BoardCaption';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
 import { PagedList } from '../../components/common/PagedList';
+import { LastUpdated } from '../../components/common/QueryView';
 import { HouseShare } from '../../components/house/HouseShare';
 import { useHouseTotals } from '../../queries/leaderboards';
 import { useMe } from '../../queries/me';
 import { usePalette } from '../../theme/ThemeProvider';
 import { SPACE } from '../../theme/tokens';
 
-export function HousesBoard() {
+export function HousesBoard({ pastMonth }: { pastMonth?: string }) {
   const { t } = useTranslation();
   const { houseId } = useMe();
   const palette = usePalette();
-  const query = useHouseTotals();
+  const query = useHouseTotals(pastMonth);
   const houses = [...(query.data?.houses ?? [])].sort((a, b) => b.points - a.points);
   const note = houses[0]?.points
     ? `${t('boards.housesNote')} ${t('common.fundWording')}`
-    : t('boards.noPoints');
+    : t(pastMonth ? 'boards.noPointsThen' : 'boards.noPoints');
   return (
     <PagedList
       query={query}
@@ -26,9 +26,7 @@ export function HousesBoard() {
       keyExtractor={(total) => total.houseId}
       empty={null}
       contentContainerStyle={{ gap: SPACE.md }}
-      ListHeaderComponent={
-        query.data && <BoardCaption month={query.data.month} updatedAtMs={query.dataUpdatedAt} />
-      }
+      ListHeaderComponent={query.data && <LastUpdated atMs={query.dataUpdatedAt} />}
       ListFooterComponent={query.data && <Notice message={note} />}
       ListFooterComponentStyle={undefined}
       renderItem={({ item }) => (

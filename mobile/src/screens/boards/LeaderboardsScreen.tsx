@@ -1,11 +1,15 @@
 import { boardScope } from '@charity/rules/contract/leaderboards';
+import { monthOf } from '@charity/rules/months';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MonthSelector } from '../../components/boards/MonthSelector';
 import { Screen } from '../../components/common/Screen';
 import { Segmented } from '../../components/common/Segmented';
 import { Column } from '../../components/common/Stack';
+import { useNow } from '../../hooks/useNow';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { LEADERBOARDS_KEY } from '../../queries/leaderboards';
+import { LEADERBOARDS_KEY, useHouseTotals } from '../../queries/leaderboards';
 import { GUTTER, SPACE } from '../../theme/tokens';
 import type { TabParams } from '../../types/navigation';
 import { HousesBoard } from './HousesBoard';
@@ -14,6 +18,9 @@ import { RunnerBoard } from './RunnerBoard';
 export function LeaderboardsScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Leaderboards'>) {
   const { t } = useTranslation();
   const scope = boardScope.catch('community').parse(route.params?.scope);
+  const deviceMonth = monthOf(useNow(60_000));
+  const latest = useHouseTotals().data?.month ?? deviceMonth;
+  const [pastMonth, setPastMonth] = useState<string>();
   useRefreshOnFocus(LEADERBOARDS_KEY);
   return (
     <Screen tab bare title={t('common.tabs.Leaderboards')}>
@@ -25,7 +32,16 @@ export function LeaderboardsScreen({ route, navigation }: BottomTabScreenProps<T
           onChange={(value) => navigation.setParams({ scope: value })}
         />
       </Column>
-      {scope === 'houses' ? <HousesBoard /> : <RunnerBoard key={scope} scope={scope} />}
+      <MonthSelector
+        month={pastMonth ?? latest}
+        latest={latest}
+        onChange={(month) => setPastMonth(month < latest ? month : undefined)}
+      />
+      {scope === 'houses' ? (
+        <HousesBoard pastMonth={pastMonth} />
+      ) : (
+        <RunnerBoard key={`${scope} ${pastMonth}`} scope={scope} pastMonth={pastMonth} />
+      )}
     </Screen>
   );
 }

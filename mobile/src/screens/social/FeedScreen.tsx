@@ -1,7 +1,9 @@
+import type { FeedItem } from '@charity/rules/contract/feed';
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { PagedList } from '../../components/common/PagedList';
 import { LastUpdated } from '../../components/common/QueryView';
@@ -11,36 +13,39 @@ import { FriendActivityCard } from '../../components/social/FriendActivityCard';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { FEED_KEY, useCheer, useFeed } from '../../queries/feed';
+import { FEED_KEY, useFeed } from '../../queries/feed';
+import { NEWS_KEY } from '../../queries/feedNews';
 import { FRIENDS_KEY, useFriends } from '../../queries/friends';
+import { loadedAtMs } from '../../queries/pageAge';
 import { SPACE } from '../../theme/tokens';
+import { FeedNews } from './FeedNews';
+import { RunnerDialog } from './RunnerDialog';
 
 export function FeedScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const feed = useFeed();
-  const cheer = useCheer();
+  const client = useQueryClient();
+  const { query: feed, items, cheer } = useFeed();
+  const [chosen, setChosen] = useState<FeedItem>();
   const online = useOnline();
   const runners = useFriends().data?.runners ?? [];
   // Keeps "5 minutes ago" true while the tab stays open.
   const nowMs = useNow(60_000);
-  useRefreshOnFocus(FEED_KEY, FRIENDS_KEY);
+  useRefreshOnFocus(FEED_KEY, FRIENDS_KEY, NEWS_KEY);
 
   const openFriends = () => navigation.navigate('Friends');
-  const requestCount = runners.filter(({ relation }) => relation === 'received').length;
+  const refetch = () => Promise.all([feed.refetch(), client.invalidateQueries({ queryKey: NEWS_KEY })]);
   const hasFriends = runners.some(({ relation }) => relation === 'friend');
   const showsCache = feed.data !== undefined && (feed.isError || !online);
   const header = (
-    <Column gap="sm" style={{ marginBottom: SPACE.sm }}>
-      {showsCache && <LastUpdated atMs={feed.dataUpdatedAt} />}
-      {requestCount > 0 && (
-        <Card
-          icon="person-add"
-          title={t('social.requestCount', { count: requestCount })}
-          onPress={openFriends}
-        />
+    <>
+      {showsCache && (
+        <Column style={{ marginBottom: SPACE.sm }}>
+          <LastUpdated atMs={loadedAtMs(feed)} />
+        </Column>
       )}
-    </Column>
+      <FeedNews />
+    </>
   );
   return (
     <Screen
@@ -50,12 +55,14 @@ export function FeedScreen() {
       right={<IconButton icon="person-add-outline" label={t('social.friends')} onPress={openFriends} />}
     >
       <PagedList
-        query={feed}
-        data={feed.data?.pages.flatMap(({ items }) => items)}
+        query={{ ...feed, refetch }}
+        data={items}
         extraData={nowMs}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <FriendActivityCard item={item} onCheer={() => cheer(item)} />}
-        ListHeaderComponent={showsCache || requestCount > 0 ? header : null}
+        renderItem={({ item }) => (
+          <FriendActivityCard item={item} onCheer={() => cheer(item)} onOptions={() => setChosen(item)} />
+        )}
+        ListHeaderComponent={header}
         empty={
           <EmptyState
             icon="people-outline"
@@ -66,6 +73,9 @@ export function FeedScreen() {
           </EmptyState>
         }
       />
+      {chosen && (
+        <RunnerDialog user={chosen.user} activityId={chosen.id} onClose={() => setChosen(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { usernameSearch, type Runner } from '@charity/rules/contract/friends';
+import { usernameSearch } from '@charity/rules/contract/friends';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,13 +11,14 @@ import { useDebounced } from '../../hooks/useDebounced';
 import { useFriends, useRunnerSearch } from '../../queries/friends';
 import { useMe } from '../../queries/me';
 import { GUTTER } from '../../theme/tokens';
-import { FriendRow } from './FriendRow';
+import { FriendRow, type ListedRunner } from './FriendRow';
+import { RunnerDialog } from './RunnerDialog';
 
-const GROUPS = ['received', 'friend', 'sent'] as const;
+const GROUPS = ['received', 'friend', 'sent', 'blocked'] as const;
 
-type Line = Runner & { heading?: (typeof GROUPS)[number] };
+type Line = ListedRunner & { heading?: (typeof GROUPS)[number] };
 
-const grouped = (runners: Runner[]): Line[] =>
+const grouped = (runners: ListedRunner[]): Line[] =>
   GROUPS.flatMap((group) =>
     runners
       .filter(({ relation }) => relation === group)
@@ -31,14 +32,18 @@ export function FriendsScreen() {
   const username = useDebounced(usernameSearch.safeParse(typed).data ?? '', 250);
   const friends = useFriends();
   const search = useRunnerSearch(username);
-  const lines: Line[] | undefined = username ? search.data?.runners : grouped(friends.data?.runners ?? []);
+  const [chosen, setChosen] = useState<ListedRunner>();
+  const { runners = [], blocked = [] } = friends.data ?? {};
+  const lines: Line[] | undefined = username
+    ? search.data?.runners
+    : grouped([...runners, ...blocked.map((user) => ({ user, relation: 'blocked' as const }))]);
 
   return (
     <Screen bare title={t('social.friends')}>
       <View style={{ paddingHorizontal: GUTTER }}>
         <TextField
           label={t('social.search')}
-          hint={t('social.ownUsername', { username: me.username })}
+          hint={me.isPrivate ? t('social.ownIsPrivate') : t('social.ownUsername', { username: me.username })}
           value={typed}
           onChangeText={setTyped}
           maxLength={30}
@@ -53,15 +58,10 @@ export function FriendsScreen() {
         query={username ? search : friends}
         data={lines}
         keyExtractor={({ user }) => user.id}
-        renderItem={({ item: { heading, ...runner } }) =>
-          heading ? (
-            <Section title={t(`social.groups.${heading}`)}>
-              <FriendRow {...runner} />
-            </Section>
-          ) : (
-            <FriendRow {...runner} />
-          )
-        }
+        renderItem={({ item: { heading, ...runner } }) => {
+          const row = <FriendRow {...runner} onChoose={() => setChosen(runner)} />;
+          return heading ? <Section title={t(`social.groups.${heading}`)}>{row}</Section> : row;
+        }}
         empty={
           username ? (
             <EmptyState icon="search-outline" title={t('social.noMatch')} message={t('social.noMatchHint')} />
@@ -70,6 +70,13 @@ export function FriendsScreen() {
           )
         }
       />
+      {chosen && (
+        <RunnerDialog
+          user={chosen.user}
+          isBlocked={chosen.relation === 'blocked'}
+          onClose={() => setChosen(undefined)}
+        />
+      )}
     </Screen>
   );
 }
