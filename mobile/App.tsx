@@ -8,6 +8,7 @@ import { useLaunch } from './src/hooks/useLaunch';
 import { expectLaunchLink, forgetLink } from './src/navigation/requestedLink';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { AccountCacheProvider } from './src/queries/AccountCacheProvider';
+import { SessionGate } from './src/screens/account/SessionGate';
 import { CrashGuard } from './src/screens/shell/CrashGuard';
 import { usePreferencesStore } from './src/stores/preferencesStore';
 import { useSessionStore } from './src/stores/sessionStore';
@@ -37,7 +38,9 @@ export function App() {
           <AppFrame>
             <AccountCacheProvider key={accountId} accountId={accountId}>
               <CrashGuard onRetry={forgetLink}>
-                <RootNavigator />
+                <SessionGate>
+                  <RootNavigator />
+                </SessionGate>
               </CrashGuard>
             </AccountCacheProvider>
           </AppFrame>

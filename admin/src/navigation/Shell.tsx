@@ -3,6 +3,7 @@ import {
   calendarOutline,
   cardOutline,
   documentTextOutline,
+  flagOutline,
   footstepsOutline,
   peopleOutline,
   receiptOutline,
@@ -21,6 +22,7 @@ import { eraseUnsaved, useUnsavedStore } from '../stores/unsavedStore';
 const SECTIONS = [
   ['/months', 'Months', calendarOutline],
   ['/runners', 'Runners', peopleOutline],
+  ['/reports', 'Reports', flagOutline],
   ['/subscribers', 'Subscribers', cardOutline],
   ['/programs', 'Programs', footstepsOutline],
   ['/settings', 'Settings', settingsOutline],

@@ -6,6 +6,7 @@ import { MonthsPage } from '../pages/months/MonthsPage';
 import { OperatorPage } from '../pages/operator/OperatorPage';
 import { ProgramPage } from '../pages/programs/ProgramPage';
 import { ProgramsPage } from '../pages/programs/ProgramsPage';
+import { ReportsPage } from '../pages/runners/ReportsPage';
 import { RunnerPage } from '../pages/runners/RunnerPage';
 import { RunnersPage } from '../pages/runners/RunnersPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
@@ -18,6 +19,7 @@ const pages = [
   { path: 'months/:month/:step?/:payment?', Component: MonthPage },
   { path: 'runners', Component: RunnersPage },
   { path: 'runners/:id', Component: RunnerPage },
+  { path: 'reports', Component: ReportsPage },
   { path: 'subscribers', Component: SubscribersPage },
   { path: 'programs', Component: ProgramsPage },
   { path: 'programs/:id', Component: ProgramPage },

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon';
+import { useFeedBadge } from '../queries/feedNews';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { LeaderboardsScreen } from '../screens/boards/LeaderboardsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -18,6 +19,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const badge = useFeedBadge();
   return (
     <Tab.Navigator
       screenListeners={{ tabPress: tick }}
@@ -34,6 +36,7 @@ export function TabNavigator() {
         ),
         tabBarActiveTintColor: palette.text,
         tabBarInactiveTintColor: palette.faint,
+        tabBarBadgeStyle: { backgroundColor: palette.brand, color: palette.onBrand },
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...TYPE.caption, letterSpacing: -0.4 },
         tabBarStyle: { height: 60 + bottom, paddingTop: 3, backgroundColor: palette.page, elevation: 0 },
@@ -41,7 +44,7 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Leaderboards" component={LeaderboardsScreen} />
-      <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen name="Feed" component={FeedScreen} options={{ tabBarBadge: badge }} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

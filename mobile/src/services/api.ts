@@ -11,7 +11,7 @@ import { exportMe } from '@charity/rules/contract/me';
 import { SERVER_URL } from '../config/server';
 import { markOffline } from './connection';
 import { noteServerTime } from './serverClock';
-import { currentAccountId, endSession, sessionToken } from './session';
+import { currentAccountId, noteRefusedToken, sessionToken } from './session';
 
 const READ_TIMEOUT_MS = 15_000;
 const WRITE_TIMEOUT_MS = 60_000;
@@ -72,7 +72,7 @@ async function exchange<Reply>(
   } catch (error) {
     if (error instanceof ApiError && error.status === 0) markOffline();
     const sessionRefused = error instanceof ApiError && error.status === 401 && access !== 'public';
-    if (sessionRefused && accountId !== null && accountId === currentAccountId()) await endSession();
+    if (sessionRefused && accountId !== null) await noteRefusedToken(accountId, token, error.reply.code);
     throw error;
   }
 }
@@ -92,7 +92,11 @@ export function api<E extends Endpoint>(target: E, ...input: InputArgs<E>): Prom
 }
 
 /** For a token that is no longer the session's. */
-export async function apiWithToken<E extends Endpoint>(token: string | null, target: E, ...input: InputArgs<E>) {
+export async function apiWithToken<E extends Endpoint>(
+  token: string | null,
+  target: E,
+  ...input: InputArgs<E>
+) {
   const { status, text } = await send(requestFor(target, ...input), token);
   return checkReply(target, readReply(status, text));
 }

@@ -9,6 +9,7 @@ import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useFormat } from '../../i18n/useFormat';
 import { ACTIVITIES_KEY } from '../../queries/activities';
 import { POINTS_KEY } from '../../queries/points';
+import { AccountNotice } from '../account/AccountNotice';
 import { ProgressCard } from '../activities/ProgressCard';
 import { RecentActivities } from '../activities/RecentActivities';
 import { NextSessionCard } from '../programs/NextSessionCard';
@@ -39,6 +40,7 @@ export function HomeScreen() {
       <SampleNotice />
       <MonthPoints />
       <StartButton />
+      <AccountNotice />
       <NextSessionCard />
       <OwnHouseShare />
       <ProgressCard />
