@@ -4,6 +4,7 @@ import type * as Screens from './App';
 import './src/services/recording/locationTask';
 import './src/services/reminders/topUpTask';
 import './src/services/sync/uploadTask';
+import './src/services/voice/announcer';
 
 /** A launch in the background draws nothing, and so loads only the tasks above: no screen, and no Mapbox. */
 function Root() {

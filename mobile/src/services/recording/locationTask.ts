@@ -1,8 +1,9 @@
 import { defineTask } from 'expo-task-manager';
 import { isInBackground } from '../foreground';
+import { cuesSettled } from '../voice/announcer';
 import { questionsPosted } from './leftRunning';
 import { fixOf, type DeviceLocation } from './locationFix';
-import { LOCATION_TASK } from './locationSource';
+import { BATCH_MS, LOCATION_TASK } from './locationSource';
 import { receiveFixes } from './wakeUp';
 
 // At the top level, because a launch in the background mounts no screen. The system may suspend the app as
@@ -12,5 +13,5 @@ defineTask<{ locations: DeviceLocation[] }>(LOCATION_TASK, async ({ data, error 
   const now = Date.now();
   const fixes = data.locations.map((location) => fixOf(location, now));
   await receiveFixes(fixes, isInBackground());
-  await questionsPosted();
+  await Promise.all([questionsPosted(), cuesSettled(BATCH_MS)]);
 });

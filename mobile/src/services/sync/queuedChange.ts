@@ -2,16 +2,15 @@ import { activityEdit, activityUpload } from '@charity/rules/contract/activities
 import { errorReply } from '@charity/rules/contract/errors';
 import { z } from 'zod';
 
-const WRONG_SHAPE = ['invalid_type', 'invalid_value'];
+const isWrongShape = (issue: z.core.$ZodIssue) =>
+  issue.code === 'invalid_value' || (issue.code === 'invalid_type' && issue.expected !== 'int');
 
 /**
  * Takes, whole, any value of the contract's shape. Its limits are left to the server: a run that the server
  * would refuse must still open.
  */
 function shapedLike<Schema extends z.ZodType>(schema: Schema) {
-  return z.custom<z.output<Schema>>(
-    (value) => !schema.safeParse(value).error?.issues.some(({ code }) => WRONG_SHAPE.includes(code)),
-  );
+  return z.custom<z.output<Schema>>((value) => !schema.safeParse(value).error?.issues.some(isWrongShape));
 }
 
 /** All that the server has yet to hear about one activity. This is the stored format. */

@@ -44,7 +44,7 @@ test('an edit that cannot be stored rejects, and the next one works', async () =
 });
 
 test('a run opens whole with a field that is new, or past the limits of the server', async () => {
-  const run = runAt(1, { cadence: 172, title: 'x'.repeat(500), distanceM: 9e9 });
+  const run = runAt(1, { cadence: 172, title: 'x'.repeat(500), elevationGainM: 9e9 });
   await queueUpload(amina.id, run);
   expect(await queuedUploads(amina.id)).toEqual([run]);
   rows.set('account/amina/queue/v1/odd', JSON.stringify({ id: 'odd', upload: { ...run, polyline: 7 } }));

@@ -38,6 +38,7 @@ export function intercept(handle) {
 
 export const refuse = (status, code) => ({
   status,
+  headers: new Headers(),
   text: async () => JSON.stringify({ code, message: code }),
 });
 
