@@ -104,6 +104,6 @@ test('a plan that was not cancelled renews when the app is next opened', async (
 test('where the sandbox is off, the paywall says so and sells nothing', async ({ page, server, openAs }) => {
   server.ctx.settings.sandboxPurchases = false;
   await openAs(undefined, 'plans');
-  await expect(page.getByText("Plans can't be bought in this app yet")).toBeVisible();
+  await expect(page.getByText("Plans can't be bought here")).toBeVisible();
   await expect(page.getByRole('button', { name: /^Choose/ })).toHaveCount(0);
 });

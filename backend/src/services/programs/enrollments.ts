@@ -1,10 +1,10 @@
 import type { FollowedProgram, ProgramSummary } from '@charity/rules/contract/programs';
 import { unlocksPrograms } from '@charity/rules/plans';
 import { progressOf } from '@charity/rules/programs';
-import { and, arrayContains, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { notFound, refusal } from '../../core/refusals';
-import { enrollments, programs } from '../../db/schema/programs';
+import { enrollments } from '../../db/schema/programs';
 import type { Db } from '../../db/types';
 import { currentPlan } from '../plans/currentPlan';
 import { readAttempts, readFollowed } from './progress';
@@ -107,22 +107,4 @@ export async function setSessionDone(
       .where(enrollmentOf(userId, programId));
   });
   return readProgram(ctx, userId, programId);
-}
-
-/**
- * Marks a session of a program that the user follows. It ignores any other id, so that a run is never
- * refused because its session was removed, and it asks for no plan, which may lapse before a run syncs.
- */
-export async function completeSession(tx: Db, userId: string, sessionId: string): Promise<void> {
-  const holdsSession = sql`${programs.sessions} @> jsonb_build_array(jsonb_build_object('id', ${sessionId}::text))`;
-  await tx
-    .update(enrollments)
-    .set({ completedSessionIds: sql`array_append(${enrollments.completedSessionIds}, ${sessionId})` })
-    .where(
-      and(
-        eq(enrollments.userId, userId),
-        inArray(enrollments.programId, tx.select({ id: programs.id }).from(programs).where(holdsSession)),
-        not(arrayContains(enrollments.completedSessionIds, [sessionId])),
-      ),
-    );
 }

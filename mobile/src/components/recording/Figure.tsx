@@ -6,7 +6,7 @@ import { AppText } from '../common/AppText';
 /** The phone that the type sizes are drawn for, and what fits across it in each. */
 const FULL_WIDTH = 390;
 const FULL_HEIGHT = 780;
-const FITTING_DIGITS = { live: 4.5, timer: 6, hero: 7, liveStat: 6 };
+const FITTING_DIGITS = { live: 4.5, timer: 6, liveStat: 6 };
 
 interface Props {
   variant: keyof typeof FITTING_DIGITS;
@@ -22,8 +22,13 @@ export function Figure({ variant, children, ...rest }: Props) {
   const scale =
     Math.min(1, width / FULL_WIDTH, Math.max(0.7, height / FULL_HEIGHT)) *
     Math.min(1, FITTING_DIGITS[variant] / digits);
-  const { fontSize = 0, lineHeight = 0 } = TYPE[variant];
-  const size = { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+  const { fontSize = 0, lineHeight = 0, letterSpacing = 0 } = TYPE[variant];
+  // Looser than in a heading, since digits that touch blur together on the move.
+  const size = {
+    fontSize: fontSize * scale,
+    lineHeight: lineHeight * scale,
+    letterSpacing: (letterSpacing * scale) / 2,
+  };
   return (
     <AppText variant={variant} allowFontScaling={false} style={size} {...rest}>
       {children}

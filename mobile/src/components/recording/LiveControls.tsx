@@ -18,7 +18,7 @@ interface DiscProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   label: string;
   orange?: boolean;
-  /** From 0 to 1, as a pale fill crosses the disc. */
+  /** From 0 to 1, as a fill crosses the disc. */
   progress?: Animated.Value;
 }
 
@@ -28,7 +28,9 @@ function Disc({ icon, label, orange, progress, ...rest }: DiscProps) {
   const translateX = progress?.interpolate({ inputRange: [0, 1], outputRange: [-DISC, 0] });
   return (
     <Touchable aria-label={label} style={[styles.disc, orange && styles.orange]} {...rest}>
-      {translateX && <Animated.View style={[styles.fill, { transform: [{ translateX }] }]} />}
+      {translateX && (
+        <Animated.View style={[styles.fill, !orange && styles.orange, { transform: [{ translateX }] }]} />
+      )}
       <Icon name={icon} size={28} tone={tone} />
       <AppText variant="caption" tone={tone} maxFontSizeMultiplier={1.2} selectable={false}>
         {label}
@@ -72,7 +74,7 @@ export function LiveControls({ paused, onPause, onResume, onFinish, onAskToFinis
             onPress={paused ? onResume : onPause}
           />
           <Disc
-            orange
+            orange={!paused}
             icon="stop"
             label={t('live.finish')}
             progress={held}

@@ -19,7 +19,7 @@ interface Props {
   points: number;
   /** The clock has stopped, which its cell then shows from afar. */
   stopped: boolean;
-  /** A session's timer leads, so the distance gives it room. */
+  /** A session's timer leads, so the distance takes the average pace's cell. */
   compact: boolean;
 }
 
@@ -52,14 +52,16 @@ export function LiveFigures({ distanceM, seconds, currentSecPerKm, points, stopp
   const average = distanceM < LEAST_AVERAGED_M ? 0 : paceSecPerKm(distanceM, seconds);
   return (
     <>
-      <Row accessible gap="sm" align="baseline" justify="center">
-        <Figure variant={compact ? 'hero' : 'live'} testID="live-distance">
-          {format.km(distanceM)}
-        </Figure>
-        <AppText variant="figure" tone="muted">
-          {t('common.km')}
-        </AppText>
-      </Row>
+      {!compact && (
+        <Row accessible gap="sm" align="baseline" justify="center">
+          <Figure variant="live" testID="live-distance">
+            {format.km(distanceM)}
+          </Figure>
+          <AppText variant="figure" tone="muted">
+            {t('common.km')}
+          </AppText>
+        </Row>
+      )}
       <View style={styles.grid}>
         <View style={styles.line}>
           <Cell
@@ -77,7 +79,11 @@ export function LiveFigures({ distanceM, seconds, currentSecPerKm, points, stopp
             testID="live-points"
             tone="accent"
           />
-          <Cell label={t('live.averagePace')} value={formatTimePerKm(average)} />
+          {compact ? (
+            <Cell label={t('common.km')} value={format.km(distanceM)} testID="live-distance" />
+          ) : (
+            <Cell label={t('live.averagePace')} value={formatTimePerKm(average)} />
+          )}
         </View>
       </View>
     </>

@@ -1,4 +1,4 @@
-import type { SessionTimer, Step } from '@charity/rules/cues/sessionTimer';
+import type { SessionTimer } from '@charity/rules/cues/sessionTimer';
 import { workoutOf, type Training } from '@charity/rules/cues/training';
 import { formatElapsed } from '@charity/rules/format';
 import { useTranslation } from 'react-i18next';
@@ -44,15 +44,12 @@ function usePanelWords({ training, timer, distanceM }: Props) {
   const { steps, stepIndex, secondsLeft, secondsToHalfway, share } = timer;
   const [step, next] = steps.slice(stepIndex);
   const target = targetText(workoutOf(training), format);
-  const nameOf = ({ kind, repeat, repeats }: Step) => t(`live.steps.${kind}`, { repeat, repeats });
   // The distance on screen is cut to 10 m, and the two must add up to the target.
   const metresTo = (part: number) => (training.targetDistanceM ?? 0) * part - Math.floor(distanceM / 10) * 10;
 
   function following(): string {
     if (next)
-      return [t('live.next', { step: nameOf(next) }), next.seconds && spanOf(next.seconds)]
-        .filter(Boolean)
-        .join(' · ');
+      return [t(`live.next.${next.kind}`), next.seconds && spanOf(next.seconds)].filter(Boolean).join(' · ');
     if (step || share >= 0.5) return t('live.target', { target });
     return t('live.halfwayIn', {
       left: secondsToHalfway ? countdownOf(secondsToHalfway) : format.distance(metresTo(0.5)),
@@ -60,7 +57,9 @@ function usePanelWords({ training, timer, distanceM }: Props) {
   }
   return {
     target,
-    title: step ? nameOf(step) : t('live.toGo'),
+    title: step
+      ? t(`live.steps.${step.kind}`, { repeat: step.repeat, repeats: step.repeats })
+      : t('live.toGo'),
     left: secondsLeft === null ? format.km(Math.max(0, metresTo(1))) : countdownOf(secondsLeft),
     unit: secondsLeft === null && t('common.km'),
     following: following(),
@@ -117,6 +116,6 @@ const useStyles = themedStyles((palette) => ({
   effort: { borderColor: palette.brand, backgroundColor: palette.brand },
   reached: { borderColor: palette.good },
   shrinks: { flexShrink: 1 },
-  halves: { alignSelf: 'stretch', marginBottom: SPACE.sm },
+  halves: { alignSelf: 'stretch', marginVertical: SPACE.sm },
   half: { flex: 1, height: 8, borderRadius: RADIUS.pill, overflow: 'hidden' },
 }));
