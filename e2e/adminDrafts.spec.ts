@@ -1,20 +1,86 @@
 import * as calls from '@charity/rules/contract/fund';
 import { getChain } from '@charity/rules/contract/transparency';
-import { card, confirm, DECEMBER, field, fill, link, test } from './support/backOffice';
+import {
+  card,
+  confirm,
+  DECEMBER,
+  expectAccessibleEverywhere,
+  field,
+  fill,
+  link,
+  test,
+} from './support/backOffice';
 import { button, expect, shown } from './support/test';
 
-test('a payment whose answer was lost is recorded once', async ({ page, december }) => {
+async function loseAnswerToPayment(page, december) {
   await december.close();
   await page.goto(`${DECEMBER}/payments/water`);
   await fill(page, { 'Amount paid': '10', 'Date paid': '2027-01-08', Reference: 'R' });
   await page.route('**/payments/*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page, 'Save the payment').click();
   await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
+}
 
+test('a payment whose answer was lost is recorded once', async ({ page, december }) => {
+  await loseAnswerToPayment(page, december);
   await page.reload();
   await button(page, 'Save the payment').click();
   await expect(card(page, 'Before publishing')).toContainText('needs a proof');
   expect((await december.read()).draft.payments).toHaveLength(1);
+});
+
+test('the next payment does not replace one whose answer was lost', async ({ page, december }) => {
+  await loseAnswerToPayment(page, december);
+  await fill(page, { 'Amount paid': '20', Reference: 'S' });
+  await button(page, 'Save the payment').click();
+  await expect(page.getByText('reference R, is already recorded')).toBeVisible();
+  await expectAccessibleEverywhere(page, 'already recorded');
+  await button(page, 'Save the payment').click();
+  await expect(card(page, 'Water House')).toContainText('€30.00 is paid');
+});
+
+test('entries whose answer was lost stop counting as unsaved once their payment is seen', async ({
+  page,
+  december,
+}) => {
+  await loseAnswerToPayment(page, december);
+  await page.goto(`${DECEMBER}/payments`);
+  await expect(card(page, 'Water House')).toContainText('€10.00 is paid');
+  await expect(card(page, 'Before publishing')).not.toContainText('typed but not saved');
+  await link(page, 'Record another payment').click();
+  await expect(field(page, 'Amount paid')).toHaveValue('');
+});
+
+test('a payment left typed in release 1.0 opens whole, and takes a note but no account number', async ({
+  page,
+  december,
+  operator,
+}) => {
+  await december.close();
+  const base = {
+    id: '',
+    houseId: 'water',
+    partner: 'Sample water charity',
+    amount: '',
+    paidOn: '',
+    reference: '',
+    proofs: [],
+  };
+  const typed = {
+    ...base,
+    amount: '380,33',
+    paidOn: '2027-01-08',
+    reference: 'FR76 3000 6000 0112 3456 7890 189',
+  };
+  const kept = { label: 'Payment for the Water House', path: '/months/2026-12/payments/water', base, typed };
+  const stored = { state: { operatorId: operator.id, forms: { '2026-12/water': kept } }, version: 1 };
+  await page.evaluate((json) => localStorage.setItem('back-office.unsaved', json), JSON.stringify(stored));
+  await page.goto(`${DECEMBER}/payments/water`);
+  await button(page, 'Save the payment').click();
+  await expect(field(page, 'Reference')).toHaveAccessibleDescription(/account or card number/);
+  await fill(page, { Reference: 'SEPA 0108', 'Public note (optional)': 'The bank kept €1.' });
+  await button(page, 'Save the payment').click();
+  await expect(card(page, 'Water House')).toContainText(/€380\.33.*Note: The bank kept €1\./);
 });
 
 test('a double click publishes once, and never confirms its own question', async ({

@@ -1,11 +1,14 @@
-import { saveActivity } from '@charity/rules/contract/activities';
 import * as calls from '@charity/rules/contract/fund';
 import { getMe } from '@charity/rules/contract/me';
 import { recordPaidPeriod } from '@charity/rules/contract/plans';
 import { getPointSettings, setPointConfig } from '@charity/rules/contract/pointsAdmin';
-import { enrollInProgram, getProgram, listEditablePrograms } from '@charity/rules/contract/programs';
+import {
+  enrollInProgram,
+  getProgram,
+  listEditablePrograms,
+  markSession,
+} from '@charity/rules/contract/programs';
 import { DEFAULT_POINT_CONFIG } from '@charity/rules/scoring/config';
-import { uploadOf } from '@charity/rules/testing/uploads';
 import { samplePdf } from '../backend/src/services/proofs/testing/proofSamples';
 import {
   attach,
@@ -85,7 +88,7 @@ test("a paid period is recorded, and an activity's points are voided and restore
   operator: _operator,
 }) => {
   await page.goto('/admin/runners');
-  await field(page, 'Username or email').fill('runner_7');
+  await field(page, 'Name, username or email').fill('runner_7');
   await button(page, 'Search').click();
   await page.getByRole('link', { name: 'Runner 7K' }).click();
   await fill(page, { 'First day': '2026-12-01', 'Last day': '2026-11-30', 'Reference (optional)': 'INV-12' });
@@ -126,9 +129,7 @@ test("a program is edited without losing anyone's progress", async ({
   const [done] = program.sessions;
   const params = { id: program.id };
   await runner.call(enrollInProgram, { params });
-  await runner.call(saveActivity, {
-    body: uploadOf({ startedAt: '2027-01-15T12:01:00Z', distanceM: 10, sessionId: done.id }),
-  });
+  await runner.call(markSession, { params: { ...params, sessionId: done.id }, body: { done: true } });
 
   await page.goto('/admin/programs');
   await page.getByRole('link', { name: program.title.en }).click();

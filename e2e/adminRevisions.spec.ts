@@ -1,7 +1,18 @@
 import * as calls from '@charity/rules/contract/fund';
 import { getMonthPage } from '@charity/rules/contract/transparency';
 import { samplePhoto } from '../backend/src/services/proofs/testing/proofSamples';
-import { card, confirm, DECEMBER, field, fileOf, link, recordPayment, test } from './support/backOffice';
+import { saveSettings, TEST_SETTINGS } from '../backend/src/testing/treasurer';
+import {
+  card,
+  confirm,
+  DECEMBER,
+  expectAccessibleEverywhere,
+  field,
+  fileOf,
+  link,
+  recordPayment,
+  test,
+} from './support/backOffice';
 import { button, expect, shown } from './support/test';
 
 const publicPage = (server) => server.call(getMonthPage, { params: { month: '2026-12' } });
@@ -62,6 +73,41 @@ test('a correction is a new revision with its reason, and a discarded one leaves
     { revision: 2, reason: 'The date was mistyped.' },
     { revision: 1, hash: original.latest.hash },
   ]);
+});
+
+test("a partner's name is corrected without today's rates, and a changed difference needs a new reason", async ({
+  page,
+  december,
+  operator,
+}) => {
+  await december.close();
+  await december.payInFull(['orphan', 'nature', 'sick']);
+  await december.pay('water', '380.33');
+  await december.step(calls.saveNotes, { differenceReasons: { water: 'A €1 bank fee' } });
+  await december.step(calls.publishMonth);
+  const partners = { ...TEST_SETTINGS.partners, water: { name: 'Sample wells', website: '' } };
+  await saveSettings(operator, { baseSharePct: '20', partners });
+
+  await page.goto(DECEMBER);
+  await button(page, 'Correct this month').click();
+  await expect(page.getByRole('checkbox', { name: 'Base rate: 12.37% → 20%' })).not.toBeChecked();
+  await page.getByRole('checkbox', { name: 'partner for the Water House' }).check();
+  await expectAccessibleEverywhere(page, 'correction choices');
+  await button(page, 'Start').click();
+  await expect(card(page, 'What changes').getByRole('listitem')).toHaveText([
+    /partner: .* → Sample wells/,
+    /paid to: .* → Sample wells/,
+  ]);
+
+  await link(page, 'Revenue (done)').click();
+  await field(page, 'Total revenue').fill('9000');
+  await button(page, 'Save and see the split').click();
+  await link(page, 'Continue to payments').click();
+  await expect(card(page, 'Water House')).toContainText(
+    'needs a new reason. The earlier one was: “A €1 bank fee”',
+  );
+  await expect(card(page, 'Before publishing')).toContainText('is owed €390.16 but was paid €380.33');
+  await expectAccessibleEverywhere(page, 'outdated reason');
 });
 
 test('a proof is taken down with a public note', async ({ page, server, december }) => {

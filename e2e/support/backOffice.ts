@@ -1,6 +1,7 @@
 import { saveActivity } from '@charity/rules/contract/activities';
 import { uploadOf } from '@charity/rules/testing/uploads';
 import sharp from 'sharp';
+import { TEST_NOW } from '../../backend/src/testing/server';
 import { saveSettings, treasurerOf } from '../../backend/src/testing/treasurer';
 import { expectAccessible } from './access';
 import { test as base, button, expect } from './test';
@@ -15,11 +16,13 @@ export const test = base.extend({
   runners: async ({ server }, provide) => {
     const runners = {};
     for (const [houseId, km] of Object.entries({ orphan: 10, water: 7, nature: 4, sick: 2 })) {
+      server.setTime('2026-12-01T12:00:00Z');
       runners[houseId] = await server.signUp({
         houseId,
         username: `runner_${km}k`,
         displayName: `Runner ${km}K`,
       });
+      server.setTime(TEST_NOW);
       const body = uploadOf({ startedAt: '2026-12-10T07:00:00Z', distanceM: km * 1000 });
       await runners[houseId].call(saveActivity, { body });
     }
