@@ -1,8 +1,8 @@
 import { saveActivity } from '@charity/rules/contract/activities';
-import { getFeed } from '@charity/rules/contract/feed';
+import { cheerActivity, getFeed } from '@charity/rules/contract/feed';
 import { requestFriend } from '@charity/rules/contract/friends';
 import { uploadOf } from '@charity/rules/testing/uploads';
-import { befriend } from '../backend/src/testing/friends';
+import { befriend, runYesterday, to } from '../backend/src/testing/friends';
 import { expectAccessible } from './support/access';
 import { button, cutNetwork, expect, shown, test } from './support/test';
 
@@ -99,4 +99,21 @@ test('friends are found, asked, accepted, declined and removed', async ({ page, 
   await expect(shown(page, 'Search for your first friend')).toBeVisible();
   await button(page, 'Back').click();
   await expect(shown(page, 'Add friends to see their runs')).toBeVisible();
+});
+
+test('a cheer shows on the tab until it is seen, and stays on the activity', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const [member, friend] = [await server.signUp(), await server.signUp({ displayName: 'Amina' })];
+  await befriend(member, friend);
+  await friend.call(cheerActivity, to(await runYesterday(member)));
+  await openAs(member);
+  const tab = page.getByRole('tab', { name: 'Feed' });
+  await expect(tab).toContainText('1');
+  await tab.click();
+  await expect(tab).not.toContainText('1');
+  await page.getByRole('button', { name: /1 new cheer for your 3.20 km/ }).click();
+  await expect(page.getByTestId('activity-cheers')).toContainText('Amina');
 });

@@ -1,4 +1,5 @@
 import { findUsers, listAuditLog } from '@charity/rules/contract/operators';
+import { memberReferenceOf } from '@charity/rules/memberReference';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { recordAudit } from '../services/operators/audit';
 import { startTestServer, type TestMember, type TestServer } from '../testing/server';
@@ -11,12 +12,13 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-test('an operator finds a runner by id, address or the start of a username, and a wildcard is only text', async () => {
+test('an operator finds a runner by id, payment reference, address or the start of a username, and a wildcard is only text', async () => {
   const { id } = await server.signUp({ username: 'ana_b', email: 'someone@example.com' });
   await server.signUp({ username: 'anaxb' });
   const find = async (search: string) =>
     (await operator.call(findUsers, { query: { search } })).users.map(({ username }) => username);
-  for (const search of [id, ' Someone@example.com', '@Ana_']) expect(await find(search)).toEqual(['ana_b']);
+  for (const search of [id, memberReferenceOf(id), ' Someone@example.com', '@Ana_'])
+    expect(await find(search)).toEqual(['ana_b']);
   expect((await find('ana')).sort()).toEqual(['ana_b', 'anaxb']);
   expect(await find('%')).toEqual([]);
 });

@@ -7,7 +7,8 @@ export const findUsers = endpoint({
   method: 'GET',
   path: '/admin/api/users',
   access: 'operator',
-  summary: 'Up to 20 accounts, by id, whole email address, the start of a username or part of a display name',
+  summary:
+    'Up to 20 accounts, by id, payment reference, whole email address, the start of a username or part of a display name',
   query: z.object({ search: text(1, 254) }),
   response: z.object({ users: z.array(me) }),
 });

@@ -1,5 +1,6 @@
 import { id, month } from '@charity/rules/contract/fields';
 import type { AuditEntry } from '@charity/rules/contract/operators';
+import { pledgedDays, type Pledges } from '@charity/rules/fund/pledge';
 import { HOUSE_NAMES } from '@charity/rules/houses';
 import { formatMonth } from '../../utils/dates';
 import { isRecord } from '../../utils/rebase';
@@ -19,6 +20,10 @@ const NAMES: Record<string, string> = {
   planBonusPct: 'plan bonus (%)',
   sizeBytes: 'bytes',
   useCurrentSettings: 'uses current settings',
+  useCurrentRates: 'uses current rates',
+  useCurrentPartners: 'uses current partners',
+  pledges: 'publish within (days)',
+  addedCount: 'periods added',
   late_payment: 'late payment',
 };
 const BOOKKEEPING = ['id', 'version'];
@@ -31,6 +36,7 @@ function flatten(value: unknown, path: string[] = []): [string, string][] {
   const line = (text: string): [string, string][] =>
     text ? [[capitalized(path.map(inWords).join(', ')), text]] : [];
   if (BOOKKEEPING.includes(key)) return [];
+  if (key === 'pledges') return line(String(pledgedDays(value as Pledges) ?? ''));
   if (isRecord(value))
     return Object.entries(value).flatMap(([inner, each]) => flatten(each, [...path, inner]));
   if (Array.isArray(value)) {
@@ -45,15 +51,21 @@ function flatten(value: unknown, path: string[] = []): [string, string][] {
   return line(key === 'houseId' || key === 'kind' ? inWords(value) : value);
 }
 
-const SETTINGS_SUBJECTS = ['fund', 'points', 'operator'];
+const SETTINGS = { label: 'Settings', to: '/settings' };
+const PAGES: Record<string, typeof SETTINGS> = {
+  fund: SETTINGS,
+  points: SETTINGS,
+  prices: SETTINGS,
+  operator: { label: 'Legal', to: '/legal' },
+  subscribers: { label: 'Subscribers', to: '/subscribers' },
+};
 
 function subjectOf({ action, subject, subjectName, runner }: AuditEntry): { label: string; to?: string } {
   if (month.safeParse(subject).success) return { label: formatMonth(subject), to: `/months/${subject}` };
   if (runner) return { label: runner.displayName, to: `/runners/${runner.id}` };
   if (action.startsWith('program')) return { label: subjectName ?? subject, to: `/programs/${subject}` };
   if (action.startsWith('proof')) return { label: subjectName ?? 'A file in no payment' };
-  if (SETTINGS_SUBJECTS.includes(subject)) return { label: 'Settings', to: '/settings' };
-  if (!id.safeParse(subject).success) return { label: capitalized(subject) };
+  if (!id.safeParse(subject).success) return PAGES[subject] ?? { label: subject };
   return { label: action.startsWith('activity') ? 'A deleted activity' : 'A deleted account' };
 }
 

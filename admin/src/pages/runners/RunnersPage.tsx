@@ -57,7 +57,7 @@ export function RunnersPage() {
           control={control}
           name="search"
           label="Name, username or email"
-          hint="Any part of a name, the start of a username, or a whole email address."
+          hint="Any part of a name, the start of a username, a whole email address, or a payment reference."
         />
         <div className="actions">
           <Button type="submit" look="main" icon={searchIcon}>

@@ -6,6 +6,7 @@ import { signInCodes } from '../../db/schema/signInCodes';
 import { users } from '../../db/schema/users';
 import { lockAccount } from './accounts';
 import { revokeRefreshToken } from './appleApi';
+import { keepDonationsOf } from '../fund/directDonations';
 import { withdrawTotals } from '../scoring/rescore';
 
 async function revokeAtApple({ settings, clock }: Context, token: string | null, warn: Warn) {
@@ -13,12 +14,13 @@ async function revokeAtApple({ settings, clock }: Context, token: string | null,
   return revokeRefreshToken(settings.apple, token, clock.now()).then(() => true, warn);
 }
 
-/** Every table that refers to a user cascades, so removing the row removes all that the account holds. */
+/** What refers to a user goes with their row, apart from the donations that their payments bring. */
 export async function deleteAccount(ctx: Context, userId: string, warn: Warn) {
   const appleLinks = await ctx.db.transaction(async (tx) => {
     const { email } = await lockAccount(tx, userId);
     const links = await tx.select().from(appleAccounts).where(eq(appleAccounts.userId, userId));
     if (email) await tx.delete(signInCodes).where(eq(signInCodes.email, email));
+    await keepDonationsOf(tx, userId);
     await withdrawTotals(tx, userId);
     await tx
       .insert(deletedAccountTokens)

@@ -7,6 +7,7 @@ import { auditLog } from '../../db/schema/auditLog';
 import { avatars } from '../../db/schema/avatars';
 import { blocks } from '../../db/schema/blocks';
 import { cheers } from '../../db/schema/cheers';
+import { directDonations } from '../../db/schema/directDonations';
 import { friendships } from '../../db/schema/friendships';
 import { houseHistory } from '../../db/schema/houseHistory';
 import { planPeriods } from '../../db/schema/planPeriods';
@@ -97,6 +98,10 @@ export const EXPORT_SECTIONS: Record<string, Section> = {
   monthlyTotals: rowsOf(runnerTotals, runnerTotals.userId),
   deletedActivities: rowsOf(deletedActivities, deletedActivities.userId),
   planPeriods: rowsOf(planPeriods, planPeriods.userId),
+  directDonations: {
+    ...rowsOf(directDonations, directDonations.userId),
+    ties: [directDonations.userId, directDonations.periodId],
+  },
   enrollments: { ties: [enrollments.userId], read: ({ db }, userId) => readEnrollments(db, userId) },
   friendships: { ties: [friendships.fromUserId, friendships.toUserId], read: readFriendships },
   cheersGiven: rowsOf(cheers, cheers.userId, 'seenAt'),

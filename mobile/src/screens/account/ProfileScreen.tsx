@@ -61,6 +61,11 @@ export function ProfileScreen() {
             onPress={() => navigate('MyPoints')}
           />
           <SettingsRow
+            icon="trending-up-outline"
+            label={t('activities.progress.title')}
+            onPress={() => navigate('Progress')}
+          />
+          <SettingsRow
             icon="notifications-outline"
             label={t('account.profile.reminders')}
             onPress={() => navigate('Reminders')}
