@@ -1,5 +1,4 @@
 import * as calls from '@charity/rules/contract/proofs';
-import { MAX_PROOF_BYTES, proofTooLarge } from '@charity/rules/contract/proofFiles';
 import { readProof, storeProof, takeDown } from '../services/proofs/proofs';
 import { rawRoute, route } from './route';
 import { sendProof } from './transparency';
@@ -7,7 +6,7 @@ import { readUpload } from './upload';
 
 export const proofRoutes = [
   route(calls.uploadProof, async (ctx, { user, request }) =>
-    storeProof(ctx, user, await readUpload(request, MAX_PROOF_BYTES, proofTooLarge)),
+    storeProof(ctx, user, await readUpload(request)),
   ),
   rawRoute(calls.getDraftProof, async (ctx, call) =>
     sendProof(call.reply, await readProof(ctx, call.params.sha256, 'operator'), call),

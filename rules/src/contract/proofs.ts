@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { sha256Hex, statedProof } from '../fund/statement';
 import { endpoint } from './endpoint';
-import { text } from './fields';
+import { publicText } from './publicText';
 import { proofQuery, takeDown } from './transparency';
 
 export const uploadProof = endpoint({
@@ -9,7 +9,7 @@ export const uploadProof = endpoint({
   path: '/admin/api/proofs',
   access: 'operator',
   summary:
-    'Upload one proof as the multipart field "file"; it stays private until a month that cites it is published',
+    'Upload one proof as the multipart field "file", with the pages to keep and the boxes to black out as JSON in "redaction"; it is redrawn, and stays private until a month that cites it is published',
   response: statedProof,
 });
 
@@ -29,6 +29,6 @@ export const takeDownProof = endpoint({
   access: 'operator',
   summary: 'Erase a published proof for good, leaving its hash and a public note',
   params: z.object({ sha256: sha256Hex }),
-  body: z.object({ note: text(1, 500) }),
+  body: z.object({ note: publicText(1, 500) }),
   response: takeDown,
 });

@@ -1,6 +1,6 @@
 import type { TakeDown } from '@charity/rules/contract/transparency';
 import type { StatedProof } from '@charity/rules/fund/statement';
-import { and, eq, inArray, lt, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, not, sql } from 'drizzle-orm';
 import type { Context, Operator } from '../../core/context';
 import { sha256 as hashOf } from '../../core/hash';
 import { notFound, refusal } from '../../core/refusals';
@@ -11,29 +11,24 @@ import type { Tx } from '../../db/types';
 import { inFundTransaction } from '../fund/lock';
 import { recordAudit } from '../operators/audit';
 import { eraseChunks, streamChunks, writeChunks } from './proofChunks';
-import { cleanProofFile, type ProofFile } from './proofFiles';
+import { cleanProofFile, type ProofFile, type Upload } from './proofFiles';
 
 const UNCITED_LIFETIME_MS = 7 * 86_400_000;
 
 export const takenDownRefusal = () =>
   refusal(409, 'proof_taken_down', 'This file was taken down. Upload a copy with the personal data hidden.');
 
+export const isCitedByDraft = sql`exists (
+  select from ${fundMonths} where strpos(${fundMonths.draft}::text, ${proofs.sha256}) > 0)`;
+
 /** Uploads that no draft came to cite may hold bank details, so they are not kept. */
 async function eraseUncited(tx: Tx, now: Date): Promise<void> {
-  const citingDrafts = tx
-    .select({ month: fundMonths.month })
-    .from(fundMonths)
-    .where(sql`strpos(${fundMonths.draft}::text, ${proofs.sha256}) > 0`);
   const isOld = lt(proofs.uploadedAt, new Date(now.getTime() - UNCITED_LIFETIME_MS));
-  await tx.delete(proofs).where(and(eq(proofs.isPublished, false), isOld, notExists(citingDrafts)));
+  await tx.delete(proofs).where(and(eq(proofs.isPublished, false), isOld, not(isCitedByDraft)));
 }
 
 /** Keeps a cleaned file under its hash. */
-export async function keepProof(
-  tx: Tx,
-  { bytes, mediaType }: Pick<ProofFile, 'bytes' | 'mediaType'>,
-  at: Date,
-): Promise<StatedProof> {
+export async function keepProof(tx: Tx, { bytes, mediaType }: ProofFile, at: Date): Promise<StatedProof> {
   const proof = { sha256: hashOf(bytes), mediaType, sizeBytes: bytes.length };
   const [known] = await tx
     .update(proofs)
@@ -50,7 +45,7 @@ export async function keepProof(
 export async function storeProof(
   { db, clock }: Context,
   operator: Operator,
-  upload: Parameters<typeof cleanProofFile>[0],
+  upload: Upload,
 ): Promise<StatedProof> {
   const file = await cleanProofFile(upload);
   const at = clock.now();
