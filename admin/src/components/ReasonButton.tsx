@@ -30,7 +30,7 @@ export function ReasonButton(props: Props) {
   );
 }
 
-function ReasonDialog({
+export function ReasonDialog({
   formKey,
   question,
   confirmLabel,
@@ -39,7 +39,7 @@ function ReasonDialog({
   action,
   children,
   onClose,
-}: Props & { onClose: () => void }) {
+}: Omit<Props, 'label'> & { onClose: () => void }) {
   const { control, status } = useKeptForm({
     key: formKey,
     label: question,

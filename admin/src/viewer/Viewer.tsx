@@ -79,9 +79,9 @@ function Sheets({ content, downloadUrl, onFailure }: SheetsProps) {
           )}
           {pages.map((pdfPage) => (
             <PdfSheet
-              key={pdfPage.pageNumber}
+              key={pdfPage.number}
               page={pdfPage}
-              label={wording.page(pdfPage.pageNumber, pages.length)}
+              label={wording.page(pdfPage.number, pages.length)}
               scroller={scroller}
               onFailure={onFailure}
             />

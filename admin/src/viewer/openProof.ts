@@ -13,8 +13,8 @@ function failureOf(status: number): Failure {
 
 async function contentOf(blob: Blob): Promise<Content> {
   if (blob.type !== 'application/pdf') return { imageUrl: URL.createObjectURL(blob) };
-  const { openPdf } = await import('./openPdf');
-  return { pages: await openPdf(await blob.arrayBuffer()) };
+  const { loadPdf, pagesOf } = await import('./openPdf');
+  return { pages: await pagesOf(await loadPdf(await blob.arrayBuffer()).promise) };
 }
 
 export async function openProof(file: string): Promise<Opened> {

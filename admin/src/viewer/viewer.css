@@ -40,18 +40,6 @@
   user-select: none;
 }
 
-/* Paper stays white in the dark theme: transparent images and unpainted pages assume it. */
-.sheet {
-  position: relative;
-  width: 100%;
-  background: white;
-}
-.sheet canvas {
-  position: absolute;
-  width: 100%;
-  height: 100%;
-}
-
 .toolbar {
   display: flex;
   justify-content: space-between;

@@ -1,32 +1,74 @@
 import { MAX_PROOF_MEGABYTES, PROOF_MEDIA_TYPES } from '@charity/rules/contract/proofFiles';
-import { close, cloudUploadOutline, trashOutline } from 'ionicons/icons';
+import { useMutation } from '@tanstack/react-query';
+import { cloudUploadOutline, trashOutline } from 'ionicons/icons';
 import { Button } from '../../components/Button';
-import { ProofButton } from '../../components/fund/ProofButton';
+import { Failure } from '../../components/Failure';
+import { ProofButton, ProofDialog } from '../../components/fund/ProofButton';
 import { Icon } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
-import type { Attached, useProofUploads } from '../../hooks/useProofUploads';
+import type { Attached, ProofUploads } from '../../hooks/useProofUploads';
+import { RedactionDialog } from '../../redaction/RedactionDialog';
+import { fetchProof } from '../../services/api';
+import { offerTakeDown } from '../../stores/removedProofsStore';
+import { UploadGuard } from './UploadGuard';
+import { UploadRow } from './UploadRow';
 
 interface Props {
   proofs: Attached[];
   error?: string;
-  uploads: ReturnType<typeof useProofUploads>;
+  uploads: ProofUploads;
   onChange: (proofs: Attached[]) => void;
 }
 
+function NextDialog({ uploads }: { uploads: ProofUploads }) {
+  const { toCheck, endCheck } = uploads;
+  if (toCheck) {
+    return (
+      <ProofDialog proof={toCheck} name={toCheck.fileName} onClose={endCheck}>
+        <div className="redaction-foot">
+          <p className="grow small">This is the stored file, exactly as anyone will get it.</p>
+          <Button look="main" onClick={endCheck}>
+            Done
+          </Button>
+        </div>
+      </ProofDialog>
+    );
+  }
+  const upload = uploads.list.find(({ stage }) => stage === 'editing');
+  // The stored file may be about to be shown, which would cut an edit short.
+  if (!upload || uploads.list.some(({ stage }) => stage === 'sending')) return null;
+  return (
+    <RedactionDialog
+      key={upload.id}
+      file={upload.file}
+      edits={upload.edits}
+      onDone={(edits) => uploads.send(upload, edits)}
+      onClose={(edits) => uploads.setAside(upload, edits)}
+      onUnreadable={(error) => uploads.explainUnreadable(upload, error)}
+    />
+  );
+}
+
 export function ProofsField({ proofs, error, uploads, onChange }: Props) {
+  const reopen = useMutation({
+    mutationFn: async (proof: Attached) =>
+      uploads.add([new File([await fetchProof(proof.sha256)], proof.fileName)], proof),
+  });
+  function remove(proof: Attached) {
+    onChange(proofs.filter((other) => other !== proof));
+    offerTakeDown([proof]);
+  }
+
   return (
     <fieldset className="stack close">
       <legend>Proofs</legend>
-      <Notice tone="caution">
-        Anyone will be able to open these files. Hide bank details and beneficiaries’ names first. In a PDF, a
-        black box drawn over text leaves the text there: use a redaction tool, or upload a screenshot.
-      </Notice>
+      <p className="second small">
+        Anyone will be able to open these. You choose the pages and black out what is private; only what can
+        then be seen is stored.
+      </p>
       <label className="drop-zone">
         <Icon icon={cloudUploadOutline} />
         <strong>Choose files, or drop them here</strong>
-        <span className="second small">
-          PDF, PNG, JPEG or WebP, up to {MAX_PROOF_MEGABYTES} MB each. Photos lose their location data.
-        </span>
+        <span className="second small">PDF, PNG, JPEG or WebP, up to {MAX_PROOF_MEGABYTES} MB each.</span>
         <input
           type="file"
           multiple
@@ -43,43 +85,32 @@ export function ProofsField({ proofs, error, uploads, onChange }: Props) {
           <ProofButton proof={proof} name={proof.fileName} />
           <Button
             look="quiet"
+            isBusy={
+              reopen.isPending || uploads.list.some(({ replaces }) => replaces?.sha256 === proof.sha256)
+            }
+            onClick={() => reopen.mutate(proof)}
+          >
+            Hide more
+          </Button>
+          <Button
+            look="quiet"
             icon={trashOutline}
             aria-label={`Remove ${proof.fileName}`}
-            onClick={() => onChange(proofs.filter((other) => other !== proof))}
+            onClick={() => remove(proof)}
           />
         </div>
       ))}
-      {uploads.list.map(({ file, fraction, refusal }, index) =>
-        refusal ? (
-          <Notice
-            key={index}
-            tone="bad"
-            action={
-              <Button
-                look="quiet"
-                icon={close}
-                aria-label={`Dismiss ${file.name}`}
-                onClick={() => uploads.dismiss(file)}
-              />
-            }
-          >
-            <strong>
-              <bdi>{file.name}</bdi> was not added.
-            </strong>{' '}
-            {refusal}
-          </Notice>
-        ) : (
-          <label key={index} className="small">
-            <bdi>{file.name}</bdi>: {fraction < 1 ? `uploading, ${Math.floor(fraction * 100)}%` : 'checking…'}
-            <progress value={fraction} />
-          </label>
-        ),
-      )}
+      <Failure error={reopen.error} onCaughtUp={reopen.reset} />
+      {uploads.list.map((upload) => (
+        <UploadRow key={upload.id} upload={upload} uploads={uploads} />
+      ))}
       {error && (
         <p className="error small" role="alert">
           {error}
         </p>
       )}
+      <NextDialog uploads={uploads} />
+      {uploads.isBusy && <UploadGuard />}
     </fieldset>
   );
 }
