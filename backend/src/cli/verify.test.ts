@@ -92,6 +92,14 @@ test('a statement that is no longer one is named too', async () => {
   expect(await verifyCommand(address)).toEqual(failing(/FAIL {2}2026-11 .*not in a format/));
 });
 
+test('a statement in a newer format gives no verdict', async () => {
+  await alterNovember('"format":1', '"format":99');
+  expect(await verifyCommand(address)).toEqual({
+    exitCode: 2,
+    output: expect.stringContaining('newer release'),
+  });
+});
+
 function alterReply(path: string, alter: (body: Buffer) => Buffer | string) {
   const honestFetch = fetch;
   vi.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { change } from '../fund/changes';
-import { decimal, sha256Hex, statedPayment, statedProof, statement } from '../fund/statement';
+import { partnerProfile } from '../fund/partnerProfile';
+import { pledges } from '../fund/pledge';
+import { byHouse, decimal, sha256Hex, statedPayment, statedProof, statement } from '../fund/statement';
 import { endpoint } from './endpoint';
 import { month } from './fields';
 import { houseTotal } from './leaderboards';
@@ -40,10 +42,19 @@ export const getTransparency = endpoint({
     unpublishedMonths: z.array(month),
     /** Its page gives shares only: there is no money to speak of until a month has ended. */
     currentMonth: month,
+    // A reply that release 1.0 cached on a phone has none of the following.
+    partners: byHouse(partnerProfile.nullable()).optional(),
+    pledges: pledges.optional(),
+    /** By month. The pledge is judged on this, whatever corrections came later. */
+    firstPublishedAt: z.record(z.string(), z.iso.datetime()).optional(),
   }),
 });
+export type Overview = z.infer<typeof getTransparency.response>;
 
-const chainLink = statement.pick({ sequence: true, month: true, revision: true }).extend({ hash: sha256Hex });
+export const chainLink = statement
+  .pick({ sequence: true, month: true, revision: true })
+  .extend({ hash: sha256Hex });
+export type ChainLink = z.infer<typeof chainLink>;
 
 export const revision = chainLink.extend({
   ...statement.pick({ kind: true, reason: true, publishedAt: true }).shape,

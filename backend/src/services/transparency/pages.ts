@@ -1,23 +1,40 @@
-import type { ReplyOf } from '@charity/rules/contract/endpoint';
-import type { getTransparency, MonthPage } from '@charity/rules/contract/transparency';
+import type { MonthPage, Overview } from '@charity/rules/contract/transparency';
 import { monthOf } from '@charity/rules/months';
 import { houseShares } from '@charity/rules/scoring/share';
+import { pageOf, publishedMonthOf } from '@charity/rules/transparency/pages';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { notFound } from '../../core/refusals';
+import { statements } from '../../db/schema/fund';
+import type { Db } from '../../db/types';
 import { endedMonths } from '../fund/calendar';
-import { pageOf, publishedMonthOf, readLatestStatements, readStatements, readTakeDowns } from '../fund/chain';
+import { readLatestStatements, readStatements, readTakeDowns } from '../fund/chain';
+import { readFundSettings } from '../fund/settings';
 import { readHousePoints } from '../scoring/houseTotals';
 
-export async function readOverview({ db, clock }: Context): Promise<ReplyOf<typeof getTransparency>> {
+async function readFirstPublications(db: Db): Promise<Record<string, string>> {
+  const originals = await db
+    .select({ month: statements.month, at: sql<string>`${statements.text}::json ->> 'publishedAt'` })
+    .from(statements)
+    .where(eq(statements.revision, 1))
+    .orderBy(statements.month);
+  return Object.fromEntries(originals.map(({ month, at }) => [month, at]));
+}
+
+export async function readOverview({ db, clock }: Context): Promise<Overview> {
   const currentMonth = monthOf(clock.now());
   const latest = await readLatestStatements(db);
   const takeDowns = await readTakeDowns(db);
   const published = latest.map(({ month }) => month);
   const ended = await endedMonths(db, currentMonth, published);
+  const { partners, pledges } = await readFundSettings(db);
   return {
     months: latest.map((sealed) => publishedMonthOf(sealed, takeDowns)),
     unpublishedMonths: ended.filter((month) => !published.includes(month)),
     currentMonth,
+    partners,
+    pledges,
+    firstPublishedAt: await readFirstPublications(db),
   };
 }
 
