@@ -5,7 +5,7 @@ import { Column } from '../common/Stack';
 export function Fingerprint({ label, hash }: { label: string; hash: string }) {
   return (
     <Column>
-      <AppText variant="caption" tone="faint">
+      <AppText variant="caption" tone="muted">
         {label}
       </AppText>
       <AppText variant="small" selectable style={{ fontVariant: ['tabular-nums'] }}>

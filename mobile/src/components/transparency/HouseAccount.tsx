@@ -4,14 +4,12 @@ import { isZero } from '@charity/rules/fund/money';
 import type { HouseId } from '@charity/rules/houses';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
-import { AppText } from '../common/AppText';
-import { IconButton } from '../common/Button';
 import { Card, Divider } from '../common/Card';
 import { Notice } from '../common/Notice';
-import { Column, Row } from '../common/Stack';
+import { Column } from '../common/Stack';
 import { StatRow } from '../common/StatRow';
-import { HouseEmblem } from '../house/HouseEmblem';
 import { AmountLine } from './Amounts';
+import { PartnerHeading } from './PartnerHeading';
 import { PaymentBlock } from './PaymentBlock';
 import { useMoney } from './useMoney';
 
@@ -31,7 +29,8 @@ export function HouseAccount({ entry, houseId, onOpenProof, onOpenWebsite }: Pro
   const format = useFormat();
   const money = useMoney(entry.currency);
   const { owed, paid, shortfall, surplus } = balancesOf(entry).houses[houseId];
-  const { name, website } = entry.partners[houseId];
+  const partner = entry.partners[houseId];
+  const number = partner.registrationNumber;
   const { revenue } = entry;
   const payments = entry.payments.filter((payment) => payment.houseId === houseId);
   const isShort = !isZero(shortfall);
@@ -41,26 +40,13 @@ export function HouseAccount({ entry, houseId, onOpenProof, onOpenWebsite }: Pro
   ];
   return (
     <Card testID={`account-${houseId}`}>
-      <Row gap="md">
-        <HouseEmblem houseId={houseId} size={40} />
-        <Column fill>
-          <AppText role="heading" variant="heading">
-            {t(`common.houses.${houseId}.name`)}
-          </AppText>
-          <AppText variant="small" tone="faint">
-            {name}
-          </AppText>
-        </Column>
-        {website && (
-          <IconButton
-            role="link"
-            icon="open-outline"
-            tone="accent"
-            label={t('transparency.website', { partner: name })}
-            onPress={() => onOpenWebsite(website)}
-          />
-        )}
-      </Row>
+      <PartnerHeading
+        houseId={houseId}
+        partner={partner}
+        title={t(`common.houses.${houseId}.name`)}
+        details={[partner.name, ...(number ? [t('transparency.partners.registration', { number })] : [])]}
+        onOpenWebsite={onOpenWebsite}
+      />
       <Column gap="xs">
         <AmountLine label={t('transparency.fields.perHouse')} amount={money(entry.perHouse[houseId])} />
         <AmountLine

@@ -4,9 +4,10 @@ import { isZero } from '@charity/rules/fund/money';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../common/Badge';
 import { Row } from '../common/Stack';
+import type { Deadline } from './Deadline';
 import { useMoney } from './useMoney';
 
-export function MonthBadges({ entry }: { entry: PublishedMonth }) {
+export function MonthBadges({ entry, deadline }: { entry: PublishedMonth; deadline: Deadline }) {
   const { t } = useTranslation();
   const money = useMoney(entry.currency);
   const { shortfall } = balancesOf(entry).total;
@@ -20,6 +21,9 @@ export function MonthBadges({ entry }: { entry: PublishedMonth }) {
           icon="time-outline"
           label={t('transparency.stillToPay', { amount: money(shortfall) })}
         />
+      )}
+      {deadline?.isLate && (
+        <Badge tone="caution" icon="calendar-outline" label={t('transparency.pledge.publishedLate')} />
       )}
       {entry.kind !== 'original' && (
         <Badge

@@ -1,6 +1,6 @@
 import type { PublishedMonth } from '@charity/rules/contract/transparency';
-import { balancesOf } from '@charity/rules/fund/balances';
 import { HOUSE_IDS } from '@charity/rules/houses';
+import { houseOutcome } from '@charity/rules/transparency/highlights';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
@@ -10,21 +10,22 @@ import { Card, Divider } from '../common/Card';
 import { Icon, IconDisc } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
+import { DueLine, type Deadline } from './Deadline';
 import { HouseLine } from './HouseLine';
 import { MonthBadges } from './MonthBadges';
 import { useMoney } from './useMoney';
 
 interface Props {
   entry: PublishedMonth;
+  deadline: Deadline;
   onOpen: () => void;
   onOpenProof: (sha256: string) => void;
 }
 
-export function MonthEntry({ entry, onOpen, onOpenProof }: Props) {
+export function MonthEntry({ entry, deadline, onOpen, onOpenProof }: Props) {
   const { t } = useTranslation();
   const month = useFormat().monthTitle(entry.month);
   const money = useMoney(entry.currency);
-  const { houses } = balancesOf(entry);
   return (
     <Card flush testID={`month-${entry.month}`}>
       <Touchable style={styles.head} onPress={onOpen}>
@@ -33,34 +34,33 @@ export function MonthEntry({ entry, onOpen, onOpenProof }: Props) {
             {month}
           </AppText>
           <AppText variant="figure">{money(entry.totalDonated)}</AppText>
-          <MonthBadges entry={entry} />
+          <MonthBadges entry={entry} deadline={deadline} />
         </Column>
         <Icon name="chevron-forward" tone="faint" />
       </Touchable>
       <Divider />
       <Column gap="sm" style={styles.houses}>
         {HOUSE_IDS.map((houseId) => {
-          const payments = entry.payments.filter((payment) => payment.houseId === houseId);
-          const partners = [...new Set(payments.map(({ partner }) => partner))].join(', ');
-          const proofs = payments.flatMap((payment) => payment.proofs);
-          const first = proofs.find(({ takenDown }) => !takenDown) ?? proofs[0];
+          const { paid, partners, payments, openProofs } = houseOutcome(entry, houseId);
+          const first = openProofs[0] ?? payments[0]?.proofs[0];
+          const count = openProofs.length;
           const house = t(`common.houses.${houseId}.name`);
+          const tone = count > 0 ? 'accent' : 'muted';
           return (
-            <HouseLine
-              key={houseId}
-              houseId={houseId}
-              value={money(houses[houseId].paid)}
-              detail={partners || entry.partners[houseId].name}
-            >
+            <HouseLine key={houseId} houseId={houseId} value={money(paid)} detail={partners}>
               {first ? (
                 <Touchable
-                  aria-label={t('transparency.openProofs', { count: proofs.length, house, month })}
+                  aria-label={t(count > 0 ? 'transparency.openProofs' : 'transparency.openTakenDown', {
+                    count,
+                    house,
+                    month,
+                  })}
                   style={styles.proofs}
                   onPress={() => onOpenProof(first.sha256)}
                 >
-                  <Icon name="receipt-outline" tone="accent" size={18} />
-                  <AppText variant="caption" tone="accent">
-                    {t('transparency.proofCount', { count: proofs.length })}
+                  <Icon name={count > 0 ? 'receipt-outline' : 'eye-off-outline'} tone={tone} size={18} />
+                  <AppText variant="caption" tone={tone}>
+                    {t(count > 0 ? 'transparency.proofCount' : 'transparency.noProofLeft', { count })}
                   </AppText>
                 </Touchable>
               ) : (
@@ -74,17 +74,18 @@ export function MonthEntry({ entry, onOpen, onOpenProof }: Props) {
   );
 }
 
-export function UnpublishedEntry({ month }: { month: string }) {
+export function UnpublishedEntry({ month, deadline }: { month: string; deadline: Deadline }) {
   const { t } = useTranslation();
   return (
     <Card testID={`month-${month}`}>
       <Row accessible gap="md">
-        <IconDisc name="hourglass-outline" tone="muted" />
+        <IconDisc name="hourglass-outline" tone={deadline?.isLate ? 'caution' : 'muted'} />
         <Column fill>
           <AppText variant="strong">{useFormat().monthTitle(month)}</AppText>
           <AppText variant="small" tone="faint">
             {t('transparency.unpublished')}
           </AppText>
+          <DueLine deadline={deadline} />
         </Column>
       </Row>
     </Card>

@@ -10,13 +10,20 @@ import { Card, Divider } from '../common/Card';
 import { Notice } from '../common/Notice';
 import { Column } from '../common/Stack';
 import { AmountLine, HeroAmount } from './Amounts';
+import type { Deadline } from './Deadline';
 import { HouseBar } from './HouseStack';
 import { MonthBadges } from './MonthBadges';
 import { useMoney } from './useMoney';
 
 const TONES = { sound: 'good', wrong_sums: 'bad', wrong_hash: 'bad', unknown_format: 'muted' } as const;
 
-export function MonthSummary({ page: { latest, revisions } }: { page: PublishedPage }) {
+export function MonthSummary({
+  page: { latest, revisions },
+  deadline,
+}: {
+  page: PublishedPage;
+  deadline: Deadline;
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const money = useMoney(latest.currency);
@@ -29,7 +36,7 @@ export function MonthSummary({ page: { latest, revisions } }: { page: PublishedP
       <Card>
         <HeroAmount label={t('transparency.totalDonated')} amount={money(latest.totalDonated)} />
         <HouseBar amounts={perHouse((houseId) => houses[houseId].paid)} />
-        <MonthBadges entry={latest} />
+        <MonthBadges entry={latest} deadline={deadline} />
         <AppText variant="small" tone="faint">
           {latest.revision === 1
             ? t('transparency.publishedOn', { published })

@@ -32,9 +32,15 @@ export function PaymentBlock({ payment, currency, firstProofNumber, onOpenProof 
         <AppText variant="small" tone="muted">
           {t('transparency.paidTo', { partner: payment.partner })}
         </AppText>
+        {payment.purpose !== undefined && <AppText variant="small">{payment.purpose}</AppText>}
         <AppText variant="small" tone="muted" selectable>
           {t('transparency.reference', { reference: payment.reference })}
         </AppText>
+        {payment.note !== undefined && (
+          <AppText variant="small" tone="muted">
+            {t('transparency.note', { note: payment.note })}
+          </AppText>
+        )}
       </Column>
       {payment.proofs.map(({ sha256, mediaType, takenDown }, index) => {
         const number = firstProofNumber + index;

@@ -1,4 +1,5 @@
 import { HOUSE_IDS } from '@charity/rules/houses';
+import { partnerOf } from '@charity/rules/transparency/highlights';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
@@ -16,6 +17,7 @@ import { useFormat } from '../../i18n/useFormat';
 import { useSignOut } from '../../queries/auth';
 import { useHouseTotals } from '../../queries/leaderboards';
 import { ME_KEY, useMe, useUpdateMe } from '../../queries/me';
+import { useTransparency } from '../../queries/transparency';
 import { SPACE } from '../../theme/tokens';
 
 function FirstPickIntro() {
@@ -52,6 +54,7 @@ export function HousePickerScreen() {
   const { t } = useTranslation();
   const me = useMe();
   const totals = useHouseTotals().data?.houses;
+  const overview = useTransparency().data;
   const update = useUpdateMe();
   const signOut = useSignOut(showError);
   const goBack = useGoBack();
@@ -88,6 +91,7 @@ export function HousePickerScreen() {
             key={houseId}
             houseId={houseId}
             share={totals?.find((total) => total.houseId === houseId)?.share}
+            partner={overview && partnerOf(overview, houseId)}
             chosen={houseId === chosen}
             onPress={() => setChosen(houseId)}
           />

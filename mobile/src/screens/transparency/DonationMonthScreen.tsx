@@ -10,19 +10,25 @@ import { LastUpdated, QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { showError, showSuccess } from '../../components/common/toast';
 import { CurrentShares } from '../../components/transparency/CurrentShares';
+import { DueLine } from '../../components/transparency/Deadline';
+import { useDeadline } from '../../hooks/useDeadline';
 import { useFormat } from '../../i18n/useFormat';
-import { useMonthPage } from '../../queries/transparency';
+import { useMonthPage, useTransparency } from '../../queries/transparency';
 import { serverUrl } from '../../services/api';
 import { isPreview } from '../../services/preview';
 import { shareLink } from '../../services/shareLink';
 import type { ScreenProps } from '../../types/navigation';
 import { SampleNotice } from '../shell/SampleNotice';
+import { Breaches } from './Breaches';
 import { PublishedMonthView } from './PublishedMonthView';
 
 export function DonationMonthScreen({ route, navigation }: ScreenProps<'DonationMonth'>) {
   const { t } = useTranslation();
   const format = useFormat();
   const query = useMonthPage(route.params.month);
+  const deadlineFor = useDeadline();
+  // A month from before the service began is owed to no one.
+  const isAwaited = useTransparency().data?.unpublishedMonths.includes(route.params.month);
   const isDraft = isPreview(route.params.month);
   const month = monthField.safeParse(query.data?.month ?? route.params.month).data;
   const isUnknown = query.error instanceof ApiError && [400, 404].includes(query.error.status) && !query.data;
@@ -56,7 +62,9 @@ export function DonationMonthScreen({ route, navigation }: ScreenProps<'Donation
           tone="muted"
           title={t('transparency.unpublished')}
           message={t('transparency.unpublishedHint')}
-        />
+        >
+          {isAwaited && <DueLine centered deadline={deadlineFor(page.month)} />}
+        </EmptyState>
       );
     }
     const openProof = (sha256: string) => navigation.navigate('Proof', { month: route.params.month, sha256 });
@@ -75,6 +83,7 @@ export function DonationMonthScreen({ route, navigation }: ScreenProps<'Donation
       onRefresh={isDraft ? undefined : query.refetch}
     >
       <SampleNotice />
+      {!isDraft && <Breaches />}
       {isUnknown ? (
         <EmptyState icon="calendar-outline" tone="muted" title={t('transparency.noSuchMonth')} />
       ) : (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SettingsGroup, SettingsRow } from '../../components/common/Settings';
 import { useFormat } from '../../i18n/useFormat';
@@ -7,6 +8,7 @@ import { useMyPoints } from '../../queries/points';
 export function OwnPoints({ month }: { month: string }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { navigate } = useNavigation();
   const totals = useMyPoints(month).data?.pages[0];
   if (!totals) return null;
   return (
@@ -15,6 +17,11 @@ export function OwnPoints({ month }: { month: string }) {
         icon="footsteps-outline"
         label={t('transparency.ownPoints', { points: format.integer(totals.points) })}
         hint={t('transparency.ownPointsHint', { distance: format.distance(totals.distanceM) })}
+      />
+      <SettingsRow
+        icon="share-social-outline"
+        label={t('transparency.news.story')}
+        onPress={() => navigate('DonationStory', { month })}
       />
     </SettingsGroup>
   );

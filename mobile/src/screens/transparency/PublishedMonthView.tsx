@@ -11,6 +11,7 @@ import { PoolCard } from '../../components/transparency/PoolCard';
 import { RevisionCard, TakeDownCard } from '../../components/transparency/RevisionCard';
 import { SplitCard } from '../../components/transparency/SplitCard';
 import { AccountIdContext } from '../../hooks/useAccountId';
+import { useDeadline } from '../../hooks/useDeadline';
 import { CheckItYourself, openLink } from './CheckItYourself';
 import { OwnPoints } from './OwnPoints';
 
@@ -24,15 +25,16 @@ export function PublishedMonthView({ page, isDraft, onOpenProof }: Props) {
   const { t } = useTranslation();
   const isSignedIn = use(AccountIdContext) !== null;
   const { latest, month } = page;
+  const deadline = useDeadline()(month, (page.revisions.at(-1) ?? latest).publishedAt);
   const corrections = page.revisions.filter(({ kind }) => kind !== 'original');
   return (
     <>
-      <MonthSummary page={page} />
+      <MonthSummary page={page} deadline={deadline} />
       <Section title={t('transparency.workedOut')}>
         <Column gap="md">
           <PoolCard figures={latest} />
           <SplitCard figures={latest} />
-          {isSignedIn && <OwnPoints month={month} />}
+          {isSignedIn && !isDraft && <OwnPoints month={month} />}
         </Column>
       </Section>
       <Section title={t('transparency.owedAndPaid')}>

@@ -1,61 +1,57 @@
-import type { PublishedMonth } from '@charity/rules/contract/transparency';
+import type { Overview, PublishedMonth } from '@charity/rules/contract/transparency';
 import { totalsByCurrency } from '@charity/rules/fund/balances';
+import { pledgedDays } from '@charity/rules/fund/pledge';
 import { useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
+import { Notice } from '../../components/common/Notice';
 import { PagedList } from '../../components/common/PagedList';
 import { LastUpdated } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
+import { Segmented } from '../../components/common/Segmented';
 import { Column } from '../../components/common/Stack';
 import { AllTimeCard } from '../../components/transparency/AllTimeCard';
 import { CurrentShares } from '../../components/transparency/CurrentShares';
 import { MonthEntry, UnpublishedEntry } from '../../components/transparency/MonthEntry';
+import { useDeadline } from '../../hooks/useDeadline';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { TRANSPARENCY_KEY, useMonthPage, useTransparency } from '../../queries/transparency';
 import { SPACE } from '../../theme/tokens';
 import type { ScreenProps } from '../../types/navigation';
 import { SampleNotice } from '../shell/SampleNotice';
+import { Breaches } from './Breaches';
 import { CheckItYourself } from './CheckItYourself';
+import { FullCheck } from './FullCheck';
+import { Partners } from './Partners';
+
+const VIEWS = ['months', 'partners', 'check'] as const;
 
 function CurrentMonth({ month }: { month: string }) {
   const { data } = useMonthPage(month);
   return data?.state === 'current' && <CurrentShares month={month} houses={data.houses} />;
 }
 
-interface OverviewProps {
-  months: PublishedMonth[];
-  currentMonth: string;
-  onOpen: (month: string) => void;
-}
-
-function Overview({ months, currentMonth, onOpen }: OverviewProps) {
+function Totals({ overview, onOpenMonth }: { overview: Overview; onOpenMonth: (month: string) => void }) {
   const { t } = useTranslation();
+  const { months, currentMonth, pledges = [] } = overview;
+  const days = pledgedDays(pledges);
   return (
-    <Column gap="md">
-      <SampleNotice />
+    <>
       {totalsByCurrency(months).map((totals) => (
-        <AllTimeCard key={totals.currency} totals={totals} months={months} onOpen={onOpen} />
+        <AllTimeCard key={totals.currency} totals={totals} months={months} onOpen={onOpenMonth} />
       ))}
-      {months.length === 0 && (
-        <Card>
-          <EmptyState
-            icon="receipt-outline"
-            title={t('transparency.empty')}
-            message={t('transparency.emptyHint')}
-          />
-        </Card>
-      )}
       <AppText variant="small" tone="muted">
         {t('common.fundWording')} {t('transparency.steering')}
       </AppText>
+      {days !== null && <Notice icon="calendar" message={t('transparency.pledge.made', { count: days })} />}
       <Section title={t('transparency.monthByMonth')}>
         <CurrentMonth month={currentMonth} />
       </Section>
-    </Column>
+    </>
   );
 }
 
@@ -63,6 +59,8 @@ export function TransparencyScreen({ navigation }: ScreenProps<'Transparency'>) 
   const { t } = useTranslation();
   const client = useQueryClient();
   const query = useTransparency();
+  const deadlineFor = useDeadline();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('months');
   const { data } = query;
   useRefreshOnFocus(TRANSPARENCY_KEY);
   const entries = useMemo(
@@ -76,34 +74,57 @@ export function TransparencyScreen({ navigation }: ScreenProps<'Transparency'>) 
   const open = (month: string) => navigation.navigate('DonationMonth', { month });
   const refetch = () => client.refetchQueries({ queryKey: TRANSPARENCY_KEY, type: 'active' });
 
+  const header = data && (
+    <Column gap="md">
+      <Segmented
+        label={t('transparency.title')}
+        options={VIEWS.map((value) => ({ value, label: t(`transparency.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+      <SampleNotice />
+      <Breaches />
+      {view !== 'partners' && data.months.length === 0 && (
+        <Card>
+          <EmptyState
+            icon="receipt-outline"
+            title={t('transparency.empty')}
+            message={t('transparency.emptyHint')}
+          />
+        </Card>
+      )}
+      {view === 'months' && <Totals overview={data} onOpenMonth={open} />}
+      {view === 'partners' && <Partners overview={data} onOpenMonth={open} />}
+      {view === 'check' && data.months.length > 0 && (
+        <>
+          <FullCheck months={data.months} />
+          <CheckItYourself />
+        </>
+      )}
+    </Column>
+  );
+
   return (
     <Screen title={t('transparency.title')} bare>
       <PagedList<PublishedMonth | { month: string }>
         query={{ ...query, refetch }}
-        data={entries}
+        data={view === 'months' ? entries : []}
         keyExtractor={({ month }) => month}
         initialNumToRender={3}
         contentContainerStyle={{ gap: SPACE.md }}
         empty={null}
-        ListHeaderComponent={
-          data && <Overview months={data.months} currentMonth={data.currentMonth} onOpen={open} />
-        }
-        ListFooterComponentStyle={null}
-        ListFooterComponent={
-          <Column gap="md">
-            {Boolean(data?.months.length) && <CheckItYourself />}
-            {query.isRefetchError && <LastUpdated atMs={query.dataUpdatedAt} />}
-          </Column>
-        }
+        ListHeaderComponent={header}
+        ListFooterComponent={query.isRefetchError ? <LastUpdated atMs={query.dataUpdatedAt} /> : null}
         renderItem={({ item }) =>
           'hash' in item ? (
             <MonthEntry
               entry={item}
+              deadline={deadlineFor(item.month)}
               onOpen={() => open(item.month)}
               onOpenProof={(sha256) => navigation.navigate('Proof', { month: item.month, sha256 })}
             />
           ) : (
-            <UnpublishedEntry month={item.month} />
+            <UnpublishedEntry month={item.month} deadline={deadlineFor(item.month)} />
           )
         }
       />
