@@ -9,8 +9,8 @@ import type { Attached, ProofUploads } from '../../hooks/useProofUploads';
 import { RedactionDialog } from '../../redaction/RedactionDialog';
 import { fetchProof } from '../../services/api';
 import { offerTakeDown } from '../../stores/removedProofsStore';
-import { UploadGuard } from './UploadGuard';
-import { UploadRow } from './UploadRow';
+import { UploadGuard } from '../../components/proofs/UploadGuard';
+import { UploadRow } from '../../components/proofs/UploadRow';
 
 interface Props {
   proofs: Attached[];

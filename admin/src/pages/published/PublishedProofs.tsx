@@ -6,7 +6,7 @@ import { ProofButton } from '../../components/fund/ProofButton';
 import { House } from '../../components/House';
 import { formatDay } from '../../utils/dates';
 import { moneyIn } from '../../utils/words';
-import { TakeDownButton, TakeDownQuestion } from './takeDown';
+import { TakeDownButton, TakeDownQuestion } from '../../components/proofs/TakeDown';
 
 function ProofRow({
   fundMonth,

@@ -1,6 +1,6 @@
 import { useBeforeUnload, useBlocker } from 'react-router';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
 
 const askFirst = (event: BeforeUnloadEvent) => event.preventDefault();
 

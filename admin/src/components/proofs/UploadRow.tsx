@@ -1,6 +1,6 @@
 import { close } from 'ionicons/icons';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
 import type { ProofUploads, Upload } from '../../hooks/useProofUploads';
 import { countOf } from '../../utils/words';
 

@@ -1,8 +1,8 @@
 import { getFundMonth, previewMonth, type FundMonth } from '@charity/rules/contract/fund';
 import { takeDownProof } from '@charity/rules/contract/proofs';
 import { useEffect } from 'react';
-import { Button } from '../../components/Button';
-import { ReasonButton, ReasonDialog } from '../../components/ReasonButton';
+import { Button } from '../Button';
+import { ReasonButton, ReasonDialog } from '../ReasonButton';
 import { reread } from '../../queries/client';
 import { call } from '../../services/api';
 import { offerTakeDown, useRemovedProofsStore } from '../../stores/removedProofsStore';
