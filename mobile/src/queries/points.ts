@@ -3,6 +3,7 @@ import { getMyPoints, getScoringBasis } from '@charity/rules/contract/points';
 import { perHouse } from '@charity/rules/houses';
 import { queryOptions, skipToken, useInfiniteQuery } from '@tanstack/react-query';
 import { api } from '../services/api';
+import { dated } from './pageAge';
 import { byCursor } from './paging';
 
 export const POINTS_KEY = ['points'] as const;
@@ -12,7 +13,7 @@ export const SCORING_BASIS_KEY = ['scoringBasis'] as const;
 export function useMyPoints(month?: string) {
   return useInfiniteQuery({
     queryKey: [...POINTS_KEY, month],
-    queryFn: ({ pageParam }) => api(getMyPoints, { query: { month, cursor: pageParam } }),
+    queryFn: async ({ pageParam }) => dated(await api(getMyPoints, { query: { month, cursor: pageParam } })),
     meta: { essential: month === undefined },
     ...byCursor,
   });

@@ -19,6 +19,7 @@ import { reread, usePages } from '../../queries/client';
 import { call } from '../../services/api';
 import { formatInstant } from '../../utils/dates';
 import { capitalized, countOf } from '../../utils/words';
+import { ModerationButton } from './Moderation';
 
 const ZERO_REASONS: Record<ZeroReason, string> = {
   too_short: 'Too short to score',
@@ -76,6 +77,7 @@ export function ActivityRow({ activity, runner, onChanged }: RowProps) {
         <Badge tone={zeroReason === 'voided' ? 'bad' : 'caution'}>{ZERO_REASONS[zeroReason]}</Badge>
       )}
       <span className="figure">{countOf(activity.points, 'point')}</span>
+      {activity.title && !runner && <ModerationButton act="title" id={id} />}
       <ReasonButton
         key={label}
         formKey={`${label}/${id}`}

@@ -20,6 +20,7 @@ import { errorMessage } from '../../i18n/errorMessage';
 import { retryRefused, sendNow } from '../../services/sync/uploadQueue';
 import type { ScreenProps } from '../../types/navigation';
 import { UnstoredNotice } from '../recording/UnstoredNotice';
+import { ActivityCheers } from '../social/ActivityCheers';
 import { DeleteDialog, EditDialog } from './ActivityDialogs';
 import { ActivityGate } from './ActivityGate';
 import { ExportGpxButton } from './ExportGpxButton';
@@ -90,6 +91,7 @@ function Detail({ view, onRefresh, onDelete }: DetailProps) {
       <UnstoredNotice id={activity.id} />
       {activity.refusal && <Refusal id={activity.id} refusal={activity.refusal} />}
       <SummaryCard activity={activity} segments={segments} mapHeight={240} />
+      {isOnServer && <ActivityCheers activityId={activity.id} />}
       <Outcome view={view} />
       <PointsCard activity={activity} link={<HowPointsWorkLink />} />
       {!splits && <Notice icon="cloud-offline-outline" message={t('activities.detail.partial')} />}

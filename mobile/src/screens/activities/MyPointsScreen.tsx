@@ -1,50 +1,26 @@
-import { addMonths, monthOf } from '@charity/rules/months';
+import { monthOf } from '@charity/rules/months';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PointsRow } from '../../components/activities/PointsRow';
+import { MonthSelector } from '../../components/boards/MonthSelector';
 import { AppText } from '../../components/common/AppText';
-import { IconButton } from '../../components/common/Button';
 import { Card, Divider } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { PagedList } from '../../components/common/PagedList';
 import { LastUpdated } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
-import { Column, Row } from '../../components/common/Stack';
+import { Column } from '../../components/common/Stack';
 import { StatRow } from '../../components/common/StatRow';
 import { useForgetDeepPages, useMergedPages } from '../../hooks/useActivities';
 import { useMonthTotals } from '../../hooks/useLocalTotals';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/useFormat';
+import { loadedAtMs } from '../../queries/pageAge';
 import { POINTS_KEY, useMyPoints } from '../../queries/points';
-import { GUTTER, SPACE } from '../../theme/tokens';
+import { SPACE } from '../../theme/tokens';
 import { HowPointsWorkLink } from './HowPointsWorkLink';
 import { useOpenActivity } from './useOpenActivity';
-
-function MonthSelector(props: { month: string; latest: string; onChange: (month: string) => void }) {
-  const { month, latest, onChange } = props;
-  const { t } = useTranslation();
-  return (
-    <Row style={{ marginHorizontal: GUTTER }}>
-      <IconButton
-        repeatable
-        icon="chevron-back-circle-outline"
-        label={t('activities.myPoints.previous')}
-        onPress={() => onChange(addMonths(month, -1))}
-      />
-      <AppText role="heading" aria-live="polite" variant="title" centered style={{ flex: 1 }}>
-        {useFormat().monthTitle(month)}
-      </AppText>
-      <IconButton
-        repeatable
-        icon="chevron-forward-circle-outline"
-        label={t('activities.myPoints.next')}
-        disabled={month >= latest}
-        onPress={() => onChange(addMonths(month, 1))}
-      />
-    </Row>
-  );
-}
 
 function Totals({ totals }: { totals: { points: number; distanceM: number; activityCount: number } }) {
   const { t } = useTranslation();
@@ -105,7 +81,7 @@ export function MyPointsScreen() {
         ListHeaderComponent={
           <Column gap="sm" style={{ marginBottom: SPACE.xs }}>
             {totals && <Totals totals={totals} />}
-            {totals && query.isError && <LastUpdated atMs={query.dataUpdatedAt} />}
+            {totals && query.isError && <LastUpdated atMs={loadedAtMs(query)} />}
             {totals?.isEstimate && (
               <Notice tone="caution" icon="cloud-upload" message={t('activities.sync.counted')} />
             )}

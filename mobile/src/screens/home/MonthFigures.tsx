@@ -46,7 +46,7 @@ export function OwnHouseShare() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { houseId } = useMe();
-  const { query, housePoints } = useHousePoints();
+  const { query, housePoints, asOfMs } = useHousePoints();
   useRefreshOnFocus(SCORING_BASIS_KEY);
   const total = housePoints && houseShares(housePoints).find((house) => house.houseId === houseId);
   if (!total) return <Unloaded query={query} title={t('home.shareFailed')} height={134} />;
@@ -56,7 +56,7 @@ export function OwnHouseShare() {
       <AppText variant="small" tone="faint">
         {t('home.shareCaption')}
       </AppText>
-      {query.isError && <LastUpdated atMs={query.dataUpdatedAt} />}
+      {query.isError && asOfMs !== undefined && <LastUpdated atMs={asOfMs} />}
     </Card>
   );
 }
