@@ -37,20 +37,31 @@ export function calendarOf(day: Day) {
 /** 0 is Sunday, as in `Date`. Day 0 was a Thursday. */
 export const weekdayOf = (day: Day) => (((day + 4) % 7) + 7) % 7;
 
+/** The first day from `from` on that is this weekday. */
+export const nextWeekday = (from: Day, weekday: number): Day => from + ((weekday - weekdayOf(from) + 7) % 7);
+
+/** "HH:mm" as minutes since midnight. */
+export const minutesOfTime = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
 /** The instant of "HH:mm". A time the clocks skip is read an hour on; one they repeat, the first time. */
 export function instantAt(day: Day, time: string, zone: Zone): number {
-  const wall = day * DAY_MS + (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) * MINUTE_MS;
+  const wall = day * DAY_MS + minutesOfTime(time) * MINUTE_MS;
   const beforeChange = wall - zone.offsetMin(wall - DAY_MS) * MINUTE_MS;
   if (wallMs(beforeChange, zone) === wall) return beforeChange;
   const afterChange = wall - zone.offsetMin(wall + DAY_MS) * MINUTE_MS;
   return wallMs(afterChange, zone) === wall ? afterChange : beforeChange;
 }
 
-/** Reads a time as people type it: "7", "730", "7h30", "19.30", "7:30 pm". Null if it is no time of day. */
+/** Reads a time as people type it: "7", "730", "7h30", "19.30", "7:30 pm", "٧:٣٠ م". Null if it is no time of day. */
 export function parseTime(typed: string): string | null {
-  const match = /^(\d{1,2})\s*[:.h]?\s*(\d{2})?\s*(?:([ap])\.?m?\.?)?$/.exec(
-    toLatinDigits(typed).trim().toLowerCase(),
-  );
+  const plain = toLatinDigits(typed)
+    // Text copied from an Arabic page carries invisible direction marks.
+    .replace(/[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace('ص', 'am')
+    .replace('م', 'pm')
+    .trim()
+    .toLowerCase();
+  const match = /^(\d{1,2})\s*[:：.,;٫،h]?\s*(?:(\d{2})(?::00)?)?\s*(?:([ap])\.?m?\.?)?$/.exec(plain);
   if (!match) return null;
   const [, hourText, minutes = '00', half] = match;
   const hour = Number(hourText);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { dateAt, zoneNamed } from './clock';
-import { isKnownZone, utcOffsetMinutes } from './zones';
+import { countryOfZone, isKnownZone, utcOffsetMinutes } from './zones';
 
 test.each([
   ['Europe/Paris', '2027-03-28T00:59:00Z', 60],
@@ -16,6 +16,18 @@ test.each([
 
 test.each(['Mars/Olympus_Mons', 'constructor', ''])('"%s" is unknown and counts as UTC', (zone) => {
   expect([isKnownZone(zone), utcOffsetMinutes(0, zone)]).toEqual([false, 0]);
+});
+
+test('a zone shared between countries, or known by an old name, gives the country of its own city', () => {
+  const zones = [
+    'Asia/Riyadh',
+    'Asia/Kuwait',
+    'Asia/Singapore',
+    'America/Toronto',
+    'Asia/Calcutta',
+    'GMT+01:00',
+  ];
+  expect(zones.map(countryOfZone)).toEqual(['SA', 'KW', 'SG', 'CA', 'IN', '']);
 });
 
 test('beyond its table, a zone keeps its winter offset', () => {

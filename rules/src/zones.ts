@@ -25,7 +25,16 @@ export function utcOffsetMinutes(instantMs: number, zone: string): number {
   return known ? 0 - known.utcOffset(instantMs) : fixedOffsetMinutes(zone);
 }
 
-/** ISO codes of the countries that keep a zone's time. */
-export function countriesOfZone(zone: string): string[] {
-  return moment.tz.zone(zone)?.countries() ?? [];
+/** Where a zone's own city lies, for zones that the table shares between countries or knows only by a newer name. */
+const HOME_COUNTRIES = new Map(Object.entries({
+  Abidjan: 'CI', Auckland: 'NZ', Bangkok: 'TH', Belgrade: 'RS', Berlin: 'DE', Brussels: 'BE', Calcutta: 'IN',
+  Dacca: 'BD', Dubai: 'AE', Helsinki: 'FI', Istanbul: 'TR', Johannesburg: 'ZA', Katmandu: 'NP', Kiev: 'UA',
+  Kuching: 'MY', Lagos: 'NG', London: 'GB', Maputo: 'MZ', Nairobi: 'KE', Panama: 'PA', Paris: 'FR', Phoenix: 'US',
+  Puerto_Rico: 'PR', Qatar: 'QA', Rangoon: 'MM', Riyadh: 'SA', Saigon: 'VN', Simferopol: 'UA', Singapore: 'SG',
+  Tokyo: 'JP', Toronto: 'CA', Yangon: 'MM', Zurich: 'CH',
+})); // prettier-ignore
+
+/** The ISO code of the country that a zone is named for, or '' for a zone such as UTC. */
+export function countryOfZone(zone: string): string {
+  return HOME_COUNTRIES.get(zone.replace(/.*\//, '')) ?? moment.tz.zone(zone)?.countries()[0] ?? '';
 }

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { showError } from '../components/common/toast';
 import { onForeground } from '../services/foreground';
 import { notifier } from '../services/reminders/notifier';
 import { phoneClockKey } from '../services/reminders/phoneZone';
 import { reschedule, topUp } from '../services/reminders/reschedule';
+import { savedStore } from '../services/reminders/savedReminders';
 import { setBackgroundTopUp } from '../services/reminders/topUpTask';
 import { onAccountChange } from '../services/session';
-import { loadReminders, useReminderStore } from '../stores/reminderStore';
+import { loadReminders } from '../stores/reminderStore';
 import { useAccountId } from './useAccountId';
 import { useNow } from './useNow';
 
@@ -18,7 +20,7 @@ export function useReminderSync(): void {
   const navigation = useNavigation();
   const { language } = useTranslation().i18n;
   const clockKey = phoneClockKey(useNow(60_000));
-  const dayCount = useReminderStore((state) => state.byAccount[accountId]?.settings.weekdays.length);
+  const dayCount = useStore(savedStore, (state) => state.byAccount[accountId]?.settings.weekdays.length);
   const isOn = dayCount === undefined ? null : dayCount > 0;
 
   useEffect(() => {

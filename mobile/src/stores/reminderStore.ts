@@ -4,24 +4,23 @@ import { requestExactAlarms } from '../services/reminders/exactAlarms';
 import { notifier } from '../services/reminders/notifier';
 import type { NotifyPermission } from '../services/reminders/notifierTypes';
 import { reschedule } from '../services/reminders/reschedule';
-import { onSaved, updateSaved, type SavedReminders } from '../services/reminders/savedReminders';
+import { savedStore, updateSaved } from '../services/reminders/savedReminders';
 import { onAccountChange } from '../services/session';
 
 interface ReminderState {
-  /** A mirror of the device's storage: what the screens show is what was saved. */
-  byAccount: Record<string, SavedReminders>;
   permission: NotifyPermission | null;
   loadError: unknown;
 }
 
 export const useReminderStore = create<ReminderState>(() => ({
-  byAccount: {},
   permission: null,
   loadError: null,
 }));
 
-onSaved((accountId, saved) => useReminderStore.setState({ byAccount: { [accountId]: saved } }));
-onAccountChange(() => useReminderStore.setState({ byAccount: {}, loadError: null }));
+onAccountChange(() => {
+  savedStore.setState({ byAccount: {} });
+  useReminderStore.setState({ loadError: null });
+});
 
 export async function loadReminders(accountId: string): Promise<void> {
   try {
@@ -37,14 +36,9 @@ export type SettingsChange =
   Partial<ReminderSettings> | ((now: ReminderSettings) => Partial<ReminderSettings>);
 
 export async function changeSettings(accountId: string, change: SettingsChange): Promise<void> {
-  await updateSaved(accountId, (saved) => {
-    const settings = {
-      ...saved.settings,
-      ...(typeof change === 'function' ? change(saved.settings) : change),
-    };
-    // Someone who picks a later time after today's reminder has come wants another.
-    return { settings, scheduled: settings.time === saved.settings.time ? saved.scheduled : [] };
-  });
+  await updateSaved(accountId, ({ settings }) => ({
+    settings: { ...settings, ...(typeof change === 'function' ? change(settings) : change) },
+  }));
   await reschedule();
 }
 

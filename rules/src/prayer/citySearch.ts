@@ -1,73 +1,91 @@
+import { toLatinDigits } from '../digits';
 import { cityAt, fold, foldedWords, type City, type CityTable } from './cities';
+import { buildCityIndex, type CityEntry } from './cityIndex';
 
 const MAX_RESULTS = 40;
-
-interface Entry {
-  key: string;
-  id: number;
-  kind: 'name' | 'alias' | 'laterWord';
-}
-
-/** Everything a city can be found by, filed under its first two letters in order of population. */
-function buildIndex({ names, aliases }: CityTable): Map<string, Entry[]> {
-  const index = new Map<string, Entry[]>();
-  function file(under: string, entry: Entry) {
-    const entries = index.get(under);
-    if (entries) entries.push(entry);
-    else index.set(under, [entry]);
-  }
-  function add(key: string, id: number, kind: Entry['kind']) {
-    const entry = { key, id, kind };
-    if (key.length > 1) file(key.slice(0, 2), entry);
-    // One letter says too little to search other spellings by.
-    if (kind === 'name') file(key.charAt(0), entry);
-  }
-  names.forEach((name, id) => {
-    const words = foldedWords(name);
-    words.forEach((_, from) => add(words.slice(from).join(''), id, from === 0 ? 'name' : 'laterWord'));
-    for (const alias of aliases[id]?.match(/\S+/g) ?? []) add(alias, id, 'alias');
-  });
-  return index;
-}
+const MAX_WORDS = 8;
 
 /** What people type for a country besides its name and its ISO code. */
 const COUNTRY_NICKNAMES: Record<string, string> = { GB: 'uk', US: 'usa', AE: 'uae', SA: 'ksa', TR: 'turkey' };
 
-/** Indexes the list once, and returns a search for "trappes", "La Mecque", "st denis" or "Paris, Texas". */
-export function createCitySearch(table: CityTable): (typed: string) => City[] {
-  const index = buildIndex(table);
-  const areaKeys = table.areas.map(({ region, countryCode }) =>
-    [
-      region,
-      countryCode,
-      COUNTRY_NICKNAMES[countryCode] ?? '',
-      ...Object.values(table.countries[countryCode] ?? {}),
-    ].map(fold),
+/** "93" of 93200, "974" of 97400, and "bd" of BD1 or BD11AA. */
+const POSTAL_AREA = /^(?:97\d(?=(?:\d\d)?$)|\d\d(?=(?:\d{3})?$)|[a-z]{1,2}(?=\d[a-z\d]?(?:\d[a-z]{2})?$))/;
+
+const hasDigit = (word: string) => /\d/.test(word);
+
+/** Whether the text is some of these names run together, the last perhaps unfinished: "texasus". */
+const isMadeOf = (text: string, names: string[]): boolean =>
+  names.some(
+    (name) => name.startsWith(text) || (text.startsWith(name) && isMadeOf(text.slice(name.length), names)),
   );
-  const liesIn = (id: number, area: string) =>
-    areaKeys[table.areaOf[id] ?? -1]?.some((key) => key.startsWith(area));
+
+/** Indexes the list once, and returns a search for "trappes", "La Mecque", "Houston TX" or "75015 Paris". */
+export function createCitySearch(table: CityTable): (typed: string) => City[] {
+  const index = buildCityIndex(table);
+  const areaNames = table.areas.map(({ region, regionCode = '', county = '', countryCode }) =>
+    [region, regionCode, county, countryCode, COUNTRY_NICKNAMES[countryCode] ?? '']
+      .concat(Object.values(table.countries[countryCode] ?? {}))
+      .map(fold)
+      .filter(Boolean),
+  );
+  const areaNamesOf = (id: number) => areaNames[table.areaOf[id] ?? -1] ?? [];
+  const entriesFor = (name: string) => index.get(name.slice(0, 2)) ?? [];
 
   /** Whole names in any spelling first, then names that begin so, then other spellings and later words. */
-  function find(name: string, area: string): number[] {
-    const [whole, begun, other]: [number[], number[], number[]] = [[], [], []];
-    for (const { key, id, kind } of index.get(name.slice(0, 2)) ?? []) {
-      if (!key.startsWith(name) || (area && !liesIn(id, area))) continue;
-      if (key === name && kind !== 'laterWord') whole.push(id);
-      else if (kind !== 'name') other.push(id);
-      else if (begun.length < MAX_RESULTS) begun.push(id);
+  function find(name: string, area: string): CityEntry[] {
+    const [exact, whole, begun, other]: [CityEntry[], CityEntry[], CityEntry[], CityEntry[]] = [
+      [],
+      [],
+      [],
+      [],
+    ];
+    for (const entry of entriesFor(name)) {
+      const { key, id, kind } = entry;
+      if (!key.startsWith(name) || (area && !isMadeOf(area, areaNamesOf(id)))) continue;
+      // "MI" is Michigan before it is the start of Mississippi.
+      if (key === name && kind !== 'laterWord') (areaNamesOf(id).includes(area) ? exact : whole).push(entry);
+      else if (kind !== 'name') other.push(entry);
+      else if (begun.length < MAX_RESULTS) begun.push(entry);
     }
-    const ids = new Set<number>();
-    for (const id of whole.concat(begun, other)) if (ids.add(id).size === MAX_RESULTS) break;
-    return [...ids];
+    return exact.concat(whole, begun, other);
+  }
+
+  function findIn(words: string[]): CityEntry[] {
+    // Words that fit no city's name are tried as its county, region or country.
+    for (let cut = words.length; cut > 0; cut--) {
+      const found = find(words.slice(0, cut).join(''), words.slice(cut).join(''));
+      if (found.length > 0) return found;
+    }
+    // Failing that they may be a street or district that the list lacks, so any whole name among them will do.
+    const found: CityEntry[] = [];
+    for (let length = words.length - 1; length > 0; length--) {
+      for (let from = 0; from + length <= words.length; from++) {
+        const name = words.slice(from, from + length).join('');
+        const isNamed = ({ key, kind }: CityEntry) => key === name && kind !== 'laterWord';
+        if (name.length > 2) found.push(...entriesFor(name).filter(isNamed));
+      }
+    }
+    return found;
   }
 
   return (typed) => {
-    const words = foldedWords(typed.slice(0, 100));
-    // Words that fit no city's name are tried as its region or country.
-    for (let cut = words.length; cut > 0; cut--) {
-      const ids = find(words.slice(0, cut).join(''), words.slice(cut).join(''));
-      if (ids.length > 0) return ids.map((id) => cityAt(table, id));
+    const words = foldedWords(toLatinDigits(typed.slice(0, 100))).slice(0, MAX_WORDS);
+    // A house number can pass for a department, so the longest code is the one that counts.
+    const [postcode = ''] = words
+      .filter((word) => POSTAL_AREA.test(word))
+      .sort((a, b) => b.length - a.length);
+    const [postalArea] = POSTAL_AREA.exec(postcode) ?? [];
+    const posted = (postalArea && table.postalAreas[postalArea]) || [];
+    const named = findIn(words.filter((word) => !hasDigit(word)));
+    if (named.length === 0) return posted.slice(0, MAX_RESULTS).map((id) => cityAt(table, id));
+
+    const cities = new Map<number, City>();
+    const postedFirst =
+      posted.length > 0 ? named.filter(({ id }) => posted.includes(id)).concat(named) : named;
+    for (const { id, spelling } of postedFirst) {
+      if (!cities.has(id)) cities.set(id, { ...cityAt(table, id), name: spelling });
+      if (cities.size === MAX_RESULTS) break;
     }
-    return [];
+    return [...cities.values()];
   };
 }

@@ -20,7 +20,9 @@ export function prayersAround(timetable: Timetable, zone: Zone, now: number): Pr
   const today = dayAt(now, zone);
   const windows = windowsOfDays(timetable, today - 1, today + 1).sort((a, b) => a.at - b.at);
   const near = ({ name, at }: PrayerWindow) => ({ name, at, inMin: Math.ceil((at - now) / MINUTE_MS) });
-  const underWay = windows.filter(({ at, end }) => at <= now && now < end).at(-1);
+  const begun = windows.filter(({ at, end }) => at <= now && now < end);
+  // Isha and Tarawih share their start, and Isha comes first.
+  const underWay = begun.find(({ at }) => at === begun.at(-1)?.at);
   const next = windows.reduceRight((soonest, window) => (window.at > now ? window : soonest));
   return { underWay: underWay ? near(underWay) : null, next: near(next) };
 }

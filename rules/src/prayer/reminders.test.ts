@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { clockAt, dayOfDate, parseTime } from '../clock';
 import { prayersAround } from './prayersAround';
-import { planReminders } from './reminders';
+import { planReminders, reminderOn } from './reminders';
 import { runnerIn } from './testing/places';
 import { moveLater } from './windows';
 
@@ -60,20 +60,66 @@ describe('beyond the five windows', () => {
 
   test('the Friday block moves a reminder on Fridays only', () => {
     const paris = runnerIn('paris', { time: '12:30', jumuah });
-    expect(paris.reminder('2027-04-16')).toBe('2027-04-16 13:15 jumuah');
+    expect(paris.reminder('2027-04-16')).toBe('2027-04-16 14:11 jumuah dhuhr');
     expect(paris.reminder('2027-04-15')).toBe('2027-04-15 12:30');
     expect(runnerIn('paris', { time: '12:30' }).reminder('2027-04-16')).toBe('2027-04-16 12:30');
   });
 
   test("the Friday block is read on the city's clock and calendar", () => {
     const block = runnerIn('apia', { jumuah }).day('2027-04-16').windows.at(-1);
-    expect(block).toMatchObject({ name: 'jumuah', start: Date.parse('2027-04-15T23:00Z') });
+    expect(block).toMatchObject({ name: 'jumuah', at: Date.parse('2027-04-15T23:00Z') });
   });
 
-  test('a usual run length makes the whole run clear the next prayer', () => {
+  test("Jumu'ah has the buffer on both sides", () => {
+    const at = (time: string) =>
+      runnerIn('birmingham', { time, jumuah: { on: true, start: '13:30', lengthMin: 60 } }).reminder(
+        '2027-01-15',
+      );
+    expect(at('13:09')).toBe('2027-01-15 13:09');
+    expect(at('13:18')).toBe('2027-01-15 14:50 jumuah');
+  });
+
+  test('a usual run length takes the nearest slot that holds the whole run', () => {
     const at = (time: string) => runnerIn('birmingham', { time, runLengthMin: 45 }).reminder('2027-04-10');
     expect(at('12:05')).toBe('2027-04-10 12:05');
-    expect(at('12:06')).toBe('2027-04-10 13:30 dhuhr');
+    expect(at('12:06')).toBe('2027-04-10 12:05 dhuhr');
+    expect(at('12:55')).toBe('2027-04-10 13:30 dhuhr');
+  });
+
+  test('a run goes earlier, however far, sooner than into the night', () => {
+    const paris = runnerIn('paris', { method: 'France', time: '21:45', runLengthMin: 60 });
+    expect(paris.clocks('2027-05-01')).toMatchObject({ maghrib: '21:06', isha: '22:26' });
+    expect(paris.reminder('2027-05-01')).toBe('2027-05-01 19:46 isha maghrib');
+  });
+
+  test('a dawn run waits for Fajr sooner than start in the night', () => {
+    const birmingham = runnerIn('birmingham', { time: '05:10', runLengthMin: 60 });
+    expect(birmingham.clocks('2027-01-15').fajr).toBe('06:08');
+    expect(birmingham.reminder('2027-01-15')).toBe('2027-01-15 06:28 fajr');
+  });
+
+  test('Tarawih is kept free from the eve of the first fast to the eve of the last', () => {
+    const makkah = runnerIn('makkah', { time: '20:30', tarawih: { on: true, lengthMin: 90 } });
+    const nights = ['2027-02-06', '2027-02-07', '2027-03-07', '2027-03-08'];
+    expect(nights.map((date) => makkah.reminder(date).endsWith('tarawih'))).toEqual([
+      false,
+      true,
+      true,
+      false,
+    ]);
+  });
+
+  test('a run after Tarawih follows Isha, and follows iftar on the eve of Eid', () => {
+    const makkah = runnerIn('makkah', {
+      method: 'UmmAlQura',
+      ramadanTiming: 'afterTarawih',
+      afterIftarMin: 60,
+    });
+    expect(makkah.reminder('2027-02-20')).toBe('2027-02-20 22:11');
+    expect([makkah.clocks('2027-03-08').maghrib, makkah.reminder('2027-03-08')]).toEqual([
+      '18:27',
+      '2027-03-08 19:27',
+    ]);
   });
 
   test('Ramadan timing follows Maghrib, on fasting days only', () => {
@@ -89,6 +135,34 @@ describe('beyond the five windows', () => {
     const makkah = runnerIn('makkah', { ramadanTiming: 'beforeIftar', bufferMin: 50, runLengthMin: 60 });
     expect(makkah.clocks('2027-02-20').asr).toBe('15:54');
     expect(makkah.reminder('2027-02-20')).toBe('2027-02-20 14:04 asr');
+  });
+});
+
+describe('a time for each weekday', () => {
+  const weekdayTimes = {
+    1: { kind: 'clock', time: '07:00' },
+    2: { kind: 'after', prayer: 'fajr', minutes: 30 },
+    6: { kind: 'before', prayer: 'maghrib' },
+  };
+
+  test('is on the clock, after a prayer or before one, and other days keep the preferred time', () => {
+    const { reminder, clocks } = runnerIn('birmingham', { weekdayTimes });
+    expect([clocks('2027-04-10').maghrib, clocks('2027-04-13').fajr]).toEqual(['19:57', '04:05']);
+    const times = ['10', '11', '12', '13'].map((date) => reminder(`2027-04-${date}`).slice(11));
+    expect(times).toEqual(['18:52', '18:00', '07:00', '04:35']);
+  });
+
+  test('falls back on the preferred time where the prayers are not known', () => {
+    const { settings, zone } = runnerIn('birmingham', { weekdayTimes, weekdays: [1, 2] });
+    const plan = planReminders({ settings, zone, timetable: null }, Date.parse('2027-04-11'), 2);
+    expect(plan.map(({ at }) => clockAt(at, zone))).toEqual(['07:00', '18:00']);
+  });
+
+  test('a run after Maghrib that cannot end before Isha stays after Maghrib, and says so', () => {
+    const after = { 6: { kind: 'after', prayer: 'maghrib', minutes: 30 } };
+    const paris = runnerIn('paris', { method: 'France', weekdayTimes: after, runLengthMin: 60 });
+    const { at, cutShortBy } = reminderOn(dayOfDate('2027-05-01'), paris);
+    expect([paris.local(at), cutShortBy.name]).toEqual(['2027-05-01 21:36', 'isha']);
   });
 });
 
@@ -134,6 +208,6 @@ test.each([
 test('reads a time as people type it', () => {
   const typed = ['7', '730', ' 07:30 ', '7h30', '19h', '19.30', '7:30 PM', '12am', '1930'];
   expect(typed.map(parseTime).join(' ')).toBe('07:00 07:30 07:30 07:30 19:00 19:30 19:30 00:00 19:30');
-  expect(parseTime('١٩:٣٠')).toBe('19:30');
+  for (const each of ['١٩:٣٠', '\u200f٧٫٣٠ م', '19,30', '19:30:00']) expect(parseTime(each)).toBe('19:30');
   for (const bad of ['', '24:00', '7:60', '7:3', '13pm', 'noon']) expect(parseTime(bad)).toBeNull();
 });

@@ -1,7 +1,11 @@
-import { MINUTE_MS } from '../zones';
 import { instantAt, weekdayOf, type Day, type Zone } from '../clock';
-import { prayerDay, type PrayerDay } from './prayerDay';
-import { PRAYERS, type Coordinates, type ReminderSettings } from './settings';
+import { MINUTE_MS } from '../zones';
+import { PRAYERS } from './convention';
+import { isRamadan } from './hijri';
+import { conventionIn, countryOf } from './localConvention';
+import { correctionsOn, mosqueAt } from './mosque';
+import { prayerDay, type Observer, type PrayerDay } from './prayerDay';
+import type { Place, ReminderSettings } from './settings';
 import type { PrayerWindow } from './windows';
 
 export interface TimetableDay extends PrayerDay {
@@ -11,23 +15,55 @@ export interface TimetableDay extends PrayerDay {
 /** One place's prayers and windows on any day. Each day is computed once, when first asked for. */
 export type Timetable = (day: Day) => TimetableDay;
 
-const FRIDAY = 5;
+export const FRIDAY = 5;
 
-export function createTimetable(place: Coordinates, zone: Zone, settings: ReminderSettings): Timetable {
+/** Around a mosque its own position is used, so that its table holds across the city. */
+export function observerAt(
+  place: Place,
+  zone: Zone,
+  { mosques, hijriShiftDays }: ReminderSettings,
+): Observer {
+  const { lat, lon } = mosqueAt(mosques, place) ?? place;
+  return { lat, lon, zone, hijriShiftDays };
+}
+
+/** Tarawih is prayed on the eve of each fast. */
+export const isTarawihNight = (day: Day, hijriShiftDays: number) => isRamadan(day + 1, hijriShiftDays);
+
+export const keepsTarawih = ({ tarawih, ramadanTiming }: ReminderSettings) =>
+  tarawih.on || ramadanTiming === 'afterTarawih';
+
+function windowsOn(day: Day, times: PrayerDay['times'], zone: Zone, settings: ReminderSettings) {
+  const { bufferMin, jumuah, tarawih, hijriShiftDays } = settings;
+  const windowOf = (name: PrayerWindow['name'], at: number, lengthMin = 0): PrayerWindow => ({
+    name,
+    at,
+    start: at - bufferMin * MINUTE_MS,
+    end: at + (lengthMin + bufferMin) * MINUTE_MS,
+  });
+  const windows = PRAYERS.map((name) => windowOf(name, times[name]));
+  if (jumuah.on && weekdayOf(day) === FRIDAY) {
+    windows.push(windowOf('jumuah', instantAt(day, jumuah.start, zone), jumuah.lengthMin));
+  }
+  if (keepsTarawih(settings) && isTarawihNight(day, hijriShiftDays)) {
+    windows.push(windowOf('tarawih', times.isha, tarawih.lengthMin));
+  }
+  return windows;
+}
+
+export function createTimetable(place: Place, zone: Zone, settings: ReminderSettings): Timetable {
   const known = new Map<Day, TimetableDay>();
-  const bufferMs = settings.bufferMin * MINUTE_MS;
+  const mosque = mosqueAt(settings.mosques, place);
+  const observer = observerAt(place, zone, settings);
+  const convention = mosque?.convention ?? conventionIn(countryOf(place), settings);
 
   function compute(day: Day): TimetableDay {
-    const { times, estimated, ramadanIsha } = prayerDay(day, place, zone, settings);
-    const windows = PRAYERS.map((name): PrayerWindow => {
-      const at = times[name];
-      return { name, at, start: at - bufferMs, end: at + bufferMs };
-    });
-    if (settings.jumuah.on && weekdayOf(day) === FRIDAY) {
-      const at = instantAt(day, settings.jumuah.start, zone);
-      windows.push({ name: 'jumuah', at, start: at, end: at + settings.jumuah.lengthMin * MINUTE_MS });
+    const { times, estimated, ramadanIsha } = prayerDay(day, observer, convention);
+    if (mosque) {
+      const correctionsMin = correctionsOn(mosque, day, settings.hijriShiftDays);
+      for (const prayer of PRAYERS) times[prayer] += correctionsMin[prayer] * MINUTE_MS;
     }
-    return { times, estimated, ramadanIsha, windows };
+    return { times, estimated, ramadanIsha, windows: windowsOn(day, times, zone, settings) };
   }
 
   return (day) => {

@@ -1,9 +1,9 @@
-import type { Prayer } from './settings';
+import type { Prayer } from './convention';
 
 /** A stretch of time that reminders keep out of. All three times are instants. */
 export interface PrayerWindow {
-  name: Prayer | 'jumuah';
-  /** The prayer itself, or the start of the Friday block. */
+  name: Prayer | 'jumuah' | 'tarawih';
+  /** When the prayer begins. Tarawih counts from Isha. */
   at: number;
   start: number;
   end: number;
@@ -16,7 +16,8 @@ export interface Move {
 }
 
 /** Edges are free: a run may start as one window ends and finish as the next begins. */
-const overlaps = (at: number, runMs: number, { start, end }: PrayerWindow) => at < end && at + runMs > start;
+export const overlaps = (at: number, runMs: number, { start, end }: PrayerWindow) =>
+  at < end && at + runMs > start;
 
 /** The first time from `wanted` on at which a run of `runMs` meets no window. */
 export function moveLater(wanted: number, runMs: number, windows: PrayerWindow[]): Move {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { tint } from '../../theme/palettes';
 import { themedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACE } from '../../theme/tokens';
@@ -8,13 +9,19 @@ import { Touchable } from '../common/Touchable';
 
 export interface ChoiceProps<Value> {
   label: string;
-  options: { value: Value; label: string; hint: string }[];
-  value: Value;
+  options: { value: Value; label: string; hint?: string; detail?: ReactNode }[];
+  /** Null while none is chosen. */
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 
 /** One choice among options that each need a line of explanation. */
-export function ChoiceList<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>) {
+export function ChoiceList<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>) {
   const styles = useStyles();
   return (
     <Column role="radiogroup" aria-label={label} gap="xs">
@@ -31,9 +38,12 @@ export function ChoiceList<Value extends string>({ label, options, value, onChan
             <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} tone={chosen ? 'accent' : 'faint'} />
             <Column fill>
               <AppText variant="strong">{option.label}</AppText>
-              <AppText variant="small" tone="muted">
-                {option.hint}
-              </AppText>
+              {option.hint && (
+                <AppText variant="small" tone="muted">
+                  {option.hint}
+                </AppText>
+              )}
+              {option.detail}
             </Column>
           </Touchable>
         );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
@@ -8,29 +8,19 @@ import { ChoiceList, type ChoiceProps } from './ChoiceList';
 
 interface Props<Value> extends ChoiceProps<Value> {
   icon: IconName;
-  /** Under the label; the chosen option's own label unless given. */
-  hint?: string;
   /** Above the options. */
   message?: string;
-  children?: ReactNode;
 }
 
 /** A settings row that opens its options in a dialog. */
-export function ChoiceRow<Value extends string>({ icon, hint, message, children, ...choice }: Props<Value>) {
+export function ChoiceRow<Value extends string | number>({ icon, message, ...choice }: Props<Value>) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
   const chosen = choice.options.find(({ value }) => value === choice.value);
   return (
     <>
-      <SettingsRow
-        icon={icon}
-        label={choice.label}
-        hint={hint ?? chosen?.label}
-        onPress={() => setOpen(true)}
-      >
-        {children}
-      </SettingsRow>
+      <SettingsRow icon={icon} label={choice.label} hint={chosen?.label} onPress={() => setOpen(true)} />
       {open && (
         <Dialog title={choice.label} message={message} onClose={close}>
           <ChoiceList

@@ -8,10 +8,14 @@ import { IconDisc } from '../common/Icon';
 import { Column } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 
-/** The region, the country and the time there tell namesakes apart. */
+/** The county, the region, the country and the time there tell namesakes apart. */
 export function CityRow({ city, now, onPress }: { city: City; now: number; onPress: () => void }) {
   const { language } = useFormat();
-  const area = [city.region, city.country[language]].filter(Boolean).join(', ');
+  const otherName = city.name === city.mainName ? '' : city.mainName;
+  const county = city.county === city.name ? '' : city.county;
+  const area = [...new Set([otherName, county, city.region, city.country[language]])]
+    .filter(Boolean)
+    .join(', ');
   return (
     <Touchable aria-label={`${city.name}, ${area}`} onPress={onPress} style={styles.row}>
       <IconDisc name="location-outline" />

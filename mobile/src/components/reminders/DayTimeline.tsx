@@ -7,37 +7,41 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import { tint } from '../../theme/palettes';
 import { usePalette } from '../../theme/ThemeProvider';
-import { RADIUS } from '../../theme/tokens';
+import { RADIUS, SPACE } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
 import { HEIGHT, HORIZON_Y, layOutDay, WINDOW_HEIGHT, WINDOW_Y } from './dayLayout';
 
-const FLAG = { width: 72, height: 26 };
+const FLAG = { minWidth: 72, minHeight: 26 };
 
 interface Props {
   day: TimetableDay;
   zone: Zone;
   reminder: Reminder;
-  runLengthMin: number;
   /** False on a day that is not chosen: the flag then shows where a reminder would go. */
   fires: boolean;
 }
 
 /** The sun's path, each prayer's window as a band with a thread to its time, and a flag on the reminder. */
-export function DayTimeline({ day, zone, reminder, runLengthMin, fires }: Props) {
+export function DayTimeline({ day, zone, reminder, fires }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
   const [width, setWidth] = useState(240);
+  // At large text sizes the five times no longer fit under their windows, and wrap as a plain list.
+  const [widestLabel, setWidestLabel] = useState(0);
   const { sunPath, daylightPath, bands, labels, wantedX, reminderX, runEndX } = layOutDay(
     day,
     reminder,
-    runLengthMin,
     width,
   );
+  const isCrowded = labels.some(({ box }) => widestLabel > box.minWidth);
   const ink = fires ? palette.accent : palette.fieldEdge;
   const flag = {
-    left: Math.max(0, Math.min(width - FLAG.width, reminderX - FLAG.width / 2)),
+    // Held by its outer edge, so that large text widens it inwards.
+    ...(reminderX < width / 2
+      ? { left: Math.max(0, reminderX - FLAG.minWidth / 2) }
+      : { right: Math.max(0, width - reminderX - FLAG.minWidth / 2) }),
     backgroundColor: fires ? palette.brand : palette.insetStrong,
   };
   const flagTone = fires ? 'onBrand' : 'muted';
@@ -64,10 +68,18 @@ export function DayTimeline({ day, zone, reminder, runLengthMin, fires }: Props)
               stroke={palette.good}
             />
           ))}
-          {labels.map(({ prayer, thread }) => (
-            <Path key={prayer} d={thread} fill="none" stroke={tint(palette.good, 0.45)} />
-          ))}
-          <Line x1={reminderX} x2={reminderX} y1={FLAG.height} y2={HORIZON_Y} stroke={ink} strokeWidth={2} />
+          {!isCrowded &&
+            labels.map(({ prayer, thread }) => (
+              <Path key={prayer} d={thread} fill="none" stroke={tint(palette.good, 0.45)} />
+            ))}
+          <Line
+            x1={reminderX}
+            x2={reminderX}
+            y1={FLAG.minHeight}
+            y2={HORIZON_Y}
+            stroke={ink}
+            strokeWidth={2}
+          />
           <Line
             x1={wantedX}
             x2={reminderX}
@@ -95,15 +107,19 @@ export function DayTimeline({ day, zone, reminder, runLengthMin, fires }: Props)
           </AppText>
         </Row>
       </View>
-      <Row>
+      <Row wrap={isCrowded} gap={isCrowded ? 'lg' : undefined} justify={isCrowded ? 'center' : undefined}>
         {labels.map(({ prayer, box }) => (
-          <Column key={prayer} style={box} accessible testID={`time-${prayer}`}>
-            <AppText variant="caption" tone="good" centered maxFontSizeMultiplier={1.1}>
-              {t(`reminders.prayers.${prayer}`)}
-            </AppText>
-            <AppText variant="value" centered maxFontSizeMultiplier={1.1}>
-              {clockAt(day.times[prayer], zone)}
-            </AppText>
+          <Column key={prayer} align="center" style={!isCrowded && box} accessible testID={`time-${prayer}`}>
+            <View
+              onLayout={({ nativeEvent: { layout } }) => setWidestLabel((old) => Math.max(old, layout.width))}
+            >
+              <AppText variant="caption" tone="good" centered>
+                {t(`reminders.prayers.${prayer}`)}
+              </AppText>
+              <AppText variant="value" centered>
+                {clockAt(day.times[prayer], zone)}
+              </AppText>
+            </View>
           </Column>
         ))}
       </Row>
@@ -112,5 +128,5 @@ export function DayTimeline({ day, zone, reminder, runLengthMin, fires }: Props)
 }
 
 const styles = StyleSheet.create({
-  flag: { position: 'absolute', top: 0, ...FLAG, borderRadius: RADIUS.pill },
+  flag: { position: 'absolute', top: 0, ...FLAG, paddingHorizontal: SPACE.sm, borderRadius: RADIUS.pill },
 });

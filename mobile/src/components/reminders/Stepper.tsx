@@ -52,6 +52,7 @@ export function Stepper({ label, minutes, range: { min, max }, step, onChange }:
         <IconButton
           icon="remove"
           label={t('reminders.stepper.less', { label })}
+          repeatable
           disabled={minutes <= min}
           onPress={() => move(-step)}
         />
@@ -75,6 +76,7 @@ export function Stepper({ label, minutes, range: { min, max }, step, onChange }:
         <IconButton
           icon="add"
           label={t('reminders.stepper.more', { label })}
+          repeatable
           disabled={minutes >= max}
           onPress={() => move(step)}
         />
@@ -92,12 +94,13 @@ const useStyles = themedStyles((palette) => ({
   track: { borderRadius: RADIUS.md, backgroundColor: palette.inset },
   input: {
     ...TYPE.value,
-    width: TARGET,
+    // Room for "-120" at the largest text size.
+    width: 56,
     height: TARGET,
     padding: 0,
     textAlign: 'right',
     color: palette.text,
     outlineColor: palette.accent,
   },
-  unit: { minWidth: TARGET - 4 },
+  unit: { flexBasis: 52, flexShrink: 1 },
 }));

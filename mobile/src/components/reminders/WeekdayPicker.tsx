@@ -8,7 +8,7 @@ import { AppText } from '../common/AppText';
 import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 export function WeekdayPicker({
   chosen,

@@ -1,5 +1,5 @@
 import type { Reminder } from '@charity/rules/prayer/reminders';
-import { PRAYERS } from '@charity/rules/prayer/settings';
+import { PRAYERS } from '@charity/rules/prayer/convention';
 import type { TimetableDay } from '@charity/rules/prayer/timetable';
 import { DAY_MS, MINUTE_MS } from '@charity/rules/zones';
 
@@ -25,15 +25,10 @@ function spread(wanted: number[], labelWidth: number, width: number): number[] {
 }
 
 /** Where everything in the picture of a day goes. The scale fits the day's windows and its reminder. */
-export function layOutDay(
-  { times, windows }: TimetableDay,
-  reminder: Reminder,
-  runLengthMin: number,
-  width: number,
-) {
+export function layOutDay({ times, windows }: TimetableDay, reminder: Reminder, width: number) {
   // Last night's Isha, or tomorrow's Fajr, is drawn when it is what moved the reminder.
   const shown = [...new Set([...windows, ...reminder.movedBy])];
-  const runEnd = reminder.at + runLengthMin * MINUTE_MS;
+  const runEnd = reminder.at + reminder.runMs;
   const instants = [reminder.wanted, reminder.at, runEnd, ...shown.flatMap(({ start, end }) => [start, end])];
   const [first, last] = [Math.min(...instants) - MARGIN_MS, Math.max(...instants) + MARGIN_MS];
   const x = (at: number) => ((at - first) / (last - first)) * width;
@@ -72,7 +67,7 @@ export function layOutDay(
       const [from, to = 0] = [x(times[prayer]), centres[index]];
       return {
         prayer,
-        box: { width: labelWidth, marginLeft: to - labelWidth - (centres[index - 1] ?? -labelWidth / 2) },
+        box: { minWidth: labelWidth, marginLeft: to - labelWidth - (centres[index - 1] ?? -labelWidth / 2) },
         thread: `M${from} ${threadTop}C${from} ${threadBend} ${to} ${threadBend} ${to} ${HEIGHT}`,
       };
     }),

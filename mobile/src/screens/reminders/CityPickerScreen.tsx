@@ -30,6 +30,7 @@ export function CityPickerScreen() {
   const search = useCitySearch();
   const [typed, setTyped] = useState('');
   const cities = search.data?.(typed) ?? [];
+  const offersLocation = !typed || search.isError;
 
   function choose({ name, countryCode, lat, lon, timeZone }: City) {
     changeSettings(accountId, { place: { source: 'city', name, countryCode, lat, lon, timeZone } }).catch(
@@ -75,19 +76,30 @@ export function CityPickerScreen() {
           returnKeyType="search"
           clearButtonMode="while-editing"
         />
-        {!typed && <Button look="secondary" {...myLocation.button} />}
-        {!typed && myLocation.failure && <Notice tone="bad" message={myLocation.failure} />}
+        {offersLocation && <Button look="secondary" {...myLocation.button} />}
+        {offersLocation && myLocation.failure && <Notice tone="bad" message={myLocation.failure} />}
       </Column>
-      <PagedList
-        query={search}
-        refreshControl={undefined}
-        empty={empty}
-        data={cities}
-        keyExtractor={({ id }) => String(id)}
-        keyboardDismissMode="on-drag"
-        ItemSeparatorComponent={Divider}
-        renderItem={({ item }) => <CityRow city={item} now={now} onPress={() => choose(item)} />}
-      />
+      {search.isError && !search.isFetching ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="muted"
+          title={t('reminders.cities.failedTitle')}
+          message={t('reminders.cities.failed')}
+        >
+          <Button label={t('common.retry')} look="secondary" onPress={() => void search.refetch()} />
+        </EmptyState>
+      ) : (
+        <PagedList
+          query={search}
+          refreshControl={undefined}
+          empty={empty}
+          data={cities}
+          keyExtractor={({ id }) => String(id)}
+          keyboardDismissMode="on-drag"
+          ItemSeparatorComponent={Divider}
+          renderItem={({ item }) => <CityRow city={item} now={now} onPress={() => choose(item)} />}
+        />
+      )}
     </Screen>
   );
 }

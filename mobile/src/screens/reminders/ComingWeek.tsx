@@ -6,22 +6,24 @@ import { SettingsGroup } from '../../components/common/Settings';
 import { Column, Row } from '../../components/common/Stack';
 import { ReminderLine } from '../../components/reminders/ReminderLine';
 import type { Reminders } from '../../hooks/useReminders';
-import { describeReminder } from '../../services/reminders/reminderText';
+import { phoneZone } from '../../services/reminders/phoneZone';
+import { describeOnPhoneClock } from '../../services/reminders/reminderText';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../theme/tokens';
 import { useDayNames } from './useDayNames';
 
-export function ComingWeek({ reminders: { coming, settings, zone, today } }: { reminders: Reminders }) {
+export function ComingWeek({ reminders }: { reminders: Reminders }) {
   const { t } = useTranslation();
   const names = useDayNames();
-  const week = coming(settings.weekdays.length);
+  const week = reminders.coming(reminders.settings.weekdays.length);
+  const today = dayAt(reminders.now, phoneZone());
   if (week.length === 0) return null;
 
   return (
     <Section title={t('reminders.week')}>
       <SettingsGroup>
         {week.map((reminder) => {
-          const day = dayAt(reminder.at, zone);
+          const day = dayAt(reminder.at, phoneZone());
           return (
             <Row key={reminder.day} gap="md" accessible testID="coming-reminder" style={styles.row}>
               <Column style={styles.date}>
@@ -37,7 +39,7 @@ export function ComingWeek({ reminders: { coming, settings, zone, today } }: { r
                   {names.format(day, 'D')}
                 </AppText>
               </Column>
-              <ReminderLine text={describeReminder(reminder, zone)} />
+              <ReminderLine text={describeOnPhoneClock(reminder, reminders)} />
             </Row>
           );
         })}

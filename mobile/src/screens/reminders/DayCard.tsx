@@ -24,7 +24,8 @@ export function DayCard({ reminders }: { reminders: Reminders }) {
 
   const day = today + ahead;
   const prayers = timetable(day);
-  const reminder = reminderOn(day, reminders);
+  // Today's may be keeping the time that it had before a change of settings.
+  const reminder = reminders.coming(1).find((next) => next.day === day) ?? reminderOn(day, reminders);
   const fires = settings.weekdays.includes(weekdayOf(day));
   const where = settings.place?.source === 'city' ? settings.place.name : t('reminders.place.mine');
 
@@ -38,6 +39,7 @@ export function DayCard({ reminders }: { reminders: Reminders }) {
           icon="chevron-back"
           label={t('reminders.day.previous')}
           disabled={ahead === 0}
+          repeatable
           onPress={() => setAhead(ahead - 1)}
         />
         <Column fill aria-live="polite">
@@ -51,19 +53,16 @@ export function DayCard({ reminders }: { reminders: Reminders }) {
         <IconButton
           icon="chevron-forward"
           label={t('reminders.day.next')}
+          repeatable
           onPress={() => setAhead(ahead + 1)}
         />
       </Row>
-      <DayTimeline
-        day={prayers}
-        zone={zone}
-        reminder={reminder}
-        fires={fires}
-        runLengthMin={settings.avoidPrayer ? settings.runLengthMin : 0}
-      />
+      <DayTimeline day={prayers} zone={zone} reminder={reminder} fires={fires} />
       <Divider />
       <AppText variant="small" tone="muted" centered style={{ maxWidth: 260, alignSelf: 'center' }}>
-        {t(fires ? 'reminders.day.fires' : 'reminders.day.would', { when: describeReminder(reminder, zone) })}
+        {t(fires ? 'reminders.day.fires' : 'reminders.day.would', {
+          when: describeReminder(reminder, reminders),
+        })}
       </AppText>
       {prayers.estimated && (
         <Notice title={t('reminders.day.estimatedTitle')} message={t('reminders.day.estimated')} />

@@ -8,13 +8,15 @@ import { Column, Row } from '../../components/common/Stack';
 import { ReminderLine } from '../../components/reminders/ReminderLine';
 import { useReminders, type Reminders } from '../../hooks/useReminders';
 import { needsExactAlarms } from '../../services/reminders/exactAlarms';
-import { describeReminder } from '../../services/reminders/reminderText';
+import { phoneZone } from '../../services/reminders/phoneZone';
+import { describeOnPhoneClock } from '../../services/reminders/reminderText';
+import { RamadanQuestion } from './RamadanQuestion';
 import { useDayNames } from './useDayNames';
 
 function NextReminder({ reminders }: { reminders: Reminders }) {
   const { t } = useTranslation();
   const names = useDayNames();
-  const { settings, zone, today, timetable, permission, exactAlarms, farCity, onHold } = reminders;
+  const { settings, now, timetable, permission, exactAlarms, farCity, onHold } = reminders;
   const [next] = reminders.coming(1);
   if (!next) {
     const isHeld = onHold && settings.weekdays.length > 0;
@@ -30,9 +32,9 @@ function NextReminder({ reminders }: { reminders: Reminders }) {
   return (
     <Column gap="xs">
       <AppText variant="label" tone="muted">
-        {names.relative(dayAt(next.at, zone), today)}
+        {names.relative(dayAt(next.at, phoneZone()), dayAt(now, phoneZone()))}
       </AppText>
-      <ReminderLine large text={describeReminder(next, zone)} />
+      <ReminderLine large text={describeOnPhoneClock(next, reminders)} />
       {warnings.length > 0 && (
         <Row wrap gap="xs">
           {warnings.map((warning) => (
@@ -49,13 +51,16 @@ export function NextReminderCard() {
   const navigation = useNavigation();
   const reminders = useReminders();
   return (
-    <Card
-      title={t('reminders.home.title')}
-      icon="notifications-outline"
-      testID="next-reminder"
-      onPress={() => navigation.navigate('Reminders')}
-    >
-      {reminders && <NextReminder reminders={reminders} />}
-    </Card>
+    <>
+      <Card
+        title={t('reminders.home.title')}
+        icon="notifications-outline"
+        testID="next-reminder"
+        onPress={() => navigation.navigate('Reminders')}
+      >
+        {reminders && <NextReminder reminders={reminders} />}
+      </Card>
+      {reminders && <RamadanQuestion reminders={reminders} />}
+    </>
   );
 }

@@ -1,40 +1,30 @@
-import { NUMBER_MARKS } from '@charity/rules/format';
-import { parametersOf, usualMethod } from '@charity/rules/prayer/methods';
-import { METHODS, RANGES, type Method } from '@charity/rules/prayer/settings';
+import { conventionIn, withMethod } from '@charity/rules/prayer/localConvention';
+import { usualMethod } from '@charity/rules/prayer/methods';
+import { RANGES } from '@charity/rules/prayer/settings';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Section } from '../../components/common/Section';
 import { SettingsGroup, SettingsRow, SwitchRow } from '../../components/common/Settings';
 import { showError } from '../../components/common/toast';
-import { ChoiceRow } from '../../components/reminders/ChoiceRow';
-import { Stepper } from '../../components/reminders/Stepper';
+import { StepperRow } from '../../components/reminders/StepperRow';
 import { useAccountId } from '../../hooks/useAccountId';
 import type { Reminders } from '../../hooks/useReminders';
-import { useFormat } from '../../i18n/useFormat';
 import { needsExactAlarms } from '../../services/reminders/exactAlarms';
+import { describeConvention } from '../../services/reminders/reminderText';
 import { allowExactAlarms } from '../../stores/reminderStore';
+import { MatchMosqueRow } from './MatchMosqueRow';
 
-export function PrayerSettings({
-  reminders: { settings, zone, exactAlarms, change },
-}: {
-  reminders: Reminders;
-}) {
+export function PrayerSettings({ reminders }: { reminders: Reminders }) {
   const { t } = useTranslation();
   const accountId = useAccountId();
   const navigation = useNavigation();
-  const { language } = useFormat();
+  const { settings, zone, exactAlarms, countryCode, mosque, change } = reminders;
   const { place, method, bufferMin, avoidPrayer } = settings;
-  const usual = place && usualMethod(place);
-  const nameOf = (each: Method) => t(`reminders.method.names.${each}`);
-
-  function anglesOf(each: Method): string {
-    const { fajrAngle, ishaAngle, ishaInterval } = parametersOf(each);
-    const degrees = (angle: number) => String(angle).replace('.', NUMBER_MARKS[language].decimal);
-    return ishaInterval > 0
-      ? t('reminders.method.interval', { fajr: degrees(fajrAngle), minutes: ishaInterval })
-      : t('reminders.method.angles', { fajr: degrees(fajrAngle), isha: degrees(ishaAngle) });
-  }
+  const usual = usualMethod(countryCode);
+  const source = mosque?.convention
+    ? t('reminders.method.fromMosque')
+    : t(`reminders.method.names.${method ?? usual}`);
 
   return (
     <Section title={t('reminders.prayerTimes')}>
@@ -56,38 +46,33 @@ export function PrayerSettings({
           }
           onPress={() => navigation.navigate('CityPicker')}
         />
-        <ChoiceRow
+        <SettingsRow
           icon="sunny-outline"
           label={t('reminders.method.label')}
-          hint={`${nameOf(method)}\n${anglesOf(method)}`}
-          options={METHODS.map((value) => ({ value, label: nameOf(value), hint: anglesOf(value) }))}
-          value={method}
-          onChange={(value) => change({ method: value })}
+          hint={`${source}\n${describeConvention(mosque?.convention ?? conventionIn(countryCode, settings))}`}
+          onPress={() => navigation.navigate('PrayerMethod')}
         >
-          {usual && usual !== method && (
+          {place && method && method !== usual && !mosque?.convention && (
             <Button
               look="secondary"
               size="small"
               icon="sparkles-outline"
-              label={t('reminders.method.suggest', { method: nameOf(usual) })}
-              onPress={() => change({ method: usual })}
+              label={t('reminders.method.suggest', { method: t(`reminders.method.names.${usual}`) })}
+              onPress={() => change((now) => withMethod(now, null, countryCode))}
             />
           )}
-        </ChoiceRow>
+        </SettingsRow>
+        {place && <MatchMosqueRow reminders={reminders} />}
         {avoidPrayer && (
-          <SettingsRow
+          <StepperRow
             icon="hourglass-outline"
             label={t('reminders.buffer.label')}
             hint={t('reminders.buffer.hint')}
-          >
-            <Stepper
-              label={t('reminders.buffer.label')}
-              minutes={bufferMin}
-              range={RANGES.bufferMin}
-              step={5}
-              onChange={(value) => change({ bufferMin: value })}
-            />
-          </SettingsRow>
+            minutes={bufferMin}
+            range={RANGES.bufferMin}
+            step={5}
+            onChange={(value) => change({ bufferMin: value })}
+          />
         )}
         {/* The app cannot tell if the permission is later withdrawn, so the way back to it stays. */}
         {needsExactAlarms() && exactAlarms && (

@@ -6,7 +6,7 @@ import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { Column, Row } from '../../components/common/Stack';
 import { useReminders } from '../../hooks/useReminders';
-import { phoneZoneName, zoneFor } from '../../services/reminders/phoneZone';
+import { phoneZone } from '../../services/reminders/phoneZone';
 import { prayersWhereRunnerIs } from '../../services/reminders/prayerStatus';
 import { themedStyles } from '../../theme/ThemeProvider';
 import { RADIUS, SPACE } from '../../theme/tokens';
@@ -29,14 +29,21 @@ export function PrayerSoonNotice({ position = null }: { position?: Coordinates |
 
   const blanks = ({ name, at, inMin }: NearPrayer) => ({
     prayer: t(`reminders.prayers.${name}`),
-    time: clockAt(at, zoneFor(phoneZoneName())),
+    time: clockAt(at, phoneZone()),
     minutes: inMin,
   });
   return (
     <Row role="status" testID="prayer-soon" gap="md" style={styles.pill}>
       <Icon name="moon" size={16} tone="good" />
       <Column style={styles.text}>
-        {underWay && <AppText variant="label">{t('reminders.soon.begun', blanks(underWay))}</AppText>}
+        {underWay && (
+          <AppText variant="label">
+            {t(
+              underWay.name === 'tarawih' ? 'reminders.soon.underWay' : 'reminders.soon.begun',
+              blanks(underWay),
+            )}
+          </AppText>
+        )}
         {isSoon && <AppText variant="label">{t('reminders.soon.before', blanks(next))}</AppText>}
         <AppText variant="caption" tone="muted">
           {placeName}

@@ -1,27 +1,27 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
-import { ErrorState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
-import { Skeleton } from '../../components/common/Skeleton';
 import { showError } from '../../components/common/toast';
 import { useAccountId } from '../../hooks/useAccountId';
 import { useReminders } from '../../hooks/useReminders';
 import { followPhone } from '../../services/reminders/reschedule';
-import { loadReminders, useReminderStore } from '../../stores/reminderStore';
 import { ComingWeek } from './ComingWeek';
 import { DayCard } from './DayCard';
 import { DeliveryNotices } from './DeliveryNotices';
+import { JumuahOffer } from './JumuahOffer';
 import { MoreOptions } from './MoreOptions';
 import { PlaceNotice } from './PlaceNotice';
 import { PrayerSettings } from './PrayerSettings';
+import { RamadanQuestion } from './RamadanQuestion';
+import { RemindersUnloaded } from './RemindersUnloaded';
+import { SeasonNotice } from './SeasonNotice';
 import { WhenPicker } from './WhenPicker';
 
 export function RemindersScreen() {
   const { t } = useTranslation();
   const accountId = useAccountId();
   const reminders = useReminders();
-  const loadError = useReminderStore((state) => state.loadError);
   const wantsPlace = reminders?.settings.place === null && reminders.settings.avoidPrayer;
 
   // Someone who has already shared their location to record runs is not asked again.
@@ -36,18 +36,19 @@ export function RemindersScreen() {
           <WhenPicker reminders={reminders} />
           <DeliveryNotices reminders={reminders} />
           <PlaceNotice reminders={reminders} />
+          <RamadanQuestion reminders={reminders} />
+          <JumuahOffer reminders={reminders} />
+          <SeasonNotice reminders={reminders} />
           <DayCard reminders={reminders} />
           <ComingWeek reminders={reminders} />
           <PrayerSettings reminders={reminders} />
-          {reminders.settings.avoidPrayer && <MoreOptions reminders={reminders} />}
+          <MoreOptions reminders={reminders} />
           <AppText variant="small" tone="faint" centered>
             {t('reminders.smallPrint')}
           </AppText>
         </>
-      ) : loadError ? (
-        <ErrorState error={loadError} onRetry={() => loadReminders(accountId)} />
       ) : (
-        <Skeleton heights={[160, 280, 160]} />
+        <RemindersUnloaded />
       )}
     </Screen>
   );

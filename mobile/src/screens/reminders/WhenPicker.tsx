@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
 import { ConfirmDialog } from '../../components/common/Dialog';
 import { IconDisc } from '../../components/common/Icon';
 import { Column, Row } from '../../components/common/Stack';
@@ -22,7 +24,9 @@ export function WhenPicker({ reminders: { settings, exactAlarms, change } }: { r
   const { t } = useTranslation();
   const accountId = useAccountId();
   const [dialog, setDialog] = useState<'time' | 'exactAlarms' | null>(null);
+  const navigation = useNavigation();
   const dayCount = settings.weekdays.length;
+  const ownTimeCount = settings.weekdays.filter((weekday) => settings.weekdayTimes[weekday]).length;
 
   async function turnOn() {
     const allowed = (await allowNotifications()) === 'granted';
@@ -59,6 +63,14 @@ export function WhenPicker({ reminders: { settings, exactAlarms, change } }: { r
       <AppText variant="small" tone="faint" centered>
         {dayCount === 0 ? t('reminders.when.none') : t('reminders.when.count', { count: dayCount })}
       </AppText>
+      {ownTimeCount > 0 && (
+        <Button
+          look="text"
+          size="small"
+          label={t('reminders.when.ownTimes', { count: ownTimeCount })}
+          onPress={() => navigation.navigate('WeekTimes')}
+        />
+      )}
 
       {dialog === 'time' && (
         <TimeDialog
@@ -75,7 +87,7 @@ export function WhenPicker({ reminders: { settings, exactAlarms, change } }: { r
           title={t('reminders.exact.askTitle')}
           message={t('reminders.exact.message')}
           confirmLabel={t('reminders.exact.allow')}
-          cancelLabel={t('reminders.exact.later')}
+          cancelLabel={t('reminders.notNow')}
           onClose={() => setDialog(null)}
           onConfirm={() => {
             setDialog(null);

@@ -13,12 +13,16 @@ export function useDayNames() {
       .utc(day * DAY_MS)
       .locale(language)
       .format(pattern);
+  const title = (day: Day, pattern = 'dddd D MMMM') =>
+    format(day, pattern).replace(/^./, (letter) => letter.toUpperCase());
   return {
     format,
+    /** Standing alone, with a capital. */
+    title,
     relative(day: Day, today: Day): string {
       if (day === today || day === today + 1)
         return t(day === today ? 'reminders.today' : 'reminders.tomorrow');
-      return format(day, 'dddd D MMMM').replace(/^./, (letter) => letter.toUpperCase());
+      return title(day);
     },
   };
 }

@@ -25,9 +25,6 @@ export function localPlannerOf({
   };
 }
 
-export const lastDelivered = (scheduled: SavedReminders['scheduled'], now: number) =>
-  scheduled.filter(({ at }) => at <= now).at(-1);
-
 /** The one list behind both the screens and the notifications. */
 export function comingReminders(
   planner: LocalPlanner,
@@ -35,5 +32,5 @@ export function comingReminders(
   now: number,
   count: number,
 ) {
-  return planner.onHold ? [] : planReminders(planner, now, count, lastDelivered(scheduled, now)?.day);
+  return planner.onHold ? [] : planReminders(planner, now, count, scheduled);
 }

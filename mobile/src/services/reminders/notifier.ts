@@ -4,6 +4,10 @@ import type { Notifier, NotifyPermission } from './notifierTypes';
 
 const CHANNEL_ID = 'run-reminders';
 
+const identifierOf = (at?: number) => `reminder-${at}`;
+/** Release 1.0.0 gave its reminders random identifiers, so the recorder's are the ones that can be told apart. */
+const isReminder = (identifier: string) => !identifier.startsWith('recording-');
+
 // Without a handler, nothing shows while the app is in front.
 Notifications.setNotificationHandler({
   handleNotification: () =>
@@ -30,12 +34,19 @@ function standing({ granted, canAskAgain }: Notifications.NotificationPermission
 export const notifier: Notifier = {
   async schedule(at, body) {
     await Notifications.scheduleNotificationAsync({
+      identifier: identifierOf(at.getTime()),
       content: { title: i18n.t('reminders.notification.title'), body, sound: true },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
     });
   },
 
-  cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+  async cancelAll(spareAt) {
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+      if (isReminder(identifier) && identifier !== identifierOf(spareAt)) {
+        await Notifications.cancelScheduledNotificationAsync(identifier);
+      }
+    }
+  },
 
   async requestPermission() {
     await nameChannel();

@@ -1,4 +1,5 @@
 import Toast from 'react-native-toast-message';
+import { createStore } from 'zustand/vanilla';
 import { i18n } from '../../i18n/i18n';
 import type { Notifier, NotifyPermission } from './notifierTypes';
 
@@ -7,7 +8,7 @@ const LOOK_EVERY_MS = 30_000;
 /** A hidden tab's timers run once a minute. Any later than that and the reminder could land in a prayer. */
 const TOO_LATE_MS = 90_000;
 
-const tapListeners = new Set<() => void>();
+const taps = createStore(() => ({ count: 0 }));
 let pending: { at: number; body: string }[] = [];
 let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -18,7 +19,7 @@ function show(at: number, body: string): void {
     shown.onclick = () => {
       window.focus();
       shown.close();
-      for (const listener of tapListeners) listener();
+      taps.setState(({ count }) => ({ count: count + 1 }));
     };
   } catch {
     // Phones' browsers grant the permission, yet refuse notifications from a page.
@@ -49,11 +50,11 @@ export const notifier: Notifier = {
     return Promise.resolve(deliverDue());
   },
 
-  cancelAll() {
+  cancelAll(spareAt) {
     // One whose throttled timer is seconds behind is due, not pending.
     deliverDue();
-    pending = [];
-    return Promise.resolve(clearTimeout(timer));
+    pending = pending.filter(({ at }) => at === spareAt);
+    return Promise.resolve(deliverDue());
   },
 
   async requestPermission() {
@@ -63,8 +64,5 @@ export const notifier: Notifier = {
 
   permission: () => Promise.resolve(standing()),
 
-  onTap(listener) {
-    tapListeners.add(listener);
-    return () => tapListeners.delete(listener);
-  },
+  onTap: (listener) => taps.subscribe(() => listener()),
 };

@@ -3,7 +3,8 @@ export type NotifyPermission = 'granted' | 'undetermined' | 'denied' | 'unsuppor
 /** One-off notifications, scheduled on the device. */
 export interface Notifier {
   schedule: (at: Date, body: string) => Promise<void>;
-  cancelAll: () => Promise<void>;
+  /** Every pending reminder, except one due at `spareAt`. */
+  cancelAll: (spareAt?: number) => Promise<void>;
   requestPermission: () => Promise<NotifyPermission>;
   permission: () => Promise<NotifyPermission>;
   /** Also reports the tap that launched the app. Returns the way to stop. */

@@ -4,7 +4,7 @@ import type { Coordinates, ReminderSettings } from '@charity/rules/prayer/settin
 import { createTimetable } from '@charity/rules/prayer/timetable';
 import { i18n } from '../../i18n/i18n';
 import { readStoredAccountId } from '../session';
-import { phoneZoneName, zoneFor } from './phoneZone';
+import { phoneZone, zoneFor } from './phoneZone';
 import { readSaved } from './savedReminders';
 
 export interface PrayerStatus extends PrayersAround {
@@ -20,11 +20,11 @@ export function prayersWhereRunnerIs(
   now: number,
 ): PrayerStatus | null {
   const { place, bufferMin } = settings;
-  const zone = zoneFor(phoneZoneName());
+  const zone = phoneZone();
   const isAtPlace =
     place !== null &&
     (position ? isSameArea(position, place) : zoneFor(place.timeZone).offsetMin(now) === zone.offsetMin(now));
-  const where = isAtPlace ? place : position;
+  const where = isAtPlace ? place : position && { ...position, source: 'gps' as const, timeZone: zone.name };
   if (!where) return null;
   return {
     ...prayersAround(createTimetable(where, zone, settings), zone, now),

@@ -9,6 +9,7 @@ import {
   phone,
   setClock,
 } from './testing/phone';
+import { scheduleNotificationAsync } from 'expo-notifications';
 import { AppState } from 'react-native';
 import { i18n } from '../../i18n/i18n';
 import { changeSettings } from '../../stores/reminderStore';
@@ -20,12 +21,14 @@ import { writePreferences } from '../preferences';
 import { endSession, startSession } from '../session';
 import fixture from './fixtures/v1.json';
 import { phoneClockKey } from './phoneZone';
+import { readPrayerStatus } from './prayerStatus';
 import { reschedule, topUp } from './reschedule';
+import { readSaved } from './savedReminders';
 import './topUpTask';
 
 const RUNNER = 'runner';
 const remind = (more = {}) =>
-  changeSettings(RUNNER, { weekdays: EVERY_DAY, time: '13:00', place: BIRMINGHAM, ...more });
+  changeSettings(RUNNER, { weekdays: EVERY_DAY, time: '13:00', place: BIRMINGHAM, method: 'MWL', ...more });
 const bodies = () => tray.pending.map(({ content }) => content.body);
 const runInBackground = () => tasks.get('top-up-reminders')();
 
@@ -70,6 +73,39 @@ describe('delivery', () => {
     expect(pendingTimes()[0]).toBe('2027-04-10 15:00');
   });
 
+  test('a pending reminder keeps its time when a smaller buffer would put it in the past', async () => {
+    await remind();
+    setClock('2027-04-10T13:25+01:00');
+    await changeSettings(RUNNER, { bufferMin: 10 });
+    await runInBackground();
+    expect(pendingTimes().slice(0, 2)).toEqual(['2027-04-10 13:30', '2027-04-11 13:20']);
+  });
+
+  test('a reminder about to ring is left alone, and its day gets no other', async () => {
+    await remind();
+    const [imminent] = tray.pending;
+    jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-04-10T13:29:59.500+01:00'));
+    await changeSettings(RUNNER, { bufferMin: 30 });
+    expect(tray.pending[0]).toBe(imminent);
+    expect(pendingTimes()[1]).toBe('2027-04-11 13:40');
+  });
+
+  test('trying another time and coming back does not repeat the day', async () => {
+    await remind();
+    setClock('2027-04-10T13:32+01:00');
+    await changeSettings(RUNNER, { time: '15:00' });
+    await changeSettings(RUNNER, { time: '13:00', bufferMin: 30 });
+    expect(pendingTimes()[0]).toBe('2027-04-11 13:40');
+  });
+
+  test("replaces the first release's pending reminders, and leaves the recorder's notification", async () => {
+    const trigger = { type: 'date', date: new Date('2027-04-10T09:00Z') };
+    for (const identifier of ['4f1c9a52', 'recording-still'])
+      await scheduleNotificationAsync({ identifier, trigger });
+    await remind({ weekdays: [] });
+    expect(tray.pending.map(({ identifier }) => identifier)).toEqual(['recording-still']);
+  });
+
   test('what was missed while the phone was off is not replayed', async () => {
     await remind();
     setClock('2027-04-13T13:45+01:00');
@@ -95,7 +131,7 @@ describe('delivery', () => {
     await remind();
     await writePreferences({ theme: 'system', language: 'fr' });
     await runInBackground();
-    expect(bodies()[0]).toBe('Votre course est prévue à 13:30, au lieu de 13:00, pour Dhuhr (13:10).');
+    expect(bodies()[0]).toBe('Votre course est prévue à 13:30, au lieu de 13:00, après Dhuhr (13:10).');
   });
 
   test('each account has its own reminders, and none are pending while signed out', async () => {
@@ -111,10 +147,26 @@ describe('delivery', () => {
     expect(pendingTimes()[0]).toBe('2027-04-10 13:30');
   });
 
-  test("opens the first release's stored settings", async () => {
-    for (const [key, value] of Object.entries(fixture)) rows.set(key, JSON.stringify(value));
+  const [[releasedKey, released]] = Object.entries(fixture);
+
+  test("opens the first release's stored settings whole, with their offsets at their place", async () => {
+    rows.set(releasedKey, JSON.stringify(released));
     await reschedule();
-    expect(pendingTimes().slice(0, 2)).toEqual(['2027-04-10 13:35', '2027-04-16 14:15']);
+    expect(pendingTimes().slice(0, 2)).toEqual(['2027-04-10 13:35', '2027-04-16 11:40']);
+    const { offsetsMin, ...kept } = released.settings;
+    expect(await readSaved(RUNNER)).toMatchObject({
+      settings: { ...kept, mosques: [{ name: 'Birmingham', offsetsMin }] },
+      exactAlarms: true,
+    });
+  });
+
+  test('offsets that the first release stored with no place go to the first one chosen, and no further', async () => {
+    rows.set(releasedKey, JSON.stringify({ settings: { ...released.settings, place: null } }));
+    await changeSettings(RUNNER, { bufferMin: 10 });
+    await changeSettings(RUNNER, { place: PARIS });
+    await changeSettings(RUNNER, { place: MAKKAH });
+    const { mosques } = (await readSaved(RUNNER)).settings;
+    expect(mosques).toMatchObject([{ name: 'Paris', offsetsMin: released.settings.offsetsMin }]);
   });
 });
 
@@ -169,6 +221,23 @@ describe('travel', () => {
     flyTo(MAKKAH);
     await topUp('quietly');
     expect(pendingTimes('Europe/London')[0]).toBe('2027-04-10 13:30');
+    expect(bodies()[0]).toMatch(/^Your run is planned for 15:30 on this device. In Birmingham: 13:30,/);
+  });
+
+  test('a run gets the prayers of where it is, and none until they are set up', async () => {
+    const status = (position) => readPrayerStatus(position, Date.parse('2027-04-10T19:32+01:00'));
+    expect(await status(BIRMINGHAM)).toBeNull();
+    await remind();
+    expect(await status({ lat: 52.5, lon: -1.8 })).toMatchObject({
+      placeName: 'Birmingham',
+      next: { inMin: 25 },
+    });
+    expect(await status({ lat: 52.63, lon: 1.3 })).toMatchObject({
+      placeName: 'Your location',
+      next: { inMin: 13 },
+    });
+    flyTo(MAKKAH);
+    expect(await status(null)).toBeNull();
   });
 
   test("in its own zone, a change to the phone's offset is noticed and followed", async () => {

@@ -1,11 +1,19 @@
-import { MAX_PENDING, MID_MORNING, planReminders, type Reminder } from '@charity/rules/prayer/reminders';
+import {
+  asScheduled,
+  MAX_PENDING,
+  MID_MORNING,
+  planReminders,
+  type Reminder,
+} from '@charity/rules/prayer/reminders';
+import { DAY_MS } from '@charity/rules/zones';
+import { Mutex } from 'async-mutex';
 import { i18n } from '../../i18n/i18n';
 import { isInBackground } from '../foreground';
 import { readStoredAccountId } from '../session';
 import { notifier } from './notifier';
-import { comingReminders, lastDelivered, localPlannerOf, type LocalPlanner } from './localPlanner';
+import { comingReminders, localPlannerOf, type LocalPlanner } from './localPlanner';
 import { phoneZoneName } from './phoneZone';
-import { describeReminder } from './reminderText';
+import { describeOnPhoneClock } from './reminderText';
 import { updateSaved } from './savedReminders';
 import { locate, type Effort } from './phoneLocation';
 
@@ -14,14 +22,24 @@ interface Message {
   body: string;
 }
 
+interface Plan {
+  messages: Message[];
+  imminentAt?: number;
+}
+
 /** iOS throws on a time that has passed by the moment it is scheduled. */
 const LEAD_MS = 1000;
+/** A reminder this near may ring while it is being replaced, so it is left alone and counted as delivered. */
+const IMMINENT_MS = 5000;
+/** No change of settings moves a reminder further than this. */
+const REMEMBER_MS = 2 * DAY_MS;
 
-function runMessages(reminders: Reminder[], { settings, zone, timetable }: LocalPlanner): Message[] {
+function runMessages(reminders: Reminder[], planner: LocalPlanner): Message[] {
+  const { settings, timetable } = planner;
   return reminders.map((reminder, index) => {
     const sentences = [
       // It names its time and never says "now", so that it stays true if it comes late.
-      i18n.t('reminders.notification.body', { when: describeReminder(reminder, zone) }),
+      i18n.t('reminders.notification.body', { when: describeOnPhoneClock(reminder, planner) }),
       settings.avoidPrayer && !timetable && `${i18n.t('reminders.off.title')}.`,
       index === MAX_PENDING - 1 && i18n.t('reminders.notification.last'),
     ];
@@ -31,49 +49,50 @@ function runMessages(reminders: Reminder[], { settings, zone, timetable }: Local
 
 /** The prayer times here are unknown, so each chosen day asks for the app at an hour that is clear anywhere. */
 function holdMessages(planner: LocalPlanner, now: number): Message[] {
-  const settings = { ...planner.settings, time: MID_MORNING };
+  const settings = { ...planner.settings, time: MID_MORNING, weekdayTimes: {} };
   const body = i18n.t('reminders.notification.travelled');
   return planReminders({ ...planner, settings }, now, MAX_PENDING).map(({ at }) => ({ at, body }));
 }
 
-async function messagesFor(accountId: string): Promise<Message[]> {
-  let messages: Message[] = [];
+async function planFor(accountId: string): Promise<Plan> {
+  const plan: Plan = { messages: [] };
   const allowed = (await notifier.permission()) === 'granted';
   await updateSaved(accountId, (saved) => {
     const [planner, now] = [localPlannerOf(saved), Date.now()];
-    const reminders = allowed ? comingReminders(planner, saved.scheduled, now, MAX_PENDING) : [];
-    messages = allowed && planner.onHold ? holdMessages(planner, now) : runMessages(reminders, planner);
-    const delivered = lastDelivered(saved.scheduled, now);
-    return { scheduled: delivered ? [delivered, ...reminders] : reminders };
+    const from = now + IMMINENT_MS;
+    const reminders = allowed ? comingReminders(planner, saved.scheduled, from, MAX_PENDING) : [];
+    plan.messages = allowed && planner.onHold ? holdMessages(planner, now) : runMessages(reminders, planner);
+    const delivered = saved.scheduled.filter(({ at }) => now - REMEMBER_MS < at && at <= from);
+    plan.imminentAt = delivered.find(({ at }) => at > now - IMMINENT_MS)?.at;
+    return { scheduled: [...delivered, ...reminders.map((reminder) => asScheduled(reminder, planner))] };
   });
-  return messages;
+  return plan;
 }
 
 async function rebuild(): Promise<void> {
   const accountId = await readStoredAccountId();
   // Planned first, so that a failure leaves the old schedule in place.
-  const messages = accountId === null ? [] : await messagesFor(accountId);
-  await notifier.cancelAll();
+  const { messages, imminentAt }: Plan = accountId === null ? { messages: [] } : await planFor(accountId);
+  await notifier.cancelAll(imminentAt);
   for (const { at, body } of messages) {
     if (at > Date.now() + LEAD_MS) await notifier.schedule(new Date(at), body);
   }
 }
 
-let latest: Promise<void> = Promise.resolve();
-let waiting = false;
+const rebuilding = new Mutex();
+let isStale = false;
 
 /**
- * Replaces every pending notification with the signed-in account's, or with none. Rebuilds take turns, and calls
- * made during one share the next, which reads the settings as they are by then.
+ * Replaces every pending reminder with the signed-in account's, or with none. Calls made during one rebuild share
+ * the next, which reads the settings as they are by then.
  */
 export function reschedule(): Promise<void> {
-  const start = () => {
-    waiting = false;
-    return rebuild();
-  };
-  if (!waiting) latest = latest.then(start, start);
-  waiting = true;
-  return latest;
+  isStale = true;
+  return rebuilding.runExclusive(async () => {
+    if (!isStale) return;
+    isStale = false;
+    await rebuild();
+  });
 }
 
 /** Moves the place to where the phone is, unless the user has chosen a city. */
