@@ -166,6 +166,7 @@ test('an upload shows its progress, and the payment waits for it', async ({ page
   });
 
   await page.getByLabel('Choose files').setInputFiles(fileOf('slow.jpg', padded));
+  await button(page, 'Add this proof').click();
   await expect(page.getByText(/uploading, [1-9]\d?%/)).toBeVisible();
   await expect(button(page, 'Save the payment')).toBeDisabled();
   await button(page, 'Save the payment').click();

@@ -73,7 +73,10 @@ export async function confirm(page, label, confirmLabel, scope = page) {
 
 export async function attach(page, ...files) {
   await page.getByLabel('Choose files').setInputFiles(files);
-  for (const { name } of files) await expect(button(page, `Remove ${name}`)).toBeVisible();
+  for (const { name } of files) {
+    await button(page.getByRole('dialog', { name }), 'Add this proof').click();
+    await expect(button(page, `Remove ${name}`)).toBeVisible({ timeout: 60_000 });
+  }
 }
 
 /** Fills in the payment form that is open, and saves it. */

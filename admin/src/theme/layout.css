@@ -185,8 +185,7 @@
   .sidebar nav {
     grid-row: 2;
     grid-column: 1 / -1;
-    grid-auto-columns: 1fr;
-    grid-auto-flow: column;
+    grid-template-columns: repeat(4, 1fr);
     gap: 0;
   }
   .sidebar nav a {

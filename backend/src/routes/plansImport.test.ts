@@ -94,6 +94,17 @@ test('an import gives the plan, its bonus and its donations, and importing it ag
   ).toHaveLength(1);
 });
 
+test('the rows of a member who left and came back are not imported again', async () => {
+  const member = await server.signUp();
+  const file = [HEADER, `${member.email},Solidaire,2026-10-01`];
+  expect(await record(await preview(file))).toEqual({ addedCount: 1 });
+  await member.call(deleteMe);
+  await server.signUp({ email: member.email });
+  expect((await preview(file)).problems).toEqual([
+    { row: 2, message: expect.stringContaining('deleted one') },
+  ]);
+});
+
 test.each([
   [
     'semicolons under a title',

@@ -56,6 +56,14 @@ export function Closing({ fundMonth, figures, terms }: Props) {
           disabled={fundMonth.blockers.length > 0}
           action={close}
         >
+          <Sum
+            lines={HOUSE_IDS.map((houseId) => [HOUSE_NAMES[houseId], money(houses[houseId].owed)])}
+            total={['Owed', money(total.owed)]}
+          />
+          <p>
+            These amounts will be frozen. Nothing becomes public, and you can reopen the month until it is
+            published.
+          </p>
           {changes.length > 0 && (
             <ul className="stack tight" aria-label="What changed">
               {changes.map((line) => (
@@ -63,14 +71,6 @@ export function Closing({ fundMonth, figures, terms }: Props) {
               ))}
             </ul>
           )}
-          <Sum
-            lines={HOUSE_IDS.map((houseId) => [HOUSE_NAMES[houseId], money(houses[houseId].owed)])}
-            total={['Owed', money(total.owed)]}
-          />
-          <p>
-            These amounts are frozen. Nothing becomes public, and you can reopen the month until it is
-            published.
-          </p>
         </ConfirmButton>
       </div>
     </Card>

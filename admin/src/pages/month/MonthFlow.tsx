@@ -6,6 +6,7 @@ import { ConfirmButton } from '../../components/ConfirmButton';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { changeMonth } from '../../queries/fundMonth';
+import { PublishedProofs } from '../published/PublishedProofs';
 import { Checklist } from './Checklist';
 import { PaymentsStep } from './PaymentsStep';
 import { PublishStep } from './PublishStep';
@@ -61,6 +62,7 @@ export function MonthFlow({ fundMonth }: { fundMonth: FundMonth }) {
       <div className="with-aside">
         <div className="stack">
           <StepPage fundMonth={fundMonth} />
+          {fundMonth.state === 'revising' && <PublishedProofs fundMonth={fundMonth} />}
         </div>
         <aside>
           <Checklist fundMonth={fundMonth} />

@@ -74,8 +74,13 @@ export function PaymentForm({ fundMonth, figures, houseId, payment }: Props) {
     onSaved: () => navigate(pathTo(fundMonth, 'payments', houseId)),
   });
   const { field, fieldState } = useController({ control, name: 'proofs' });
-  const uploads = useProofUploads((proof) =>
-    field.onChange([...form.getValues('proofs').filter(({ sha256 }) => sha256 !== proof.sha256), proof]),
+  const uploads = useProofUploads((proof, replaces) =>
+    field.onChange([
+      ...form
+        .getValues('proofs')
+        .filter(({ sha256 }) => sha256 !== proof.sha256 && sha256 !== replaces?.sha256),
+      proof,
+    ]),
   );
   const alreadySaved = recordedAs(useWatch({ control, name: 'id' }));
   const money = moneyIn(currency);
@@ -95,7 +100,7 @@ export function PaymentForm({ fundMonth, figures, houseId, payment }: Props) {
       <Form
         status={status}
         submitLabel="Save the payment"
-        waitingFor={uploads.isBusy ? 'Waiting for the uploads…' : undefined}
+        waitingFor={uploads.isBusy ? 'Waiting for a proof: add it or dismiss it.' : undefined}
       >
         <div className="columns pairs">
           <TextField control={control} name="partner" label="Partner" hint="The charity that received it." />

@@ -5,6 +5,7 @@ import { ConfirmButton } from '../../components/ConfirmButton';
 import { ProofButton } from '../../components/fund/ProofButton';
 import { LinkButton } from '../../components/LinkButton';
 import { changeMonth } from '../../queries/fundMonth';
+import { offerTakeDown } from '../../stores/removedProofsStore';
 import { forgetUnsaved } from '../../stores/unsavedStore';
 import { formatDay } from '../../utils/dates';
 import { moneyIn } from '../../utils/words';
@@ -18,8 +19,11 @@ export function PaymentRow({ fundMonth, payment }: { fundMonth: FundMonth; payme
   const isLocked =
     fundMonth.draft.kind === 'late_payment' &&
     fundMonth.published?.latest.payments.some((old) => old.id === id);
-  const remove = () =>
-    changeMonth(fundMonth, removePayment, {}, id).then(() => forgetUnsaved(formKey(fundMonth, id)));
+  async function remove() {
+    await changeMonth(fundMonth, removePayment, {}, id);
+    forgetUnsaved(formKey(fundMonth, id));
+    offerTakeDown(proofs);
+  }
   return (
     <li className="inset stack close">
       <div className="row">

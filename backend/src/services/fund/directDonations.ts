@@ -67,6 +67,14 @@ export async function monthsWithDonationsDue(db: Db): Promise<string[]> {
   return rows.map(({ month }) => month);
 }
 
+export async function monthsPaidByDeletedAccounts(db: Db): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ month: directDonations.month })
+    .from(directDonations)
+    .where(isNull(directDonations.userId));
+  return rows.map(({ month }) => month);
+}
+
 /** A period that is removed and recorded again takes its old donations back, so a counted one stays counted once. */
 export async function addDonations(tx: Tx, periods: PaidPeriod[]): Promise<void> {
   const solidaire = periods.filter(({ plan }) => plan === 'solidaire');

@@ -6,18 +6,13 @@ import { blocked, figuresOf, publishBlockers, type Blocker } from '@charity/rule
 import { deadlineOf } from '@charity/rules/fund/pledge';
 import { textBlockers } from '@charity/rules/fund/textBlockers';
 import { monthOf } from '@charity/rules/months';
+import { pageOf, type Sealed, type TakeDowns } from '@charity/rules/transparency/pages';
 import type { Context } from '../../core/context';
 import { fundMonths, type FundMonthRow } from '../../db/schema/fund';
 import type { Db } from '../../db/types';
+import { proofBlockers } from '../proofs/proofBlockers';
 import { endedMonths } from './calendar';
-import {
-  pageOf,
-  readLatestStatements,
-  readStatements,
-  readTakeDowns,
-  type Sealed,
-  type TakeDowns,
-} from './chain';
+import { readLatestStatements, readStatements, readTakeDowns } from './chain';
 import { monthsWithDonationsDue } from './directDonations';
 import { readMonthRow } from './monthRow';
 import { readFundSettings } from './settings';
@@ -57,7 +52,11 @@ export async function toFundMonth(db: Db, row: FundMonthRow, now: Date): Promise
   const takeDowns = await readTakeDowns(db);
   const toPublish = state === 'closed' || state === 'revising' ? figures : null;
   const toPublishBlockers = toPublish
-    ? [...publishBlockers(draft, toPublish, latest), ...textBlockers(draft.reason, toPublish, latest)]
+    ? [
+        ...publishBlockers(draft, toPublish, latest),
+        ...textBlockers(draft.reason, toPublish, latest),
+        ...(await proofBlockers(db, draft, latest)),
+      ]
     : [];
   return {
     month,

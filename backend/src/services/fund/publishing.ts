@@ -4,12 +4,13 @@ import { getDraftProof } from '@charity/rules/contract/proofs';
 import type { PublishedPage } from '@charity/rules/contract/transparency';
 import { formatFor, hashOf, statementText, type Statement } from '@charity/rules/fund/statement';
 import { perHouse } from '@charity/rules/houses';
+import { citedHashes, pageOf, type Sealed } from '@charity/rules/transparency/pages';
 import { desc, inArray } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { statements } from '../../db/schema/fund';
 import { proofs } from '../../db/schema/proofs';
 import type { Db } from '../../db/types';
-import { citedHashes, pageOf, readStatements, readTakeDowns, type Sealed } from './chain';
+import { readStatements, readTakeDowns } from './chain';
 import { readFundMonth } from './fundMonth';
 import { present, requireState, requireUnblocked, takeStep, type MonthCall } from './step';
 

@@ -16,6 +16,8 @@ const MATCHES = {
   username: sql`${users.username} = key`,
 };
 
+export type Payer = NamedMember & { createdAt: Date };
+
 interface Naming {
   kind: keyof typeof MATCHES;
   key: string;
@@ -39,14 +41,14 @@ function namingsOf({ member, email, reference }: Row): Naming[] {
 }
 
 /** Looks all the rows' members up at once, and gives a function that names the member of a row. */
-export async function memberFinder(db: Db, rows: Row[]): Promise<(row: Row) => NamedMember> {
+export async function memberFinder(db: Db, rows: Row[]): Promise<(row: Row) => Payer> {
   const namings = rows.flatMap(namingsOf);
-  const found = new Map<string, NamedMember[]>();
+  const found = new Map<string, Payer[]>();
   const membersFor = ({ kind, key }: { kind: string; key: string }) => found.get(kind + key) ?? [];
   for (const [kind, matches] of Object.entries(MATCHES)) {
     const keys = new Set(namings.flatMap((naming) => (naming.kind === kind ? naming.key : [])));
     const matched = await db
-      .select({ key: sql<string>`key`, member: memberColumns })
+      .select({ key: sql<string>`key`, member: { ...memberColumns, createdAt: users.createdAt } })
       .from(sql`unnest(${sql.param([...keys])}::text[]) as key`)
       .innerJoin(users, matches);
     for (const { key, member } of matched) found.set(kind + key, [...membersFor({ kind, key }), member]);

@@ -1,11 +1,12 @@
 import type { PaidPeriodInput } from '@charity/rules/contract/plans';
 import type { DateOrder, ImportPreview } from '@charity/rules/contract/subscribers';
-import { lastDayBefore } from '@charity/rules/paidPeriods';
+import { lastDayBefore, paidMonthsOf } from '@charity/rules/paidPeriods';
 import type { Context } from '../../../core/context';
+import { monthsPaidByDeletedAccounts } from '../../fund/directDonations';
 import { overlapFinder } from '../paidPlans';
 import { quoted, RowProblem } from './cells';
 import { isAmbiguous, orderShownBy } from './days';
-import { memberFinder } from './members';
+import { memberFinder, type Payer } from './members';
 import { periodOf } from './periods';
 import { readTable, type Row } from './table';
 
@@ -35,12 +36,25 @@ function clashWith(
   const isSamePayment = !reference || !period.reference || reference === period.reference;
   if (isSamePayment && startsAt === period.startsAt && endsAt === period.endsAt) return undefined;
   const days = `${startsAt.slice(0, 10)} to ${lastDayBefore(endsAt)}`;
-  return `This member has already paid for ${days}${reference && `, under ${quoted(reference)}`}.`;
+  const under = reference && `, under ${quoted(reference)}`;
+  return `This member has already paid for ${days}${under}. A renewal can start on ${endsAt.slice(0, 10)}.`;
 }
 
 function remoteness({ startsAt }: PaidPeriodInput, now: Date): string | undefined {
   if (Math.abs(Date.parse(startsAt) - now.getTime()) <= MAX_YEARS_AWAY * 365 * 86_400_000) return undefined;
   return `Its first day, ${startsAt.slice(0, 10)}, is more than ${MAX_YEARS_AWAY} years from today.`;
+}
+
+/** Whoever leaves and comes back with the same address would otherwise have their old rows donate again. */
+function earlierAccountDoubt(period: PaidPeriodInput, { createdAt }: Payer, paidByDeleted: string[]) {
+  const isBeforeAccount = period.startsAt.slice(0, 10) < createdAt.toISOString().slice(0, 10);
+  const mayBeCounted =
+    isBeforeAccount &&
+    period.plan === 'solidaire' &&
+    paidMonthsOf(period).every((month) => paidByDeleted.includes(month));
+  return mayBeCounted
+    ? 'It starts before this account was made, and may be counted under a deleted one. If not, record it on the runner’s page.'
+    : undefined;
 }
 
 export async function previewPeriods(
@@ -66,9 +80,12 @@ export async function previewPeriods(
     db,
     matched.map(({ member }) => member.id),
   );
+  const paidByDeleted = await monthsPaidByDeletedAccounts(db);
   const periods = matched.filter(({ row, member, ...period }) => {
     const other = findOverlap({ ...period, userId: member.id });
-    const message = other ? clashWith(other, period) : remoteness(period, clock.now());
+    const message = other
+      ? clashWith(other, period)
+      : (remoteness(period, clock.now()) ?? earlierAccountDoubt(period, member, paidByDeleted));
     if (message) problems.push({ row, message });
     return !other && !message;
   });
