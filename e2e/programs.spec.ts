@@ -44,7 +44,12 @@ test('a false start leaves the session to do; one finished offline is pending, a
     /Next session · Week 1, day 3.*1 of 24 sessions.*Week 1, day 1.*Pending sync/,
   );
 
+  // Only the upload gets through, so the phone must not wait for the program to be fetched again.
   await reconnect();
+  await page.route(
+    (url) => url.pathname.startsWith('/programs'),
+    (route) => route.abort(),
+  );
   await page.reload();
   await expect(card).toContainText('1 of 24 sessions');
   await expect(card).not.toContainText('Pending sync');

@@ -1,3 +1,4 @@
+import type { ActivityWithShare } from '@charity/rules/contract/activities';
 import {
   enrollInProgram,
   getProgram,
@@ -7,7 +8,8 @@ import {
   restartProgram,
   type FollowedProgram,
 } from '@charity/rules/contract/programs';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { sessionsCompletedBy } from '@charity/rules/programs';
+import { useMutation, useQuery, useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
 import { api } from '../services/api';
 
 export const PROGRAMS_KEY = ['programs'] as const;
@@ -18,6 +20,17 @@ export function usePrograms() {
 
 export function useProgram(id: string) {
   return useQuery({ queryKey: [...PROGRAMS_KEY, id], queryFn: () => api(getProgram, { params: { id } }) });
+}
+
+/** So that a pending session turns done as its activity leaves the queue, even if the network then drops. */
+export function cacheCompletedSession(client: QueryClient, { activity }: ActivityWithShare): void {
+  const programs = { queryKey: PROGRAMS_KEY, predicate: ({ queryKey }: Query) => queryKey.length > 1 };
+  client.setQueriesData<FollowedProgram>(programs, (followed) => {
+    const [id] = sessionsCompletedBy(followed?.program.sessions ?? [], [activity]);
+    if (!id || !followed?.enrollment) return undefined;
+    const completedSessionIds = [...followed.enrollment.completedSessionIds, id];
+    return { ...followed, enrollment: { ...followed.enrollment, completedSessionIds } };
+  });
 }
 
 function useProgramChange<Input = void>(id: string, send: (input: Input) => Promise<FollowedProgram>) {

@@ -45,7 +45,8 @@ function usePanelWords({ training, timer, distanceM }: Props) {
   const [step, next] = steps.slice(stepIndex);
   const target = targetText(workoutOf(training), format);
   // The distance on screen is cut to 10 m, and the two must add up to the target.
-  const metresTo = (part: number) => (training.targetDistanceM ?? 0) * part - Math.floor(distanceM / 10) * 10;
+  const metresTo = (part: number) =>
+    Math.max(0, (training.targetDistanceM ?? 0) * part - Math.floor(distanceM / 10) * 10);
 
   function following(): string {
     if (next)
@@ -60,7 +61,7 @@ function usePanelWords({ training, timer, distanceM }: Props) {
     title: step
       ? t(`live.steps.${step.kind}`, { repeat: step.repeat, repeats: step.repeats })
       : t('live.toGo'),
-    left: secondsLeft === null ? format.km(Math.max(0, metresTo(1))) : countdownOf(secondsLeft),
+    left: secondsLeft === null ? format.km(metresTo(1)) : countdownOf(secondsLeft),
     unit: secondsLeft === null && t('common.km'),
     following: following(),
   };
@@ -73,6 +74,7 @@ export function SessionPanel(props: Props) {
   const palette = usePalette();
   const { target, title, left, unit, following } = usePanelWords(props);
   const { steps, stepIndex, share } = props.timer;
+  if (target === '') return null;
   if (share === 1) {
     return (
       <Row testID="live-session" gap="sm" justify="center" style={[styles.panel, styles.reached]}>
