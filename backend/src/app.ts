@@ -13,6 +13,7 @@ import { addSecurityHeaders } from './http/securityHeaders';
 import { serveWebBuilds, type WebBuildDirs } from './http/webBuilds';
 import { routes } from './routes';
 import { installPrograms } from './services/programs/programContent';
+import { cleanOldDrafts } from './services/proofs/oldDrafts';
 
 export interface AppOptions {
   /** Standard output by default. */
@@ -48,5 +49,6 @@ export async function buildApp(ctx: Context, options: AppOptions = {}): Promise<
   await registerApi(app, ctx, routes);
   await serveWebBuilds(app, options.webBuildDirs ?? WEB_BUILD_DIRS);
   await installPrograms(ctx.db);
+  await cleanOldDrafts(ctx);
   return app;
 }

@@ -15,9 +15,13 @@ import { ProgramScreen } from '../screens/programs/ProgramScreen';
 import { ProgramsScreen } from '../screens/programs/ProgramsScreen';
 import { RecordScreen } from '../screens/recording/RecordScreen';
 import { CityPickerScreen } from '../screens/reminders/CityPickerScreen';
+import { MatchMosqueScreen } from '../screens/reminders/MatchMosqueScreen';
+import { PrayerMethodScreen } from '../screens/reminders/PrayerMethodScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
+import { WeekTimesScreen } from '../screens/reminders/WeekTimesScreen';
 import { FriendsScreen } from '../screens/social/FriendsScreen';
 import { DonationMonthScreen } from '../screens/transparency/DonationMonthScreen';
+import { DonationStoryScreen } from '../screens/transparency/DonationStoryScreen';
 import { ProofScreen } from '../screens/transparency/ProofScreen';
 import { TransparencyScreen } from '../screens/transparency/TransparencyScreen';
 import type { StackParams } from '../types/navigation';
@@ -49,9 +53,13 @@ export function AppStack({ standing }: { standing: Standing }) {
           <Stack.Screen name="Friends" component={FriendsScreen} />
           <Stack.Screen name="Reminders" component={RemindersScreen} />
           <Stack.Screen name="CityPicker" component={CityPickerScreen} />
+          <Stack.Screen name="MatchMosque" component={MatchMosqueScreen} />
+          <Stack.Screen name="WeekTimes" component={WeekTimesScreen} />
+          <Stack.Screen name="PrayerMethod" component={PrayerMethodScreen} />
           <Stack.Screen name="Plans" component={PlansScreen} />
           <Stack.Screen name="Programs" component={ProgramsScreen} />
           <Stack.Screen name="Program" component={ProgramScreen} />
+          <Stack.Screen name="DonationStory" component={DonationStoryScreen} />
         </Stack.Group>
       )}
       <Stack.Screen name="Transparency" component={TransparencyScreen} />

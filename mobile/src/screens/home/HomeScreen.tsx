@@ -16,6 +16,7 @@ import { NextSessionCard } from '../programs/NextSessionCard';
 import { StartButton } from '../recording/StartButton';
 import { NextReminderCard } from '../reminders/NextReminderCard';
 import { SampleNotice } from '../shell/SampleNotice';
+import { PublishedMonthCard } from '../transparency/PublishedMonthCard';
 import { MonthPoints, OwnHouseShare } from './MonthFigures';
 
 export function HomeScreen() {
@@ -40,6 +41,7 @@ export function HomeScreen() {
       <SampleNotice />
       <MonthPoints />
       <StartButton />
+      <PublishedMonthCard />
       <AccountNotice />
       <NextSessionCard />
       <OwnHouseShare />
