@@ -1,6 +1,7 @@
 import { ApiError } from '@charity/rules/contract/errors';
 import { isOnline, onOnlineChange } from '../connection';
 import { onForeground } from '../foreground';
+import { onSessionRenewed } from '../session';
 import { onOtherTabWrite } from './otherTabs';
 import type { QueuedChange } from './queuedChange';
 import { isQueueKey, loadQueue } from './queueStorage';
@@ -84,6 +85,7 @@ export function startSync(accountId: string, { onAnswer, onSynced, onError }: Sy
   const stops = [
     onForeground(wake),
     onQueued(wake),
+    onSessionRenewed(wake),
     onOnlineChange((online) => {
       if (!online) offlineSinceMs = Date.now();
       else if (retry === undefined || Date.now() - offlineSinceMs >= REAL_OUTAGE_MS) wake();
