@@ -144,7 +144,7 @@ test("a run from last month shows that month's share", async ({ page, server, op
 
 test('offline with a pending run, every figure on Home counts it', async ({ page, server, openAs }) => {
   const member = await server.signUp();
-  await saved(member, { startedAt: '2027-01-12T08:00:00Z', distanceM: 1800 });
+  await saved(member, { startedAt: '2027-01-12T08:00:00Z', distanceM: 1800, movingSeconds: 500 });
   await saved(await server.signUp({ houseId: 'nature' }), {
     startedAt: '2027-01-10T08:00:00Z',
     distanceM: 5000,

@@ -19,7 +19,7 @@ function useUnsent() {
     const { added, removed } = unsentEffect(pages?.flatMap((page) => page.activities) ?? [], local);
     const counted = new Set(local.basis?.recent.map(({ id }) => id));
     for (const { id } of removed) counted.delete(id);
-    return { added: added.filter(({ id }) => !counted.has(id)), removed, changes: local.changes };
+    return { added: added.filter(({ id }) => !counted.has(id)), removed, counted, changes: local.changes };
   }, [pages, local]);
 }
 
@@ -71,7 +71,7 @@ export function useHousePoints(month?: string, withoutId?: string) {
 /** `unsaved` is the recording that waits on Finish. */
 export function useProgress(unsaved?: { activity: ActivityLine; splitSeconds: number[] | null }) {
   const query = useQuery(progressQuery);
-  const { added, removed, changes } = useUnsent();
+  const { added, removed, counted, changes } = useUnsent();
   let progress = query.data;
   if (!progress) return { query, progress };
   for (const activity of removed) {
@@ -83,7 +83,7 @@ export function useProgress(unsaved?: { activity: ActivityLine; splitSeconds: nu
       : changes.get(activity.id)?.upload;
     if (upload) progress = progressWith(progress, activity, upload.splitSeconds);
   }
-  if (unsaved && !changes.has(unsaved.activity.id)) {
+  if (unsaved && !changes.has(unsaved.activity.id) && !counted.has(unsaved.activity.id)) {
     progress = progressWith(progress, unsaved.activity, unsaved.splitSeconds ?? []);
   }
   return { query, progress };

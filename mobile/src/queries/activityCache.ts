@@ -11,7 +11,7 @@ import { ACTIVITIES_KEY, activityQuery, historyQuery, progressQuery } from './ac
 import { FEED_KEY } from './feed';
 import { LEADERBOARDS_KEY } from './leaderboards';
 import { POINTS_KEY, SCORING_BASIS_KEY, scoringBasisQuery } from './points';
-import { PROGRAMS_KEY } from './programs';
+import { cacheCompletedSession, PROGRAMS_KEY } from './programs';
 
 const LISTS = [ACTIVITIES_KEY, POINTS_KEY];
 const MOVED_BY_A_SYNC = [...LISTS, SCORING_BASIS_KEY, LEADERBOARDS_KEY, PROGRAMS_KEY, FEED_KEY];
@@ -94,6 +94,7 @@ export function cacheAnswer(client: QueryClient, id: string, saved: ActivityWith
     pages: withRow(data?.pages ?? [{ activities: [], nextCursor: null }], id, summary),
   }));
   client.setQueriesData<PointsPages>({ queryKey: POINTS_KEY }, (data) => data && withLine(data, id, line));
+  if (saved) cacheCompletedSession(client, saved);
   // A fetch under way may have been answered before this change, so it starts again.
   for (const queryKey of LISTS) void client.refetchQueries({ queryKey, fetchStatus: 'fetching' });
 }

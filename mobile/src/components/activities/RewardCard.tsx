@@ -1,7 +1,7 @@
 import type { HouseId } from '@charity/rules/houses';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useFormat } from '../../i18n/useFormat';
 import type { ShownActivity } from '../../services/sync/localView';
@@ -13,6 +13,7 @@ import { Card } from '../common/Card';
 import { Column, Row } from '../common/Stack';
 import { DOORWAY, HouseEmblem } from '../house/HouseEmblem';
 
+const NARROW_WIDTH = 375;
 const EMBLEM_SIZE = 56;
 const ECHO_SCALES = [1.45, 2, 2.65];
 const ART_SIZE = 3 * EMBLEM_SIZE;
@@ -53,6 +54,7 @@ export function RewardCard({ activity, large, badges, children }: Props) {
   const format = useFormat();
   const { points, houseIdAtTime, zeroReason, voidNote } = activity;
   const color = usePalette().houses[houseIdAtTime];
+  const fitsLarge = points < (useWindowDimensions().width < NARROW_WIDTH ? 100 : 1000);
   return (
     <Card flush testID="reward">
       <Column gap="md" style={[styles.top, { backgroundColor: tint(color, 0.1) }]}>
@@ -60,7 +62,7 @@ export function RewardCard({ activity, large, badges, children }: Props) {
           <EchoedEmblem houseId={houseIdAtTime} />
           <Column fill accessible>
             <AppText
-              variant={large && points < 1000 ? 'timer' : 'display'}
+              variant={large && fitsLarge ? 'timer' : 'display'}
               tone="faint"
               color={points > 0 ? color : undefined}
             >

@@ -10,6 +10,10 @@ import { Column, Row } from '../common/Stack';
 
 const SLIDE_STEP_M = 10;
 const BUTTON_STEP_M = 50;
+const ARROWS = {
+  start: { less: 'chevron-back-circle-outline', more: 'chevron-forward-circle-outline' },
+  end: { less: 'chevron-forward-circle-outline', more: 'chevron-back-circle-outline' },
+} as const;
 
 interface Props {
   end: 'start' | 'end';
@@ -25,6 +29,21 @@ export function TrimSlider({ end, cutM, mostM, wholeM, onChange }: Props) {
   const palette = usePalette();
   const format = useFormat();
   const change = (metres: number) => onChange(Math.max(0, Math.min(Math.round(metres), mostM)));
+  const trackM = Math.ceil(wholeM / SLIDE_STEP_M) * SLIDE_STEP_M;
+  // The slider's own `inverted` is not drawn inverted in a browser.
+  const mirrored = (metres: number) => (end === 'start' ? metres : trackM - metres);
+  const side =
+    end === 'start'
+      ? {
+          upperLimit: Math.max(mostM, 1),
+          minimumTrackTintColor: palette.insetStrong,
+          maximumTrackTintColor: palette.brand,
+        }
+      : {
+          lowerLimit: mirrored(Math.max(mostM, 1)),
+          minimumTrackTintColor: palette.brand,
+          maximumTrackTintColor: palette.insetStrong,
+        };
   return (
     <Column>
       <Row accessible gap="sm" justify="space-between">
@@ -36,7 +55,7 @@ export function TrimSlider({ end, cutM, mostM, wholeM, onChange }: Props) {
       <Row gap="xs" style={end === 'end' && { flexDirection: 'row-reverse' }}>
         <IconButton
           repeatable
-          icon="remove-circle-outline"
+          icon={ARROWS[end].less}
           label={t(`activities.trim.${end}.less`)}
           disabled={cutM <= 0}
           onPress={() => change(cutM - BUTTON_STEP_M)}
@@ -47,22 +66,19 @@ export function TrimSlider({ end, cutM, mostM, wholeM, onChange }: Props) {
             tapToSeek
             testID={`trim-${end}`}
             accessibilityLabel={t(`activities.trim.${end}.label`)}
-            inverted={end === 'end'}
-            value={cutM}
-            maximumValue={wholeM}
-            upperLimit={Math.max(mostM, 1)}
+            value={mirrored(cutM)}
+            maximumValue={trackM}
             step={SLIDE_STEP_M}
-            minimumTrackTintColor={palette.insetStrong}
-            maximumTrackTintColor={palette.brand}
+            {...side}
             thumbTintColor={palette.accent}
             thumbSize={28}
             style={{ height: TARGET }}
-            onValueChange={change}
+            onValueChange={(metres) => change(mirrored(metres))}
           />
         </View>
         <IconButton
           repeatable
-          icon="add-circle-outline"
+          icon={ARROWS[end].more}
           label={t(`activities.trim.${end}.more`)}
           disabled={cutM >= mostM}
           onPress={() => change(cutM + BUTTON_STEP_M)}
