@@ -11,7 +11,7 @@ const USAGE = `Usage: npm run -s replay -- FILE...
 
 Plays each track through the app's recorder and prints one JSON line per file:
   {"distanceM", "movingSeconds", "points", "suggestedType", "upload"}
-A file is {"type": "run|walk|hike", "points": [{"t", "lat", "lon", "accuracyM"?, "altitudeM"?}]},
+A file is {"type": "run|walk|hike", "points": [{"t", "lat", "lon", "accuracyM"?, "altitudeM"?, "speedMps"?}]},
 with t in milliseconds since 1970. "points" in the reply is what a new free account earns, and
 "upload" is the body of POST /activities.`;
 
@@ -21,7 +21,15 @@ const optional = z.number().optional().catch(undefined);
 const trackFile = z.object({
   type: activityType,
   points: z.array(
-    z.object({ t: required, lat: required, lon: required, accuracyM: optional, altitudeM: optional }),
+    z.object({
+      t: required,
+      lat: required,
+      lon: required,
+      accuracyM: optional,
+      altitudeM: optional,
+      speedMps: optional,
+      mocked: z.boolean().optional().catch(undefined),
+    }),
   ),
 });
 

@@ -61,3 +61,8 @@ test.each(tracks)('%s earns only if it was on foot, whatever its date or type be
     );
   }
 });
+
+test('real recordings were among them', ({ skip }) => {
+  skip(!existsSync(FOLDER), 'No recordings lie beside the checkout, so only made-up tracks were tried.');
+  expect(files.length).toBeGreaterThan(0);
+});

@@ -4,6 +4,8 @@ import { encodeRoute } from '../route';
 import type { LeftOut, Totals } from './totals';
 
 export const WALK_PACE_SEC_PER_KM = 9 * 60;
+/** Only a race walker keeps this up. */
+const RUN_PACE_SEC_PER_KM = 7 * 60;
 export const HIKE_GAIN_M = 150;
 
 /** What is known of an activity when it starts. */
@@ -17,10 +19,13 @@ export interface FinishedRecording {
 }
 
 function suggestType(chosen: ActivityType, totals: Totals): ActivityType {
-  const tooFast = totals.leftOut.find(({ reason }) => reason === 'too_fast_for_type');
-  if (tooFast && tooFast.distanceM > totals.distanceM) return 'run';
-  if (chosen === 'hike' || totals.elevationGainM > HIKE_GAIN_M) return 'hike';
-  return paceSecPerKm(totals.distanceM, totals.movingSeconds) > WALK_PACE_SEC_PER_KM ? 'walk' : chosen;
+  const { distanceM, movingSeconds, elevationGainM, leftOut } = totals;
+  const pace = paceSecPerKm(distanceM, movingSeconds);
+  const droppedM = leftOut.find(({ reason }) => reason === 'too_fast_for_type')?.distanceM ?? 0;
+  const ran = droppedM > distanceM || (pace > 0 && pace < RUN_PACE_SEC_PER_KM);
+  if (chosen !== 'run' && ran) return 'run';
+  if (chosen === 'hike' || elevationGainM > HIKE_GAIN_M) return 'hike';
+  return pace > WALK_PACE_SEC_PER_KM ? 'walk' : chosen;
 }
 
 export function finishedRecording(details: RecordingDetails, totals: Totals): FinishedRecording {

@@ -30,6 +30,9 @@ export const MAX_ACCURACY_M = 30;
 /** A fix older than this no longer says where the runner is. */
 export const FIX_LIFETIME_MS = 10_000;
 
+/** Longer without a fix is a gap in the signal. */
+export const SIGNAL_GAP_SECONDS = 15;
+
 /** How long after Pause or Finish a fix can still close a gap in the signal. */
 export const CLOSING_FIX_WAIT_MS = 30_000;
 

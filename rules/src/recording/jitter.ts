@@ -1,5 +1,6 @@
 import { METRES_PER_DEGREE } from '../route';
 import { type Fix, secondsBetween } from './fix';
+import { RollingMedian } from './median';
 
 const SAMPLES = 120;
 /** Until there is something to measure, the signal is taken to be as rough as a phone's in a street. */
@@ -11,17 +12,17 @@ const ASSUMED_SAMPLES = [0.5, 0.5, 0.5, 0.5, 0.5, 0.5];
  * winds and however far apart its fixes are.
  */
 export class JitterMeter {
-  metres = 0;
-  private readonly zigzags = [...ASSUMED_SAMPLES];
+  private readonly zigzags = new RollingMedian(SAMPLES, ASSUMED_SAMPLES);
   private latest: Fix[] = [];
+
+  get metres(): number {
+    return Math.sqrt(Math.max(0, this.zigzags.value));
+  }
 
   add(fix: Fix, joined: boolean): void {
     this.latest = joined ? [...this.latest.slice(-3), fix] : [fix];
     const [a, b, c, d] = this.latest;
-    if (a && b && c && d) this.zigzags.push(zigzag(a, b, c, d));
-    if (this.zigzags.length > SAMPLES) this.zigzags.shift();
-    const median = Float64Array.from(this.zigzags).sort()[this.zigzags.length >> 1] ?? 0;
-    this.metres = Math.sqrt(Math.max(0, median));
+    if (a && b && c && d) this.zigzags.add(zigzag(a, b, c, d));
   }
 }
 

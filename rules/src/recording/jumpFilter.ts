@@ -1,15 +1,14 @@
 import type { ActivityType } from '../contract/activities';
 import { metresBetween } from '../route';
-import { type Fix, MAX_ACCURACY_M, secondsBetween } from './fix';
+import { type Fix, MAX_ACCURACY_M, secondsBetween, SIGNAL_GAP_SECONDS } from './fix';
 
 /** Metres a second: `jump` between two fixes, `bridge` as an average across a stretch without any. */
-const SPEED_LIMITS: Record<ActivityType, { jump: number; bridge: number }> = {
+export const SPEED_LIMITS: Record<ActivityType, { jump: number; bridge: number }> = {
   run: { jump: 12, bridge: 6.5 },
   walk: { jump: 4, bridge: 4 },
   hike: { jump: 4, bridge: 4 },
 };
 const AGREEING_FIXES = 4;
-const SIGNAL_GAP_SECONDS = 15;
 /** How far apart two usable fixes of one spot can lie: their errors add in quadrature. */
 const POSITION_SLACK_M = Math.SQRT2 * MAX_ACCURACY_M;
 
@@ -33,13 +32,6 @@ export class JumpFilter {
     this.limits = SPEED_LIMITS[type];
   }
 
-  /** False for a repeated or backward time. A lone waiting fix sets no bar, since its own time may be wrong. */
-  isNew({ t }: Fix): boolean {
-    const { waiting } = this;
-    const bar = waiting.length > 1 ? waiting.at(-1) : this.trusted;
-    return t > (bar?.t ?? -Infinity) && t !== waiting[0]?.t;
-  }
-
   /** Takes a new fix, and gives those that can be trusted now that it has come, oldest first. */
   add(fix: Fix): TrustedFix[] {
     const { trusted } = this;
@@ -57,16 +49,16 @@ export class JumpFilter {
     return [];
   }
 
-  /** Ends the segment. No more witnesses will come, so two fixes that agree are enough. */
-  close(): TrustedFix[] {
-    const released = this.waiting.length > 1 ? this.release() : [];
-    this.waiting = [];
-    this.trusted = undefined;
-    return released;
+  /** No more witnesses may come, so it is enough that two fixes agree, the last trusted one included. */
+  flush(): TrustedFix[] {
+    const [first, second] = this.waiting;
+    return second || (first && this.trusted && this.follows(this.trusted, first)) ? this.release() : [];
   }
 
   private follows(from: Fix, to: Fix): boolean {
-    return to.t > from.t && metresBetween(from, to) <= this.limits.jump * secondsBetween(from, to);
+    const seconds = secondsBetween(from, to);
+    if (seconds > SIGNAL_GAP_SECONDS && !this.inReach(from, to)) return false;
+    return metresBetween(from, to) <= this.limits.jump * seconds;
   }
 
   private release(): TrustedFix[] {

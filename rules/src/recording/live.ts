@@ -1,5 +1,5 @@
 import { arrivalOf, type Fix, FIX_LIFETIME_MS, isUsable } from './fix';
-import { type Reading, unconfirmedMs } from './recorder';
+import type { Reading } from './recorder';
 
 const STRONG_ACCURACY_M = 12;
 /** Longer than a queue or a prayer on the way usually takes. */
@@ -40,7 +40,8 @@ export function liveState(reading: Reading, now: number): LiveState {
 /** The clock on screen, which ticks between fixes. Without a signal it holds, and catches up afterwards. */
 export function liveSeconds(reading: Reading, now: number): number {
   const ticking = reading.phase === 'recording' && !reading.autoPaused;
-  return Math.round((reading.movingMs + (ticking ? unconfirmedMs(reading.clockAt, now) : 0)) / 1000);
+  const unconfirmedMs = ticking ? Math.min(Math.max(0, now - reading.clockAt), FIX_LIFETIME_MS) : 0;
+  return Math.round(reading.movingMs / 1000) + Math.floor(unconfirmedMs / 1000);
 }
 
 /** Why the distance is not growing, where the runner could do something about it. */

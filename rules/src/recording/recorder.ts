@@ -1,14 +1,16 @@
 import type { ActivityType } from '../contract/activities';
 import type { Segments } from '../route';
-import { AutoPause } from './autoPause';
-import { ClimbMeter } from './climb';
-import { type Entry, type Fix, FIX_LIFETIME_MS, isUsable, type Mark } from './fix';
-import { JitterMeter } from './jitter';
-import { JumpFilter, type TrustedFix } from './jumpFilter';
-import { Odometer } from './odometer';
-import { PaceMeter } from './pace';
-import type { Stride, Totals } from './totals';
-import { Trail } from './trail';
+import { ActiveSpan } from './activeSpan';
+import { arrivalOf, type Entry, type Fix, isUsable, type Mark } from './fix';
+import { GapTimer } from './gaps';
+import { JumpFilter, SPEED_LIMITS, type TrustedFix } from './jumpFilter';
+import { Ledger } from './ledger';
+import { Speedometer } from './speedometer';
+import { StrideMeter } from './strides';
+import { Timeline } from './timeline';
+import { TooFastWatch } from './tooFast';
+import { outcomeOf, type Totals } from './totals';
+import { VehicleWatch } from './vehicle';
 
 const PHASE_AFTER = {
   resume: 'recording',
@@ -18,7 +20,7 @@ const PHASE_AFTER = {
 } as const;
 export type Phase = (typeof PHASE_AFTER)[Mark['mark']];
 
-/** Everything that the live screen shows. Its size does not grow with the activity. */
+/** Everything that the live screen shows. Its size does not grow, and its times are the phone's. */
 export interface Reading {
   phase: Phase;
   autoPaused: boolean;
@@ -27,7 +29,7 @@ export interface Reading {
   tooFastForType: boolean;
   /** Paused or finished without a signal: a fix that comes soon will still close the gap. */
   awaitsFix: boolean;
-  /** It falls when a stretch turns out to have been in a vehicle, or drift at a stop. */
+  /** It falls when a stretch turns out to have been in a vehicle. */
   distanceM: number;
   /** The distance without the latest stretch, while that is fast enough to prove a vehicle's. */
   settledM: number;
@@ -51,132 +53,137 @@ export interface Reading {
  * the same result, live or replayed after a crash; and each costs the same however many came before.
  */
 export class Recorder {
+  // The stages, in the order that a fix goes through them.
+  private readonly timeline;
+  private span;
+  private speedometer = new Speedometer();
+  private readonly vehicles = new VehicleWatch();
+  private readonly tooFast;
+  private jumps;
+  private readonly gaps;
+  private readonly strides;
+  private readonly ledger = new Ledger();
+
   private phase: Phase = 'recording';
-  private readonly jumps;
-  private readonly jitter = new JitterMeter();
-  private readonly odometer = new Odometer();
-  private readonly climb = new ClimbMeter();
-  private readonly pace = new PaceMeter();
-  private readonly trail = new Trail();
-  private segment: { autoPause: AutoPause; end: Fix } | undefined;
-  private readonly strides: Stride[] = [];
-  private movingMs = 0;
   private activeMs = 0;
-  private clockAt;
   private signalAt;
-  private activeSince;
+  private stoppedAt;
 
   constructor(
-    type: ActivityType,
+    private readonly type: ActivityType,
     private readonly startedAt: number,
   ) {
+    this.timeline = new Timeline(startedAt);
+    this.span = new ActiveSpan(startedAt);
+    // What is too fast for a run is a vehicle.
+    this.tooFast = new TooFastWatch(type === 'run' ? Infinity : SPEED_LIMITS[type].jump);
     this.jumps = new JumpFilter(type);
-    this.clockAt = this.signalAt = this.activeSince = startedAt;
+    this.gaps = new GapTimer(type);
+    this.strides = new StrideMeter(type, this.gaps);
+    this.signalAt = this.stoppedAt = startedAt;
   }
 
   get reading(): Reading {
+    const { phase, timeline, span, vehicles } = this;
+    const { tally, sketch } = this.ledger;
+    const autoPaused = phase === 'recording' && (this.strides.paused || vehicles.inVehicle);
+    const movedAt = timeline.toPhone(Math.max(span.since, tally.sums.t));
     return {
-      phase: this.phase,
-      autoPaused: this.segment?.autoPause.paused ?? false,
-      distanceM: Math.round(this.odometer.metres),
-      settledM: Math.round(this.odometer.metres),
-      inVehicle: false,
-      tooFastForType: false,
-      awaitsFix: false,
-      movedAt: Math.max(this.activeSince, this.strides.at(-1)?.to.t ?? 0),
-      movingMs: this.movingMs,
-      clockAt: this.clockAt,
-      paceSecPerKm: this.pace.currentSecPerKm,
-      lastSplit: this.pace.splitSeconds.map((seconds, index) => ({ km: index + 1, seconds })).at(-1) ?? null,
+      phase,
+      autoPaused,
+      inVehicle: vehicles.inVehicle,
+      tooFastForType: this.tooFast.active && vehicles.doubtedFrom === Infinity,
+      awaitsFix: span.awaitsFix,
+      distanceM: Math.round(tally.sums.metres),
+      settledM: Math.round(tally.metresAt(vehicles.doubtedFrom)),
+      movedAt,
+      movingMs: tally.sums.ms,
+      clockAt: movedAt,
+      paceSecPerKm: phase === 'recording' && !autoPaused ? tally.currentSecPerKm : 0,
+      lastSplit: tally.lastSplit,
       activeMs: this.activeMs,
-      activeSince: this.activeSince,
+      activeSince: timeline.toPhone(span.since),
       signalAt: this.signalAt,
-      sketch: this.trail.sketch,
+      sketch: sketch.segments,
     };
   }
 
+  /** Unlike a reading, this goes over the whole activity. */
   get totals(): Totals {
-    return {
-      startedAt: this.startedAt,
-      endedAt: this.clockAt,
-      distanceM: Math.round(this.odometer.metres),
-      movingSeconds: Math.round(this.movingMs / 1000),
-      elevationGainM: Math.round(this.climb.gainM),
-      splitSeconds: [...this.pace.splitSeconds],
-      route: this.trail.route,
-      strides: [...this.strides],
-      leftOut: [],
-    };
+    const { startedAt } = this;
+    const endedAt = this.phase === 'recording' ? this.timeline.latestAt : this.stoppedAt;
+    const outcome = outcomeOf(
+      this.ledger,
+      this.vehicles.trips,
+      this.tooFast.dropped,
+      (endedAt - startedAt) / 1000,
+    );
+    return { startedAt, endedAt, ...outcome };
   }
 
-  /** Whether a fix could count. Any other changes nothing, and need not be stored. */
+  /** Whether a fix could matter, under any type. Any other changes nothing, and need not be stored. */
   wants(fix: Fix): boolean {
-    return this.phase === 'recording' && isUsable(fix) && fix.t >= this.activeSince && this.jumps.isNew(fix);
+    const listening = this.phase === 'paused' || !this.span.complete;
+    return listening && isUsable(fix) && this.timeline.isNew(fix);
   }
 
   add(entry: Entry): void {
     if ('mark' in entry) return this.mark(entry);
     if (!this.wants(entry)) return;
-    this.signalAt = entry.receivedAt ?? entry.t;
-    for (const trusted of this.jumps.add(entry)) this.measure(trusted);
+    this.signalAt = arrivalOf(entry);
+    this.follow(this.timeline.add(entry));
+    if (this.phase !== 'recording') this.flush();
   }
 
   private mark({ mark, t }: Mark): void {
-    const next = PHASE_AFTER[mark];
-    if (this.phase === next) return;
-    if (this.phase === 'recording') {
-      for (const trusted of this.jumps.close()) this.measure(trusted);
-      this.endSegment(mark === 'interrupt' ? this.clockAt : t);
-      this.activeMs += this.clockAt - this.activeSince;
-    }
-    if (next === 'recording') this.clockAt = this.signalAt = this.activeSince = Math.max(t, this.clockAt);
-    this.phase = next;
+    const wasRecording = this.phase === 'recording';
+    this.phase = PHASE_AFTER[mark];
+    if (mark === 'resume' && !wasRecording) this.resume(t);
+    if (mark !== 'resume' && wasRecording) this.stop(mark === 'interrupt' ? -Infinity : t);
   }
 
-  private measure({ fix, joined }: TrustedFix): void {
-    this.jitter.add(fix, joined);
-    this.climb.add(fix, joined);
-    if (!joined || !this.segment) return this.startSegment(fix);
+  private resume(phoneTime: number): void {
+    this.span = this.span.next(this.timeline.fromPhone(phoneTime));
+    this.speedometer = new Speedometer();
+    this.jumps = new JumpFilter(this.type);
+    this.strides.endSegment();
+    this.signalAt = phoneTime;
+  }
 
-    const movement = this.segment.autoPause.add(fix, this.jitter.metres);
-    this.clockAt = fix.t;
-    if (movement) {
-      this.movingMs += movement.ms;
-      const [from, beforeM] = [this.segment.end, this.odometer.metres];
-      this.segment.end = fix;
-      for (const point of movement.path) {
-        if (this.odometer.add(point, this.jitter.metres)) this.trail.extend(point, this.odometer.metres);
+  private stop(phoneTime: number): void {
+    this.follow(this.timeline.flush());
+    this.stoppedAt = Math.max(this.span.since, this.timeline.fromPhone(phoneTime));
+    this.activeMs += this.stoppedAt - this.span.since;
+    this.span.end(this.stoppedAt);
+    this.flush();
+  }
+
+  /** Settles whatever a stage holds back for fixes that may now never come. */
+  private flush(): void {
+    this.follow(this.timeline.flush());
+    this.measure(this.jumps.flush());
+    for (const stride of this.strides.flush()) this.ledger.add(stride);
+    this.vehicles.close(Math.min(this.stoppedAt, this.timeline.latestAt));
+    this.ledger.leaveOut(this.vehicles.trips.at(-1));
+  }
+
+  private follow(placed: Fix[]): void {
+    for (const fix of placed.flatMap((each) => this.span.add(each, this.gaps.usualMps))) {
+      const sample = this.speedometer.add(fix);
+      if (sample) {
+        this.vehicles.add(sample);
+        this.ledger.leaveOut(this.vehicles.trips.at(-1));
+        this.tooFast.add(sample);
+        this.gaps.learn(sample);
       }
-      this.strides.push({
-        from,
-        to: fix,
-        metres: this.odometer.metres - beforeM,
-        ms: movement.ms,
-        climbM: 0,
-      });
-      this.pace.add({ metres: this.odometer.metres, movingMs: this.movingMs });
+      this.measure(this.jumps.add(fix));
     }
-    if (this.segment.autoPause.paused) this.pace.forgetCurrent();
   }
 
-  private startSegment(fix: Fix): void {
-    this.endSegment(fix.t);
-    this.segment = { autoPause: new AutoPause(fix), end: fix };
-    this.odometer.startSegment(fix);
-    this.trail.startSegment(fix, this.odometer.metres);
+  private measure(fixes: TrustedFix[]): void {
+    for (const trusted of fixes) {
+      this.tooFast.addTrusted(trusted);
+      for (const stride of this.strides.add(trusted)) this.ledger.add(stride);
+    }
   }
-
-  private endSegment(t: number): void {
-    // The clock on screen runs on between fixes, so that time is kept; a longer silence proves no movement.
-    if (!this.segment?.autoPause.paused) this.movingMs += unconfirmedMs(this.clockAt, t);
-    this.clockAt = Math.max(this.clockAt, t);
-    if (this.segment) this.trail.endAt(this.segment.end, this.odometer.metres);
-    this.segment = undefined;
-    this.pace.forgetCurrent();
-  }
-}
-
-/** How much of the time since the last measured fix counts as moving. */
-export function unconfirmedMs(clockAt: number, now: number): number {
-  return Math.min(Math.max(now - clockAt, 0), FIX_LIFETIME_MS);
 }

@@ -1,17 +1,17 @@
-import type { Position, Segments } from '../route';
-import type { Fix } from './fix';
+import { type Position, routeLengthM, type Segments } from '../route';
+import { MIN_SCORING_DISTANCE_M } from '../scoring/flaws';
+import type { Ledger } from './ledger';
+import { isRide } from './ride';
+import { ROUTE_SPACING_M } from './sketch';
+import type { SpeedSample } from './speedometer';
+import type { Stride } from './strides';
+import { Tally } from './tally';
+import type { Trip } from './vehicle';
 
-const ROUTE_SPACING_M = 4;
-
-/** A short piece of the way that counts. It goes on from the one before if it starts when that one ended. */
-export interface Stride {
-  from: Fix;
-  to: Fix;
-  metres: number;
-  /** Moving time. */
-  ms: number;
-  climbM: number;
-}
+/** Less is a jump of the position, and not worth telling. */
+const MIN_LEFT_OUT_M = 100;
+/** At most this much of a bicycle ride is slow enough to pass for running. */
+const SLOW_SHARE_OF_RIDE = 0.25;
 
 /** All the ground that did not count for one reason. */
 export interface LeftOut {
@@ -37,25 +37,48 @@ export interface Totals extends Figures {
 }
 
 export function figuresOf(strides: readonly Stride[]): Figures {
-  const sum = { metres: 0, ms: 0, climbM: 0 };
-  const kilometreSeconds: number[] = [];
-  for (const { metres, ms, climbM } of strides) {
-    // Rounded as the saved distance is, so that 2,000 m always has two splits.
-    while (Math.round(sum.metres + metres) >= 1000 * (kilometreSeconds.length + 1)) {
-      const share = Math.min(1, (1000 * (kilometreSeconds.length + 1) - sum.metres) / metres);
-      kilometreSeconds.push(Math.round((sum.ms + share * ms) / 1000));
-    }
-    sum.metres += metres;
-    sum.ms += ms;
-    sum.climbM += climbM;
-  }
+  const tally = new Tally();
+  for (const stride of strides) tally.add(stride);
   return {
-    distanceM: Math.round(sum.metres),
-    movingSeconds: Math.round(sum.ms / 1000),
-    elevationGainM: Math.round(sum.climbM),
-    splitSeconds: kilometreSeconds.map((second, index) => second - (kilometreSeconds[index - 1] ?? 0)),
+    distanceM: Math.round(tally.sums.metres),
+    movingSeconds: Math.round(tally.sums.ms / 1000),
+    elevationGainM: Math.round(tally.sums.climbM),
+    splitSeconds: tally.splitSeconds,
     route: routeOf(strides),
-    strides,
+    strides: [...strides],
+  };
+}
+
+/** What counts and what does not. A ride is kept whole, so that scoring sees it and its slow parts earn nothing. */
+export function outcomeOf(
+  ledger: Ledger,
+  trips: readonly Trip[],
+  tooFast: readonly SpeedSample[],
+  elapsedSeconds: number,
+): Figures & Pick<Totals, 'leftOut'> {
+  const onFoot = figuresOf(ledger.onFoot);
+  const whole = trips.length > 0 ? figuresOf(ledger.all) : onFoot;
+  const boarded = trips.every((trip) => trip.boarded);
+  const neverOnFoot =
+    onFoot.distanceM < (boarded ? MIN_SCORING_DISTANCE_M : SLOW_SHARE_OF_RIDE * whole.distanceM);
+  if (neverOnFoot && isRide(whole, elapsedSeconds)) return { ...whole, leftOut: [] };
+
+  const driven = trips.map(({ from, to }) => ({
+    metres: to.groundM - from.groundM,
+    seconds: (to.t - from.t) / 1000,
+  }));
+  const outpaced = tooFast
+    .filter(({ toAt }) => !trips.some(({ from, to }) => toAt > from.t && toAt <= to.t))
+    .map(({ speedMps, seconds }) => ({ metres: speedMps * seconds, seconds }));
+  const leftOut = [summed('vehicle', driven), summed('too_fast_for_type', outpaced)];
+  return { ...onFoot, leftOut: leftOut.filter(({ distanceM }) => distanceM >= MIN_LEFT_OUT_M) };
+}
+
+function summed(reason: LeftOut['reason'], stretches: { metres: number; seconds: number }[]): LeftOut {
+  return {
+    reason,
+    distanceM: Math.round(stretches.reduce((sum, { metres }) => sum + metres, 0)),
+    seconds: Math.round(stretches.reduce((sum, { seconds }) => sum + seconds, 0)),
   };
 }
 
@@ -69,5 +92,5 @@ function routeOf(strides: readonly Stride[]): Segments {
     segments.at(-1)?.push({ lat: to.lat, lon: to.lon });
     undrawnM = 0;
   });
-  return segments;
+  return segments.filter((segment) => segment.length > 2 || routeLengthM([segment]) >= ROUTE_SPACING_M);
 }

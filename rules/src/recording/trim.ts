@@ -1,5 +1,6 @@
 import { between } from './fix';
-import { figuresOf, type Stride, type Totals } from './totals';
+import type { Stride } from './strides';
+import { figuresOf, type Totals } from './totals';
 
 /** Metres of the measured distance to cut off each end. */
 export interface Trim {

@@ -6,6 +6,11 @@ import { factsOf } from './flaws';
 const NOW_MS = Date.parse('2027-01-10T20:00:00Z');
 const startedAt = '2027-01-10T08:00:00Z';
 const threeKmRoute = uploadOf({ startedAt, distanceM: 3000 }).polyline;
+const steady = (km: number, secondsPerKm: number) => ({
+  distanceM: 1000 * km,
+  movingSeconds: km * secondsPerKm,
+  splitSeconds: Array<number>(km).fill(secondsPerKm),
+});
 
 test.each<[string, Partial<ActivityUpload>, string | null]>([
   ['499 m', { distanceM: 499 }, 'too_short'],
@@ -19,6 +24,18 @@ test.each<[string, Partial<ActivityUpload>, string | null]>([
   ['two fast kilometres in a row', { splitSeconds: [600, 142, 142] }, 'too_fast'],
   ['two just under 7 m/s', { splitSeconds: [600, 143, 143] }, null],
   ['a ride with its splits left out', { movingSeconds: 400, splitSeconds: [] }, 'too_fast'],
+  ['sprints with long rests', { splitSeconds: [138, 138], endedAt: '2027-01-10T09:00:00Z' }, null],
+  ['a ride with a long rest', { splitSeconds: [110, 110], endedAt: '2027-01-10T09:00:00Z' }, 'too_fast'],
+  ['5 km in 14:30', steady(5, 174), null],
+  ['a marathon at 2:15 pace', steady(42, 192), null],
+  ['12 km at 24 km/h', steady(12, 150), 'too_fast'],
+  ['30 km at 22 km/h', steady(30, 163), 'too_fast'],
+  ['100 km at 20 km/h', steady(100, 180), 'too_fast'],
+  [
+    'a ride, then a long walk',
+    { ...steady(35, 250), splitSeconds: [...steady(30, 160).splitSeconds, 790, 790, 790, 790, 790] },
+    'too_fast',
+  ],
   ['a route a little short', { polyline: threeKmRoute }, null],
   ['a route far too short', { distanceM: 4000, polyline: threeKmRoute }, 'inconsistent'],
   ['the same at a slow climb', { distanceM: 4000, movingSeconds: 6000, polyline: threeKmRoute }, null],

@@ -1,25 +1,18 @@
 import type { ActivityUpload, Flaw } from '../contract/activities';
 import type { ScoringFacts } from '../contract/points';
+import { isRide } from '../recording/ride';
 import { decodeRoute, routeLengthM, type Segments } from '../route';
 
 export const MIN_SCORING_DISTANCE_M = 500;
 export const MAX_SCORING_SECONDS = 6 * 3600;
 
 export const CLOCK_ERROR_MS = 15 * 60_000;
-/** About the world record for two kilometres. */
-const RIDE_SPEED_MPS = 7;
-const RIDE_DISTANCE_M = 2000;
 /** The recorder drops anything faster, so no recording can average it. */
 const IMPOSSIBLE_SPEED_MPS = 12;
 const TIME_SLACK_SECONDS = 60;
 
-function isRide({ distanceM, movingSeconds, splitSeconds }: ActivityUpload): boolean {
-  const fast = splitSeconds.map((seconds) => seconds * RIDE_SPEED_MPS < 1000);
-  return (
-    fast.some((isFast, index) => isFast && fast[index + 1]) ||
-    (distanceM >= RIDE_DISTANCE_M && distanceM > movingSeconds * RIDE_SPEED_MPS)
-  );
-}
+const elapsedSeconds = ({ startedAt, endedAt }: ActivityUpload) =>
+  (Date.parse(endedAt) - Date.parse(startedAt)) / 1000;
 
 /**
  * A stored route keeps a point every few metres, so it is a little shorter than the distance measured along it.
@@ -31,9 +24,8 @@ function longestDistanceM(routeM: number, movingSeconds: number): number {
 
 /** Only a claim of too much is a contradiction: claiming too little gains nothing. */
 function contradictsItself(upload: ActivityUpload, route: Segments): boolean {
-  const elapsedSeconds = (Date.parse(upload.endedAt) - Date.parse(upload.startedAt)) / 1000;
   return (
-    upload.movingSeconds > elapsedSeconds + TIME_SLACK_SECONDS ||
+    upload.movingSeconds > elapsedSeconds(upload) + TIME_SLACK_SECONDS ||
     upload.distanceM > upload.movingSeconds * IMPOSSIBLE_SPEED_MPS ||
     upload.distanceM > longestDistanceM(routeLengthM(route), upload.movingSeconds)
   );
@@ -45,7 +37,7 @@ function flawOf(upload: ActivityUpload, route: Segments, receivedAtMs: number): 
   if (upload.movingSeconds > MAX_SCORING_SECONDS) return 'too_long';
   if (Date.parse(upload.startedAt) > receivedAtMs + CLOCK_ERROR_MS) return 'future';
   if (contradictsItself(upload, route)) return 'inconsistent';
-  return isRide(upload) ? 'too_fast' : null;
+  return isRide(upload, elapsedSeconds(upload)) ? 'too_fast' : null;
 }
 
 /** All that scoring needs to remember of an upload. */
