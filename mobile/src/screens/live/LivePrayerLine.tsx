@@ -18,12 +18,14 @@ function PrayerLine({ position }: { position: Position | null }) {
   if (!status) return null;
   const { name, at, inMin } = status.underWay ?? status.next;
   const words = { prayer: t(`reminders.prayers.${name}`), time: format.time(at), left: spanOf(inMin * 60) };
+  // Tarawih's window opens with Isha's, so it has no time of its own to show.
+  const begun = name === 'tarawih' ? 'reminders.soon.underWay' : 'reminders.soon.begun';
   const isNear = inMin <= status.bufferMin;
   return (
     <Row testID="live-prayer" gap="sm" justify="center">
       <Icon name={isNear ? 'moon' : 'moon-outline'} size={20} tone="good" />
       <AppText variant="heading" tone={isNear ? 'good' : 'text'} style={{ flexShrink: 1 }}>
-        {t(status.underWay ? 'live.prayerBegun' : 'live.prayerNext', words)}
+        {t(status.underWay ? begun : 'live.prayerNext', words)}
       </AppText>
     </Row>
   );

@@ -1,6 +1,4 @@
 import { getScoringBasis } from '@charity/rules/contract/points';
-import { hashKey } from '@tanstack/react-query';
-import { SCORING_BASIS_KEY } from '../../queries/points';
 import { cachePersister } from '../cachePersister';
 import type { RecordingSnapshot } from '../recording/recording';
 import { readStoredAccountId } from '../session';
@@ -29,9 +27,9 @@ export async function readLivePoints(recording: RecordingSnapshot): Promise<numb
     cachePersister(accountId).restoreClient(),
     loadQueue(accountId),
   ]);
-  const cached = cache?.clientState.queries.find(({ queryHash }) => queryHash === hashKey(SCORING_BASIS_KEY));
-  return livePoints(recording, {
-    changes,
-    basis: getScoringBasis.response.safeParse(cached?.state.data).data,
-  });
+  // Found by its shape, since query keys belong to the screens' side.
+  const basis = cache?.clientState.queries
+    .map(({ state }) => getScoringBasis.response.safeParse(state.data).data)
+    .find(Boolean);
+  return livePoints(recording, { changes, basis });
 }
