@@ -76,6 +76,7 @@ backOfficeTest(
 
     await openAs(pest);
     await expect(page.getByRole('alert')).toContainText(/suspended.*Insulting others/s);
+    await expectAccessible(page);
   },
 );
 

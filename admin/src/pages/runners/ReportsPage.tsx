@@ -31,7 +31,6 @@ function ReportRow({ report, isOpen }: { report: Report; isOpen: boolean }) {
   const { id, user, reporter, activity, note } = report;
   return (
     <li className="row">
-      <RunnerPhoto user={user} />
       <div className="grow stack tight">
         <div className="line">
           <strong>
@@ -55,18 +54,21 @@ function ReportRow({ report, isOpen }: { report: Report; isOpen: boolean }) {
         <p className="second small">
           {formatInstant(report.createdAt)} · from <bdi>{reporter.displayName}</bdi>
         </p>
+        <div className="actions">
+          <LinkButton to={`/runners/${user.id}`}>Open the account</LinkButton>
+          {isOpen && (
+            <ConfirmButton
+              look="quiet"
+              label="Close the report"
+              question="Close this report?"
+              action={() => call(closeReport, { params: { id } }).then(() => reread(listReports))}
+            >
+              <p>It moves to the closed reports. Neither member is told.</p>
+            </ConfirmButton>
+          )}
+        </div>
       </div>
-      <LinkButton to={`/runners/${user.id}`}>Open the account</LinkButton>
-      {isOpen && (
-        <ConfirmButton
-          look="quiet"
-          label="Close the report"
-          question="Close this report?"
-          action={() => call(closeReport, { params: { id } }).then(() => reread(listReports))}
-        >
-          <p>It moves to the closed reports. Neither member is told.</p>
-        </ConfirmButton>
-      )}
+      <RunnerPhoto user={user} />
     </li>
   );
 }

@@ -1,5 +1,6 @@
 import { signInWithApple } from '@charity/rules/contract/auth';
 import { getMe } from '@charity/rules/contract/me';
+import { getFeatures } from '@charity/rules/contract/server';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Apple from 'expo-apple-authentication';
 import * as SecureStore from 'expo-secure-store';
@@ -73,9 +74,10 @@ test("Apple gets the nonce's hash and the server the nonce; backing out is no er
 });
 
 test("Apple's button shows on iOS alone, where the server takes Apple's tokens", async () => {
+  const features = await api(getFeatures);
   jest
     .spyOn(globalThis, 'fetch')
-    .mockImplementation(async () => Response.json({ appleSignIn: true, sampleData: true }));
+    .mockImplementation(async () => Response.json({ ...features, appleSignIn: true, sampleData: true }));
   launchApp();
   await screen.findByText(/sample community/);
   expect(screen.queryAllByTestId('apple-sign-in')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
@@ -130,5 +132,7 @@ test('a session, preferences and cache stored by release 1.0 open offline', asyn
   cutNetwork();
   launchApp();
   expect(await screen.findByTestId('month-points')).toHaveTextContent('851');
+  fireEvent.press(screen.getByLabelText('Classements'));
+  await tap('Maisons', 'radio');
   expect(screen.getByTestId('share-water')).toHaveTextContent('33,34 %');
 });
