@@ -1,6 +1,7 @@
 import * as calls from '@charity/rules/contract/fund';
 import { proofViewerPath } from '@charity/rules/contract/proofFiles';
 import { readFile } from 'node:fs/promises';
+import { keepProof } from '../backend/src/services/proofs/proofs';
 import {
   PAGE_COLOURS,
   PHOTO_COLOURS,
@@ -13,10 +14,13 @@ import { expectAccessibleEverywhere, expectDrawn, link, test as base } from './s
 import { button, expect } from './support/test';
 
 const test = base.extend({
-  /** Publishes a file as a proof, and returns its public path. */
-  publish: ({ operator, december }, provide) =>
+  /** Publishes a file uncleaned, as release 1.0 did, and returns its public path. */
+  publish: ({ server, december }, provide) =>
     provide(async (bytes, fileName) => {
-      const { sha256 } = await uploadFile(operator, bytes, fileName);
+      const mediaType = fileName.endsWith('.pdf') ? 'application/pdf' : 'image/jpeg';
+      const { sha256 } = await server.db.transaction((tx) =>
+        keepProof(tx, { bytes, mediaType }, server.clock.now()),
+      );
       await december.close();
       await december.pay('water', '1', { proofs: [{ sha256, fileName }] });
       await december.payInFull();

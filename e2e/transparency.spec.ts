@@ -1,34 +1,9 @@
-import { saveActivity } from '@charity/rules/contract/activities';
 import * as fund from '@charity/rules/contract/fund';
 import { takeDownProof } from '@charity/rules/contract/proofs';
-import { uploadOf } from '@charity/rules/testing/uploads';
 import { readFile } from 'node:fs/promises';
-import { samplePdf } from '../backend/src/services/proofs/testing/proofSamples';
-import { saveSettings, treasurerOf, uploadFile } from '../backend/src/testing/treasurer';
 import { expectAccessible } from './support/access';
+import { publishDecember, viewerOf } from './support/donations';
 import { button, cutNetwork, expect, shown, test } from './support/test';
-
-/** A pool of €1,252.94, split 835.29 to Water and 417.65 to the Orphans, of which `orphanPaid` is paid. */
-async function publishDecember(server, orphanPaid = '417.65') {
-  const operator = await server.signUpOperator();
-  const runner = await server.signUp();
-  const other = await server.signUp({ houseId: 'orphan' });
-  await runner.call(saveActivity, {
-    body: uploadOf({ startedAt: '2026-12-10T08:00:00Z', distanceM: 10_000 }),
-  });
-  await other.call(saveActivity, { body: uploadOf({ startedAt: '2026-12-11T08:00:00Z', distanceM: 5000 }) });
-  await saveSettings(operator);
-  const treasurer = treasurerOf(operator, '2026-12');
-  await treasurer.close();
-  const { sha256 } = await uploadFile(operator, await samplePdf(2));
-  await treasurer.pay('water', '835.29', { proofs: [{ sha256, fileName: 'advice.pdf' }] });
-  await treasurer.pay('orphan', orphanPaid);
-  await treasurer.step(fund.saveNotes, { differenceReasons: { orphan: 'The bank capped the transfer.' } });
-  await treasurer.step(fund.publishMonth);
-  return { operator, runner, treasurer, sha256 };
-}
-
-const viewerOf = (page) => page.frameLocator('iframe[title="Proof of payment"]');
 
 test("a stranger follows a month's link from the points to the receipt", async ({ page, server }) => {
   await publishDecember(server);
@@ -72,6 +47,9 @@ test('the list has this month without money, and says which months are not publi
   page,
   server,
 }) => {
+  server.setTime('2026-12-01T12:00:00Z');
+  await server.signUp();
+  server.setTime('2027-01-15T12:00:00Z');
   await page.goto('/app/transparency');
   await expect(shown(page, 'No donations published yet')).toBeVisible();
   await expect(page.getByTestId('month-2026-12')).toContainText('Nothing published for this month yet');
@@ -123,6 +101,8 @@ test('a shortfall, a late payment, a correction and a take-down all stay in view
   await expectAccessible(page);
   await button(page, 'Open proof 1 of the Water House (taken down)').click();
   await expect(shown(page, 'It showed an account number.')).toBeVisible();
+  await page.goto('/app/transparency');
+  await expect(button(page, '1 proof for the Water House, December 2026')).toBeVisible();
 });
 
 test('the app says so when what it is sent does not add up', async ({ page, server }) => {
