@@ -50,7 +50,8 @@ const PLAIN: Record<string, string> = {
 /** Lower-case words without accents or punctuation, and with "St" spelt out. */
 export function foldedWords(text: string): string[] {
   const lower = text.toLowerCase();
-  // Most names are plain ASCII, and normalising 25,000 of them is slow on a phone.
+  // Most names are plain ASCII, many one word, and normalising them all is slow on a phone.
+  if (/^[a-z]+$/.test(lower)) return [lower];
   const plain = /^[ -~]*$/.test(lower)
     ? lower
     : lower

@@ -3,7 +3,7 @@ import { dateOfDay, dayOfDate } from '../clock';
 import { MINUTE_MS } from '../zones';
 import { byPrayer, PRAYERS } from './convention';
 import { conventionIn } from './localConvention';
-import { correctionsOn, dayWorthTyping, hasSeasonChanged } from './mosque';
+import { createCorrections, dayWorthTyping, hasSeasonChanged } from './mosque';
 import { runnerIn, tableRow } from './testing/places';
 import { createTimetable, observerAt } from './timetable';
 import { readTypedTimes, unusualTimes } from './typedTimes';
@@ -61,7 +61,7 @@ describe('what is left over', () => {
       leftOverMin: { ...byPrayer(() => 0), isha },
     })),
   });
-  const ishaOn = (mosque, dates) => dates.map((date) => correctionsOn(mosque, dayOfDate(date), 0).isha);
+  const ishaOn = (mosque, dates) => dates.map((date) => createCorrections(mosque, 0)(dayOfDate(date)).isha);
 
   test('runs in a straight line between typed days, round the year and into the next', () => {
     const mosque = mosqueWith({ '2027-01-01': 0, '2027-07-02': 40 });

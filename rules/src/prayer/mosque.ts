@@ -37,30 +37,34 @@ export function changeMosque(mosques: Mosque[], place: Place, change: (mosque: M
 }
 
 /** How far on in the year `to` lies from `from`, whichever years they are in. */
-const daysOn = (from: Day, to: Day) => (((to - from) % YEAR_DAYS) + YEAR_DAYS) % YEAR_DAYS;
+const daysOn = (from: Day, to: Day) => to - from - YEAR_DAYS * Math.floor((to - from) / YEAR_DAYS);
 
 const daysFromTyped = ({ days }: Mosque, day: Day) =>
   Math.min(...days.flatMap((typed) => [daysOn(typed.day, day), daysOn(day, typed.day)]));
 
 /** What the convention left over, in a straight line between the typed days either side in the year. */
-function leftOverOn({ days }: Mosque, day: Day, hijriShiftDays: number): (prayer: Prayer) => number {
-  if (days.length === 0) return () => 0;
-  // Mosques move Fajr and Isha for Ramadan alone, and Ramadan moves through the seasons.
-  const fasting = isRamadan(day, hijriShiftDays);
-  const alike = days.filter((typed) => isRamadan(typed.day, hijriShiftDays) === fasting);
-  const known = alike.length > 0 ? alike : days;
-  const before = known.reduce((a, b) => (daysOn(b.day, day) < daysOn(a.day, day) ? b : a));
-  const after = known.reduce((a, b) => (daysOn(day, b.day) < daysOn(day, a.day) ? b : a));
-  const share = before === after ? 0 : daysOn(before.day, day) / daysOn(before.day, after.day);
+function leftOverOn(days: Mosque['days'], day: Day): (prayer: Prayer) => number {
+  const sinceEach = days.map((typed) => daysOn(typed.day, day));
+  const [least, most] = [Math.min(...sinceEach), Math.max(...sinceEach)];
+  const [before, after] = [days[sinceEach.indexOf(least)], days[sinceEach.indexOf(most)]];
+  if (!before || !after) return () => 0;
+  const share = least / (least + YEAR_DAYS - most);
   return (prayer) => Math.round((1 - share) * before.leftOverMin[prayer] + share * after.leftOverMin[prayer]);
 }
 
-/** The minutes to add to each of a day's computed prayers. */
-export function correctionsOn(mosque: Mosque, day: Day, hijriShiftDays: number): Record<Prayer, number> {
-  const leftOver = leftOverOn(mosque, day, hijriShiftDays);
-  return byPrayer((prayer) =>
-    Math.max(-MAX_CORRECTION_MIN, Math.min(MAX_CORRECTION_MIN, leftOver(prayer) + mosque.offsetsMin[prayer])),
-  );
+/** Gives the minutes to add to each of a day's computed prayers. */
+export function createCorrections({ days, offsetsMin }: Mosque, hijriShiftDays: number) {
+  // Mosques move Fajr and Isha for Ramadan alone, and Ramadan moves through the seasons.
+  const fasting = days.filter(({ day }) => isRamadan(day, hijriShiftDays));
+  const ordinary = days.filter((typed) => !fasting.includes(typed));
+  const hasBoth = fasting.length > 0 && ordinary.length > 0;
+  const daysLike = (day: Day) => (isRamadan(day, hijriShiftDays) ? fasting : ordinary);
+  return (day: Day): Record<Prayer, number> => {
+    const leftOver = leftOverOn(hasBoth ? daysLike(day) : days, day);
+    return byPrayer((prayer) =>
+      Math.max(-MAX_CORRECTION_MIN, Math.min(MAX_CORRECTION_MIN, leftOver(prayer) + offsetsMin[prayer])),
+    );
+  };
 }
 
 /** The day of the coming year that the typed ones say least about. Null once every season has one. */

@@ -1,6 +1,6 @@
 import type { Day, Zone } from '../clock';
 import { DAY_MS, MINUTE_MS } from '../zones';
-import { PRAYERS, type Convention, type Twilight } from './convention';
+import { type Convention, type Twilight } from './convention';
 import { isRamadan } from './hijri';
 import type { Coordinates } from './settings';
 import { DIYANET_NIGHT_SHARES, sunTimes, type SunTimes } from './sunTimes';
@@ -16,10 +16,21 @@ export interface PrayerDay extends SunTimes {
   ramadanIsha: boolean;
 }
 
-const EVENTS = [...PRAYERS, 'sunrise'] as const;
 const SHORTEST_MS = 300 * MINUTE_MS;
 
 const isDiyanet = (twilight: Twilight) => twilight.kind === 'angle' && twilight.rule === 'diyanet';
+
+function withMargins(times: SunTimes['times'], marginsMin: Convention['marginsMin'] = {}): SunTimes['times'] {
+  const { fajr = 0, sunrise = 0, dhuhr = 0, asr = 0, maghrib = 0, isha = 0 } = marginsMin;
+  return {
+    fajr: times.fajr + fajr * MINUTE_MS,
+    sunrise: times.sunrise + sunrise * MINUTE_MS,
+    dhuhr: times.dhuhr + dhuhr * MINUTE_MS,
+    asr: times.asr + asr * MINUTE_MS,
+    maghrib: times.maghrib + maghrib * MINUTE_MS,
+    isha: times.isha + isha * MINUTE_MS,
+  };
+}
 
 /** Diyanet lets neither the day nor the night be shorter than five hours, which matters from 60° north. */
 function keepFiveHours(times: SunTimes['times']): void {
@@ -37,12 +48,13 @@ function keepFiveHours(times: SunTimes['times']): void {
 /** One day of the table that a convention gives. */
 export function prayerDay(day: Day, observer: Observer, convention: Convention): PrayerDay {
   const { fajr, isha, marginsMin } = convention;
-  const { times, estimated } = sunTimes(day, observer, observer.zone, convention);
+  const sun = sunTimes(day, observer, observer.zone, convention);
+  const { estimated } = sun;
   // adhan is seasonal at both ends of the night or at neither.
   if (fajr.kind !== 'minutes' && (fajr.kind === 'seasonal') !== (isha.kind === 'seasonal')) {
-    times.fajr = sunTimes(day, observer, observer.zone, { ...convention, isha: fajr }).times.fajr;
+    sun.times.fajr = sunTimes(day, observer, observer.zone, { ...convention, isha: fajr }).times.fajr;
   }
-  for (const event of EVENTS) times[event] += (marginsMin?.[event] ?? 0) * MINUTE_MS;
+  const times = withMargins(sun.times, marginsMin);
   if (isDiyanet(fajr) && isDiyanet(isha)) keepFiveHours(times);
 
   if (fajr.kind === 'minutes') times.fajr = times.sunrise - fajr.minutes * MINUTE_MS;

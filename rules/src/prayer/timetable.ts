@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../zones';
 import { PRAYERS } from './convention';
 import { isRamadan } from './hijri';
 import { conventionIn, countryOf } from './localConvention';
-import { correctionsOn, mosqueAt } from './mosque';
+import { createCorrections, mosqueAt } from './mosque';
 import { prayerDay, type Observer, type PrayerDay } from './prayerDay';
 import type { Place, ReminderSettings } from './settings';
 import type { PrayerWindow } from './windows';
@@ -56,11 +56,12 @@ export function createTimetable(place: Place, zone: Zone, settings: ReminderSett
   const mosque = mosqueAt(settings.mosques, place);
   const observer = observerAt(place, zone, settings);
   const convention = mosque?.convention ?? conventionIn(countryOf(place), settings);
+  const correctionsOn = mosque && createCorrections(mosque, settings.hijriShiftDays);
 
   function compute(day: Day): TimetableDay {
     const { times, estimated, ramadanIsha } = prayerDay(day, observer, convention);
-    if (mosque) {
-      const correctionsMin = correctionsOn(mosque, day, settings.hijriShiftDays);
+    if (correctionsOn) {
+      const correctionsMin = correctionsOn(day);
       for (const prayer of PRAYERS) times[prayer] += correctionsMin[prayer] * MINUTE_MS;
     }
     return { times, estimated, ramadanIsha, windows: windowsOn(day, times, zone, settings) };

@@ -22,7 +22,9 @@ export const overlaps = (at: number, runMs: number, { start, end }: PrayerWindow
 /** The first time from `wanted` on at which a run of `runMs` meets no window. */
 export function moveLater(wanted: number, runMs: number, windows: PrayerWindow[]): Move {
   const move: Move = { at: wanted, movedBy: [] };
-  for (const window of [...windows].sort((a, b) => a.start - b.start || a.end - b.end)) {
+  for (const window of windows
+    .filter(({ end }) => end > wanted)
+    .sort((a, b) => a.start - b.start || a.end - b.end)) {
     // The chosen time counts as inside on a window's first minute; a time already moved stops at a join.
     const onFirstMinute = move.at === wanted && wanted === window.start && wanted < window.end;
     if (onFirstMinute || overlaps(move.at, runMs, window)) {
