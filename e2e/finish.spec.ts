@@ -1,7 +1,6 @@
 import { listActivities } from '@charity/rules/contract/activities';
 import { updateMe } from '@charity/rules/contract/me';
 import { setPointConfig } from '@charity/rules/contract/pointsAdmin';
-import { course } from '@charity/rules/recording/testing/courses';
 import { DEFAULT_POINT_CONFIG } from '@charity/rules/scoring/config';
 import { readFile } from 'node:fs/promises';
 import { expectAccessible } from './support/access';

@@ -3,14 +3,7 @@ import { reportEntitlement } from '@charity/rules/contract/plans';
 import { course } from '../rules/src/recording/testing/courses';
 import { expectAccessible } from './support/access';
 import { part, saveAndSync } from './support/activities';
-import {
-  finishRecording,
-  installGps,
-  playFixes,
-  recordTrack,
-  startRecording,
-  straightCourse,
-} from './support/gps';
+import { finishRecording, installGps, playFixes, startRecording, straightCourse } from './support/gps';
 import { button, expect, shown, test } from './support/test';
 
 /** Saves, and gives all the member's activities as the server holds them. */

@@ -8,8 +8,12 @@ import { once } from 'node:events';
 /** The product as `npm start` serves it: its own process, the real clock, and a new database on disk. */
 export const test = base.extend({
   product: async ({ playwright }, provide, testInfo) => {
-    const { PATH, HOME } = process.env;
-    const env = { PATH, HOME, PORT: '0', DATA_DIR: testInfo.outputPath('data') };
+    const env = {
+      PATH: process.env.PATH,
+      HOME: process.env.HOME,
+      PORT: '0',
+      DATA_DIR: testInfo.outputPath('data'),
+    };
     const child = spawn('npm', ['start'], { env, detached: true });
     const closed = once(child, 'close');
     let output = '';

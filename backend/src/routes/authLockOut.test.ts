@@ -22,7 +22,7 @@ const wouldOpen = async (email: string, code: string) =>
   (await thenUndo(server, () => verify(email, code))) === 200;
 const guess = (email: string) => verify(email, server.codes.get(email) === '000000' ? '000001' : '000000');
 
-async function useUpTries(email: string) {
+async function exhaustTries(email: string) {
   for (let tries = 0; tries < 5; tries++) await guess(email);
   await verify(email, '0'.repeat(20));
 }
@@ -32,7 +32,7 @@ test('while a stranger asks for every code and uses up its tries, the newest ema
   for (let round = 0; round < 12; round++) {
     const beingTyped = server.longCodes.get(email);
     const { resendAt } = await ask(email);
-    await useUpTries(email);
+    await exhaustTries(email);
     expect(await wouldOpen(email, server.codes.get(email))).toBe(false);
     expect(await wouldOpen(email, server.longCodes.get(email))).toBe(true);
     if (beingTyped) expect(await wouldOpen(email, beingTyped)).toBe(true);
@@ -70,7 +70,7 @@ test("guesses at a code whose email fails neither delay the owner's next one nor
   const email = 'bounced@example.com';
   vi.spyOn(server.ctx.mailer, 'sendCode').mockImplementationOnce(async (_, code) => {
     server.codes.set(email, code);
-    await useUpTries(email);
+    await exhaustTries(email);
     throw new Error('The mail server is down.');
   });
   expect(await statusOf(ask(email))).toBe(503);

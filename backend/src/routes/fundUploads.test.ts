@@ -1,4 +1,3 @@
-import * as calls from '@charity/rules/contract/fund';
 import { uploadProof } from '@charity/rules/contract/proofs';
 import { MAX_PROOF_BYTES } from '@charity/rules/contract/proofFiles';
 import { afterAll, beforeAll, expect, test } from 'vitest';

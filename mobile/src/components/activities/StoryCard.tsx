@@ -7,7 +7,6 @@ import { useFormat } from '../../i18n/useFormat';
 import { DARK, tint } from '../../theme/palettes';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { RADIUS, SPACE } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Stack';
 import { HouseEmblem } from '../house/HouseEmblem';
 import { RouteOutline } from '../map/RouteOutline';
