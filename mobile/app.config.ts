@@ -36,7 +36,7 @@ const config: ExpoConfig = {
   name: 'Charity Run',
   slug: 'charity-running-tracker',
   scheme: 'charityrun',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

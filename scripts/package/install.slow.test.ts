@@ -1,6 +1,7 @@
 import { listActivities, saveActivity } from '@charity/rules/contract/activities';
 import { getLeaderboard } from '@charity/rules/contract/leaderboards';
 import { setAvatar } from '@charity/rules/contract/me';
+import { uploadProof } from '@charity/rules/contract/proofs';
 import { uploadOf } from '@charity/rules/testing/uploads';
 import { execFile } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
@@ -8,6 +9,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
+import { samplePdf } from '../../backend/src/services/proofs/testing/proofSamples';
 import { httpClient, launch, scratchFolder, startProcess } from '../../backend/src/testing/process';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -52,6 +54,12 @@ test('the tarball installs outside the checkout, with no build step, and does th
   expect(houses).toContainEqual({ houseId: 'water', points: 32, share: 1 });
   const imageBase64 = readFileSync(join(ROOT, 'mobile/assets/icon.png'), 'base64');
   expect((await call(setAvatar, { body: { imageBase64 } })).avatarUrl).toMatch(/^\/avatars\//);
+  // PDFs are drawn by a program of their own, which must have been packed too.
+  const form = new FormData();
+  form.set('file', new Blob([await samplePdf()]), 'receipt.pdf');
+  const headers = { authorization: `Bearer ${await server.signUp('admin@example.com')}` };
+  const proof = await fetch(server.address + uploadProof.path, { method: 'POST', headers, body: form });
+  expect(await proof.json()).toMatchObject({ mediaType: 'application/pdf' });
   expect((await run(['verify-donations', server.address])).code).toBe(0);
   expect((await server.stop()).code).toBe(0);
 

@@ -109,8 +109,8 @@ test.each(EVERY_ROUTE)(
         if (route.startsWith('GET')) return;
         const after = await readAllTables(server.ctx.db);
         if (statusCode >= 400) expect(after).toEqual(before);
-        // The owner's block goes with the account that it was against.
-        else if (role !== 'blocked' || route !== 'DELETE /me')
+        // The owner's block or friendship goes with the account on its other side.
+        else if (![blocked, suspended].includes(caller) || route !== 'DELETE /me')
           expect(rowsOfOwner(after)).toEqual(rowsOfOwner(before));
       });
     }

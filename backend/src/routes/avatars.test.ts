@@ -40,6 +40,21 @@ test('a photo is turned upright, made small, and loses its location', async () =
   expect(blue).toBeGreaterThan(red);
 });
 
+test("one member's flood of large uploads neither fills the queue nor comes before another's photo", async () => {
+  const flooder = await server.signUp();
+  const junk = { body: { imageBase64: Buffer.alloc(2 ** 20).toString('base64') } };
+  const photo = await picture(700, 700).png({ compressionLevel: 0 }).toBuffer();
+  const refusals = [];
+  const flood = Array.from({ length: 70 }, () =>
+    flooder.call(setAvatar, junk).catch(({ status }) => refusals.push(status)),
+  );
+
+  expect((await upload(photo)).avatarUrl).toMatch(/^\/avatars\//);
+  expect(refusals.length).toBeLessThan(10);
+  await Promise.all(flood);
+  expect(refusals).toEqual(Array(70).fill(400));
+});
+
 test('a new avatar has a new address, and the old one is gone', async () => {
   const first = await upload(await picture().webp().toBuffer());
   const imageBase64 = `data:image/png;base64,${(await picture().png().toBuffer()).toString('base64')}`;

@@ -1,8 +1,8 @@
-import { Mutex } from 'async-mutex';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { finished } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 import { heavyWorkQueue } from '../core/heavyWork';
+import { turnsByKey } from '../core/turnsByKey';
 
 /** The app shrinks a photo to well under this, so its uploads never wait here. */
 const LARGE_BODY_BYTES = 2 ** 20;
@@ -10,7 +10,7 @@ const LARGE_BODY_BYTES = 2 ** 20;
 const LONGEST_TURN_MS = 10_000;
 
 const inTurn = heavyWorkQueue(64);
-const senders = new Map<string | undefined, Mutex>();
+const inTurnOf = turnsByKey<string | undefined>();
 
 /**
  * A JSON body takes several times its size in memory, so a large one is left unread until the last is answered.
@@ -18,20 +18,14 @@ const senders = new Map<string | undefined, Mutex>();
  */
 export function oneLargeBodyAtATime(request: FastifyRequest, reply: FastifyReply): Promise<void> {
   if (Number(request.headers['content-length']) <= LARGE_BODY_BYTES) return Promise.resolve();
-  const senderId = request.caller?.id;
-  const sender = senders.get(senderId) ?? new Mutex();
-  senders.set(senderId, sender);
   const answered = new Promise((resolve) => finished(reply.raw, resolve));
   return new Promise((startReading, refuse) => {
-    sender
-      .runExclusive(async () => {
-        await inTurn(() => {
-          startReading();
-          return Promise.race([answered, setTimeout(LONGEST_TURN_MS, undefined, { ref: false })]);
-        });
-        await answered;
-      })
-      .catch(refuse)
-      .finally(() => sender.isLocked() || senders.delete(senderId));
+    inTurnOf(request.caller?.id, async () => {
+      await inTurn(() => {
+        startReading();
+        return Promise.race([answered, setTimeout(LONGEST_TURN_MS, undefined, { ref: false })]);
+      });
+      await answered;
+    }).catch(refuse);
   });
 }

@@ -6,11 +6,12 @@ import { progressWith, progressWithout } from '@charity/rules/progress';
 import { decodeRoute, routeThumbnail } from '@charity/rules/route';
 import { housePointsWith } from '@charity/rules/scoring/share';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { SCORING_BASIS_KEY } from '../services/storedBasis';
 import { factsOfLine, newestFirst } from '../services/sync/localView';
 import { ACTIVITIES_KEY, activityQuery, historyQuery, progressQuery } from './activities';
 import { FEED_KEY } from './feed';
 import { LEADERBOARDS_KEY } from './leaderboards';
-import { POINTS_KEY, SCORING_BASIS_KEY, scoringBasisQuery } from './points';
+import { POINTS_KEY, scoringBasisQuery } from './points';
 import { cacheCompletedSession, PROGRAMS_KEY } from './programs';
 
 const LISTS = [ACTIVITIES_KEY, POINTS_KEY];

@@ -3,11 +3,11 @@ import { getMyPoints, getScoringBasis } from '@charity/rules/contract/points';
 import { perHouse } from '@charity/rules/houses';
 import { queryOptions, skipToken, useInfiniteQuery } from '@tanstack/react-query';
 import { api } from '../services/api';
+import { SCORING_BASIS_KEY } from '../services/storedBasis';
 import { dated } from './pageAge';
 import { byCursor } from './paging';
 
 export const POINTS_KEY = ['points'] as const;
-export const SCORING_BASIS_KEY = ['scoringBasis'] as const;
 
 /** A month's totals and lines, this month by default. */
 export function useMyPoints(month?: string) {

@@ -6,7 +6,7 @@ afterEach(() => jest.useRealTimers());
 
 it('finds the server again after Android has closed the screens and reopened them in the same process', async () => {
   jest.useFakeTimers();
-  jest.spyOn(globalThis, 'fetch').mockResolvedValue({ ok: true });
+  jest.spyOn(globalThis, 'fetch').mockResolvedValue({ json: async () => ({ ok: true }) });
   const close = watchConnection();
   moveApp('background');
   close();

@@ -10,15 +10,6 @@ export type TabParams = {
   Profile: undefined;
 };
 
-/** Flat, so that it survives in the web build's address. */
-export interface TrainingTarget {
-  sessionId: string;
-  sessionLabel: string;
-  targetDistanceM?: number;
-  targetSeconds?: number;
-  sessionNotes?: string;
-}
-
 export type StackParams = {
   Welcome: undefined;
   FirstHouse: undefined;

@@ -16,7 +16,7 @@ const stepping =
     second > 100 ? seconds : 0;
 
 /** From the countdown on: 200 s of running, 50 s of running while paused, and 200 s more. */
-function outing(receiver: ErrorSeconds, phone: ErrorSeconds): Entry[] {
+function runWithClocks(receiver: ErrorSeconds, phone: ErrorSeconds): Entry[] {
   const marks = new Map([
     [200, 'pause'],
     [250, 'resume'],
@@ -42,7 +42,7 @@ describe.each<[string, ErrorSeconds, ErrorSeconds]>([
   ['the phone steps back an hour', right, stepping(-3600)],
   ['both step back a day', stepping(-DAY), stepping(-DAY)],
 ])('when %s', (_, receiver, phone) => {
-  const entries = outing(receiver, phone);
+  const entries = runWithClocks(receiver, phone);
 
   it('the run keeps its ground, its time and its date', () => {
     expect(fed(entries).totals).toMatchObject({
@@ -65,7 +65,7 @@ describe.each<[string, ErrorSeconds, ErrorSeconds]>([
 });
 
 it.each([8, 30, 3600])('a step of both clocks forward by %i s adds no moving time', (seconds) => {
-  expect(fed(outing(stepping(seconds), stepping(seconds))).totals).toMatchObject({
+  expect(fed(runWithClocks(stepping(seconds), stepping(seconds))).totals).toMatchObject({
     distanceM: 1200,
     movingSeconds: 400,
   });

@@ -1,6 +1,6 @@
-import { Mutex } from 'async-mutex';
 import { sql } from 'drizzle-orm';
 import { setImmediate } from 'node:timers/promises';
+import { turnsByKey } from '../../core/turnsByKey';
 import { oncePerDatabase } from '../../db/prepared';
 import { users } from '../../db/schema/users';
 import type { Db } from '../../db/types';
@@ -27,19 +27,13 @@ export async function lockFreeRunners(tx: Db, userIds: string[]): Promise<Set<st
   return new Set((await selectFreeRunners(tx).execute({ userIds })).map(({ id }) => id));
 }
 
-const turns = new Map<string, Mutex>();
+const inTurnOf = turnsByKey<string>();
 
 /**
  * For a request that scores a runner's activities. One runner's requests wait here for each other, holding no
  * connection, and let everyone else's through between them. It must not be nested.
  */
-export async function inRunnersTurn<T>(userId: string, work: () => Promise<T>): Promise<T> {
-  const turn = turns.get(userId) ?? new Mutex();
-  turns.set(userId, turn);
-  try {
-    // The embedded database answers without ever giving the event loop back.
-    return await turn.runExclusive(turn.isLocked() ? () => setImmediate().then(work) : work);
-  } finally {
-    if (!turn.isLocked()) turns.delete(userId);
-  }
+export function inRunnersTurn<T>(userId: string, work: () => Promise<T>): Promise<T> {
+  // The embedded database answers without ever giving the event loop back.
+  return inTurnOf(userId, (waited) => (waited ? setImmediate().then(work) : work()));
 }

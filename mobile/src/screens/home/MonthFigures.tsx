@@ -13,7 +13,7 @@ import { useHousePoints, useMonthTotals } from '../../hooks/useLocalTotals';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { errorMessage } from '../../i18n/errorMessage';
 import { useMe } from '../../queries/me';
-import { SCORING_BASIS_KEY } from '../../queries/points';
+import { SCORING_BASIS_KEY } from '../../services/storedBasis';
 
 /** A failure stays small here, so that Start is never pushed off the screen. */
 function Unloaded({

@@ -199,7 +199,8 @@ test("a day typed from a mosque's table moves the notifications, and a new seaso
 test('Home asks once how to plan Ramadan, and the notifications follow the answer', async () => {
   setClock('2027-02-02T08:00Z');
   await launchWith({ time: '18:00', weekdays: [1] }, '');
-  await tap(/Before iftar.*First at 16:02, last at 16:54/, 'radio');
+  await tap('First at 16:02, last at 16:54', 'radio');
+  expect(screen.getByRole('radio', { name: 'Before iftar' })).toBeChecked();
   await tap('Use this plan');
   await firstPendingIs('2027-02-08 16:02');
   await waitFor(() => expect(screen.queryByTestId('ramadan-question')).toBeNull());

@@ -2,7 +2,7 @@ import { course, COURSE_START } from '@charity/rules/recording/testing/courses';
 import { DEFAULT_POINT_CONFIG } from '@charity/rules/scoring/config';
 import { dehydrate, QueryClient } from '@tanstack/react-query';
 import { Platform } from 'react-native';
-import { SCORING_BASIS_KEY } from '../../queries/points';
+import { SCORING_BASIS_KEY } from '../storedBasis';
 import { rows } from '../../testing/mocks/androidStorage';
 import { deliver, resetGps } from '../../testing/mocks/location';
 import { wakeApp } from '../../testing/process';

@@ -1,7 +1,6 @@
-import { getScoringBasis } from '@charity/rules/contract/points';
-import { cachePersister } from '../cachePersister';
 import type { RecordingSnapshot } from '../recording/recording';
 import { readStoredAccountId } from '../session';
+import { readStoredBasis } from '../storedBasis';
 import { pointsSoFar, type LocalState } from '../sync/localView';
 import { loadQueue } from '../sync/queueStorage';
 
@@ -23,13 +22,6 @@ export function livePoints(
 export async function readLivePoints(recording: RecordingSnapshot): Promise<number> {
   const accountId = await readStoredAccountId();
   if (accountId === null) throw new Error('Points need a signed-in account.');
-  const [cache, { changes }] = await Promise.all([
-    cachePersister(accountId).restoreClient(),
-    loadQueue(accountId),
-  ]);
-  // Found by its shape, since query keys belong to the screens' side.
-  const basis = cache?.clientState.queries
-    .map(({ state }) => getScoringBasis.response.safeParse(state.data).data)
-    .find(Boolean);
+  const [basis, { changes }] = await Promise.all([readStoredBasis(accountId), loadQueue(accountId)]);
   return livePoints(recording, { changes, basis });
 }
