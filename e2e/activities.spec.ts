@@ -166,19 +166,21 @@ test('a title that is too long is explained beside its field, and nothing is los
   expect(await onServer(member)).toMatchObject([{ title: 'جري الصباح 🌅' }]);
 });
 
-test('a save that the device cannot store says so, and works when tried again', async ({ page, openAs }) => {
+test('a save that the device cannot store says so, and is sent from memory', async ({ page, openAs }) => {
   const member = await openAs();
   await recordTrack(page, RUN);
+  const reconnect = await cutNetwork(page);
   await page.evaluate(() => {
     const { setItem } = Storage.prototype;
     Storage.prototype.setItem = function (key, value) {
-      if (!key.includes('/queue/')) return setItem.call(this, key, value);
-      Storage.prototype.setItem = setItem;
-      throw new Error('The disk is full.');
+      if (key.includes('/queue/')) throw new Error('The disk is full.');
+      setItem.call(this, key, value);
     };
   });
-  await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText(/Not saved yet.*The disk is full/);
-  await saveAndSync(page);
+  await save(page);
+  const warning = shown(page, /Its storage is full, so this activity would be lost/);
+  await expect(warning).toBeVisible();
+  await reconnect();
+  await expect(warning).toBeHidden();
   expect(await onServer(member)).toMatchObject([{ points: 32 }]);
 });

@@ -54,7 +54,9 @@ test('a correction is a new revision with its reason, and a discarded one leaves
   const original = await publicPage(server);
   await page.goto(DECEMBER);
   await confirm(page, 'Correct this month', 'Start');
-  await confirm(page, 'Remove', 'Remove', card(page, 'Care House'));
+  await button(card(page, 'Care House'), 'Remove').click();
+  await button(page.getByRole('dialog'), 'Remove').click();
+  await button(page, 'Keep it public').click();
   await confirm(page, 'Discard draft', 'Discard draft');
   expect(await publicPage(server)).toEqual(original);
 

@@ -24,12 +24,18 @@ const paths = (activityId) => ({
   activity: `activities/${activityId}`,
   story: `activities/${activityId}/story`,
   'my-points': 'points',
+  'how-points-work': 'points/how',
+  progress: 'progress',
   reminders: 'reminders',
   'city-picker': 'reminders/city',
+  'match-mosque': 'reminders/mosque',
+  'week-times': 'reminders/week',
+  'prayer-method': 'reminders/method',
   plans: 'plans',
   programs: 'programs',
   transparency: 'transparency',
   'donation-month': 'transparency/2026-11',
+  'donation-story': 'transparency/2026-11/story',
 });
 
 for (const { width, colorScheme, locale } of LOOKS) {

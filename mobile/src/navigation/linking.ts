@@ -11,7 +11,7 @@ export const linking: LinkingOptions<StackParams> = {
       Welcome: 'welcome',
       FirstHouse: 'welcome/house',
       Tabs: { screens: { Home: '', Leaderboards: 'leaderboards', Feed: 'feed', Profile: 'profile' } },
-      Record: { path: 'record', parse: { targetDistanceM: Number, targetSeconds: Number } },
+      Record: 'record',
       Finish: 'finish',
       Trim: 'finish/trim',
       History: 'history',
