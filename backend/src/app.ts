@@ -2,13 +2,14 @@ import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import manifest from '../package.json';
 import type { Context } from './core/context';
 import { WEB_BUILD_DIRS } from './core/paths';
 import { registerApi } from './http/api';
 import { sendError } from './http/errors';
 import { loggerOptions, type LogStream } from './http/logging';
+import { enforceSchemas } from './http/schemas';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { serveWebBuilds, type WebBuildDirs } from './http/webBuilds';
 import { routes } from './routes';
@@ -31,8 +32,7 @@ export async function buildApp(ctx: Context, options: AppOptions = {}): Promise<
     requestTimeout: 300_000,
     frameworkErrors: sendError,
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  enforceSchemas(app);
   app.setErrorHandler(sendError);
   addSecurityHeaders(app, ctx.settings);
 

@@ -51,10 +51,14 @@ export function shifted(from: Position, { eastM, northM }: Offset): Position {
   };
 }
 
+/** Its steps are short, so each is measured on a flat map, at a third of the cost. */
 export function routeLengthM(segments: Segments): number {
   let lengthM = 0;
   for (const segment of segments) {
-    segment.forEach((point, index) => (lengthM += metresBetween(segment[index - 1] ?? point, point)));
+    for (let index = 1; index < segment.length; index++) {
+      const { eastM, northM } = offsetBetween(segment[index - 1] as Position, segment[index] as Position);
+      lengthM += Math.sqrt(eastM * eastM + northM * northM);
+    }
   }
   return lengthM;
 }

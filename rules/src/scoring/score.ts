@@ -33,8 +33,11 @@ function usualEfforts(scoring: Scorable[]) {
   return usual;
 }
 
-/** Scores one runner's activities, by id. The order they are given in makes no difference. */
-export function scoreActivities(activities: readonly Scorable[]): Map<string, Score> {
+/**
+ * Scores one runner's activities, by id. The order they are given in makes no difference.
+ * Those that start before `fromMs` are only compared with.
+ */
+export function scoreActivities(activities: readonly Scorable[], fromMs = -Infinity): Map<string, Score> {
   const scores = new Map<string, Score>();
   const sound: Scorable[] = [];
   for (const activity of activities) {
@@ -49,6 +52,7 @@ export function scoreActivities(activities: readonly Scorable[]): Map<string, Sc
   const scoring = sound.filter((activity) => !losers.has(activity));
   const efforts = usualEfforts(scoring);
   scoring.forEach((activity, index) => {
+    if (activity.startedAtMs < fromMs) return;
     const allowance = activity.config.bonusActivitiesPerDay;
     const zone = zoneNamed(activity.timeZone);
     const dayOf = ({ startedAtMs }: Scorable) => dayAt(startedAtMs, zone);

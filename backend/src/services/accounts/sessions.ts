@@ -28,7 +28,7 @@ const selectSessions = oncePerDatabase((db) =>
     .prepare('find_sessions'),
 );
 
-const findSession = batched(async (db, tokenHashes: readonly string[]) => {
+const findSession = batched(1, async (db, tokenHashes: readonly string[]) => {
   const rows = await selectSessions(db).execute({ tokenHashes });
   const byHash = new Map(rows.map((row) => [row.session.tokenHash, row]));
   return tokenHashes.map((tokenHash) => byHash.get(tokenHash));

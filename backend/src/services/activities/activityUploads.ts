@@ -26,6 +26,8 @@ import {
 export const MAX_NEARBY_ACTIVITIES = 5000;
 /** From this many on, a runner's saves are slow enough to be kept apart from other runners'. */
 const MANY_NEARBY_ACTIVITIES = 300;
+/** With two, the server works on one while the database works on the other. More would only be smaller. */
+const BATCHES_AT_ONCE = 2;
 
 export function saveUpload({ db, clock }: Context, userId: string, upload: ActivityUpload) {
   return inRunnersTurn(userId, async () => {
@@ -38,7 +40,7 @@ export function saveUpload({ db, clock }: Context, userId: string, upload: Activ
  * The usual way. Uploads that arrive together, each from a different runner, share one transaction.
  * One that would make the others wait, or that cannot simply be stored, is left for `saveAlone`.
  */
-const saveWithOthers = batched((db, uploads: readonly ReceivedUpload[]) =>
+const saveWithOthers = batched(BATCHES_AT_ONCE, (db, uploads: readonly ReceivedUpload[]) =>
   db.transaction(async (tx) => {
     const locked = await lockFreeRunners(
       tx,

@@ -58,7 +58,7 @@ export async function storeProof(
   });
 }
 
-const findProof = batched(async (db, hashes: readonly string[]) => {
+const findProof = batched(1, async (db, hashes: readonly string[]) => {
   const found = await db
     .select()
     .from(proofs)

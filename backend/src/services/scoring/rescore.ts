@@ -22,7 +22,8 @@ function withTerms(entry: Entry, { configs, plans }: Ledger): Scorable {
 
 /** By id. Only the scores within the ledger's span are right: the other entries are there to be compared with. */
 export function scoreLedger(ledger: Ledger, uploaded: Entry[] = []): Map<string, Score> {
-  return scoreActivities([...ledger.entries, ...uploaded].map((entry) => withTerms(entry, ledger)));
+  const scorable = [...ledger.entries, ...uploaded].map((entry) => withTerms(entry, ledger));
+  return scoreActivities(scorable, ledger.span.fromMs);
 }
 
 /** The stored scores of the ledger's span that differ from these, each with what that does to the totals. */

@@ -3,7 +3,7 @@ import { monthOf } from '@charity/rules/months';
 import type { ActivityRow } from '../../db/schema/activities';
 import { bandOfPoints, houseTotals, rankBands, runnerTotals, SLOT_COUNT } from '../../db/schema/totals';
 import type { Db } from '../../db/types';
-import { addsToTotals } from './runningTotals';
+import { runningTotals } from './runningTotals';
 
 /** What is added to one runner's totals; negative to take away. */
 export interface Delta {
@@ -27,9 +27,9 @@ export function deltaOf(row: ActivityRow, sign: 1 | -1): Delta {
   };
 }
 
-const addToRunners = addsToTotals(runnerTotals, ['points', 'distanceM', 'activityCount']);
-const addToRankBands = addsToTotals(rankBands, ['runners']);
-const addToHouses = addsToTotals(houseTotals, ['points']);
+const addToRunners = runningTotals(runnerTotals, ['points', 'distanceM', 'activityCount']).addAndRead;
+const addToRankBands = runningTotals(rankBands, ['runners']).add;
+const addToHouses = runningTotals(houseTotals, ['points']).add;
 
 let lastSlot = 0;
 

@@ -32,7 +32,7 @@ const editionQuery = oncePerDatabase((db) =>
     .prepare('transparency_edition'),
 );
 
-const readEdition = batched(async (db, readers: readonly string[]) => {
+const readEdition = batched(1, async (db, readers: readonly string[]) => {
   const edition = JSON.stringify(await editionQuery(db).execute());
   return readers.map(() => edition);
 });
