@@ -59,6 +59,8 @@ test('a 20-page statement becomes one redacted page, even across a lost connecti
   await expect(button(page, 'Add this proof')).toBeDisabled();
   await field(page, 'Keep page 14').check();
   await expectDrawn(page, PAGE_COLOURS[1]);
+  const thumbnail = button(page, 'Show page 14').getByRole('img');
+  expect(await thumbnail.locator('canvas').boundingBox()).toEqual(await thumbnail.boundingBox());
   await drag(page, [0.6, 0.3], [0.3, 0.2]);
   await drag(page, [0.4, 0.25], [0.4, 0.35]);
   await expect(page.getByRole('dialog').getByRole('status')).toHaveText('1 of 20 pages kept · 1 area hidden');

@@ -1,6 +1,6 @@
 import { saveActivity } from '@charity/rules/contract/activities';
 import { cheerActivity, getFeed } from '@charity/rules/contract/feed';
-import { requestFriend } from '@charity/rules/contract/friends';
+import { listFriends, requestFriend } from '@charity/rules/contract/friends';
 import { uploadOf } from '@charity/rules/testing/uploads';
 import { befriend, runYesterday, to } from '../backend/src/testing/friends';
 import { expectAccessible } from './support/access';
@@ -116,4 +116,26 @@ test('a cheer shows on the tab until it is seen, and stays on the activity', asy
   await expect(tab).not.toContainText('1');
   await page.getByRole('button', { name: /1 new cheer for your 3.20 km/ }).click();
   await expect(page.getByTestId('activity-cheers')).toContainText('Amina');
+});
+
+test('a double tap on Accept leaves the next request waiting', async ({ page, server, openAs }) => {
+  const member = await server.signUp();
+  for (const displayName of ['Amina', 'Bilal']) {
+    const asker = await server.signUp({ displayName, username: displayName.toLowerCase() });
+    await asker.call(requestFriend, to(member));
+  }
+  await openAs(member, 'friends');
+  const { x, y, width, height } = await button(page, 'Accept Amina').boundingBox();
+  // The page's clock moves only as told, so that a slow machine cannot stretch the two taps apart.
+  await page.clock.pauseAt(server.clock.now().getTime() + 60_000);
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await expect.poll(() => page.clock.runFor(10).then(() => button(page, 'Accept Amina').count())).toBe(0);
+  expect(await button(page, 'Accept Bilal').boundingBox()).toMatchObject({ x, y });
+  await page.mouse.click(x + width / 2, y + height / 2);
+
+  await page.clock.resume();
+  await page.reload();
+  await expect(button(page, 'Accept Bilal')).toBeVisible();
+  const { runners } = await member.call(listFriends);
+  expect(runners.filter(({ relation }) => relation === 'friend')).toHaveLength(1);
 });

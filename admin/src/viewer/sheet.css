@@ -6,6 +6,7 @@
 }
 .sheet canvas {
   position: absolute;
+  inset: 0;
   width: 100%;
   height: 100%;
 }
