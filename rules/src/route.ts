@@ -67,7 +67,8 @@ const encodeLine = (points: readonly Position[]) => polyline.encode(points.map((
 
 /** One polyline, such as a segment of a thumbnail. */
 export function decodeLine(encoded: string): Position[] {
-  return polyline.decode(encoded).map(([lat, lon]) => ({ lat, lon }));
+  // Destructuring each pair would take nearly as long as decoding it.
+  return polyline.decode(encoded).map((pair) => ({ lat: pair[0], lon: pair[1] }));
 }
 
 export function encodeRoute(segments: Segments): EncodedRoute {

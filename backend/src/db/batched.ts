@@ -1,6 +1,5 @@
 import { Semaphore } from 'async-mutex';
 import DataLoader from 'dataloader';
-import { oncePerDatabase } from './prepared';
 import type { Db } from './types';
 
 const MAX_BATCH_SIZE = 64;
@@ -13,7 +12,9 @@ export function batched<Input, Output>(
   batchesAtOnce: number,
   runAll: (db: Db, inputs: readonly Input[]) => Promise<Output[]>,
 ) {
-  const loaderOf = oncePerDatabase((db) => {
+  const loaders = new WeakMap<Db, DataLoader<Input, Output>>();
+
+  function createLoader(db: Db) {
     const running = new Semaphore(batchesAtOnce);
     return new DataLoader<Input, Output>(
       async (inputs) => {
@@ -29,6 +30,11 @@ export function batched<Input, Output>(
         batchScheduleFn: (dispatch) => void running.acquire().then(() => setImmediate(dispatch)),
       },
     );
-  });
-  return (db: Db, input: Input) => loaderOf(db).load(input);
+  }
+
+  return (db: Db, input: Input) => {
+    const loader = loaders.get(db) ?? createLoader(db);
+    loaders.set(db, loader);
+    return loader.load(input);
+  };
 }

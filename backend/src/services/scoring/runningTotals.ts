@@ -14,7 +14,7 @@ export function runningTotals<Table extends PgTable, Amount extends string>(
   const columns: Record<string, PgColumn> = getTableColumns(table);
   const excluded: Record<string, PgColumn> = getTableColumns(alias(table, 'excluded'));
   const key = Object.entries(columns).filter(([name]) => !amounts.some((amount) => amount === name));
-  const keyOf = (row: Record<string, unknown>) => key.reduce((text, [name]) => `${text} ${row[name]}`, '');
+  const keyOf = (row: Record<string, unknown>) => key.map(([name]) => row[name]).join();
   const given = givenRows(columns);
   const givenKey = key.map(([name]) => given.row[name] as SQL);
 

@@ -27,9 +27,9 @@ export function deltaOf(row: ActivityRow, sign: 1 | -1): Delta {
   };
 }
 
-const addToRunners = runningTotals(runnerTotals, ['points', 'distanceM', 'activityCount']).addAndRead;
-const addToRankBands = runningTotals(rankBands, ['runners']).add;
-const addToHouses = runningTotals(houseTotals, ['points']).add;
+const perRunner = runningTotals(runnerTotals, ['points', 'distanceM', 'activityCount']);
+const perBand = runningTotals(rankBands, ['runners']);
+const perHouse = runningTotals(houseTotals, ['points']);
 
 let lastSlot = 0;
 
@@ -47,7 +47,7 @@ export async function addToTotals(tx: Db, deltas: Delta[]): Promise<void> {
       activityCount,
     })),
   );
-  const runners = await addToRunners(tx, onBoards);
+  const runners = await perRunner.addAndRead(tx, onBoards);
 
   const moves = runners.flatMap(({ total: { month, board, points }, added }) => {
     const left = { month, board, band: bandOfPoints(points - added.points), slot, runners: -1 };
@@ -55,10 +55,10 @@ export async function addToTotals(tx: Db, deltas: Delta[]): Promise<void> {
     // Band 0 would hold the runners with no points, who are not ranked.
     return left.band === entered.band ? [] : [left, entered].filter(({ band }) => band > 0);
   });
-  await addToRankBands(tx, moves);
+  await perBand.add(tx, moves);
 
   const earned = deltas.flatMap(({ month, houseId, points }) =>
     points ? { month, houseId, slot, points } : [],
   );
-  await addToHouses(tx, earned);
+  await perHouse.add(tx, earned);
 }
