@@ -1,7 +1,7 @@
 import { signInWithApple } from '@charity/rules/contract/auth';
 import { getMe } from '@charity/rules/contract/me';
 import { getFeatures } from '@charity/rules/contract/server';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Apple from 'expo-apple-authentication';
 import * as SecureStore from 'expo-secure-store';
 import { createHash } from 'node:crypto';
@@ -80,7 +80,9 @@ test("Apple's button shows on iOS alone, where the server takes Apple's tokens",
     .mockImplementation(async () => Response.json({ ...features, appleSignIn: true, sampleData: true }));
   launchApp();
   await screen.findByText(/sample community/);
-  expect(screen.queryAllByTestId('apple-sign-in')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  await waitFor(() =>
+    expect(screen.queryAllByTestId('apple-sign-in')).toHaveLength(Platform.OS === 'ios' ? 1 : 0),
+  );
 });
 
 test('the link that launched the app opens once, and not again on signing out', async () => {
