@@ -30,7 +30,11 @@ async function signIn(page, product, email) {
   await button(page, 'Join the Water House').click();
 }
 
-test.skip(!existsSync(IPHONE_RUN), 'Needs the real recordings in ../shared/tracks');
+// Real recordings are not ours to commit, and Playwright's report gives no reason for a skip.
+if (!existsSync(IPHONE_RUN)) {
+  console.warn('Skipped the journey on a real track: ../shared/tracks is not there.');
+  test.skip();
+}
 
 test('a real 10 km run, killed once and followed by a drive, reads the same on every screen', async ({
   page,

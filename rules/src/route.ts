@@ -51,7 +51,7 @@ export function shifted(from: Position, { eastM, northM }: Offset): Position {
   };
 }
 
-/** Its steps are short, so each is measured on a flat map, at a third of the cost. */
+/** Its steps are short, so each is measured on a flat map, which is cheaper. */
 export function routeLengthM(segments: Segments): number {
   let lengthM = 0;
   for (const segment of segments) {
