@@ -13,6 +13,8 @@ interface EncodedRoute {
   segmentBreaks: number[];
 }
 
+type LatLon = [number, number];
+
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
@@ -52,48 +54,60 @@ export function shifted(from: Position, { eastM, northM }: Offset): Position {
 }
 
 /** Its steps are short, so each is measured on a flat map, which is cheaper. */
-export function routeLengthM(segments: Segments): number {
+function lengthOf<Point>(segments: readonly (readonly Point[])[], positionOf: (point: Point) => Position) {
   let lengthM = 0;
   for (const segment of segments) {
     for (let index = 1; index < segment.length; index++) {
-      const { eastM, northM } = offsetBetween(segment[index - 1] as Position, segment[index] as Position);
-      lengthM += Math.sqrt(eastM * eastM + northM * northM);
+      const step = offsetBetween(
+        positionOf(segment[index - 1] as Point),
+        positionOf(segment[index] as Point),
+      );
+      lengthM += Math.sqrt(step.eastM * step.eastM + step.northM * step.northM);
     }
   }
   return lengthM;
 }
 
-const encodeLine = (points: readonly Position[]) => polyline.encode(points.map(({ lat, lon }) => [lat, lon]));
+export const routeLengthM = (segments: Segments) => lengthOf(segments, (position) => position);
+
+// Destructuring each pair would take nearly as long as decoding it.
+const toPosition = (pair: LatLon): Position => ({ lat: pair[0], lon: pair[1] });
 
 /** One polyline, such as a segment of a thumbnail. */
-export function decodeLine(encoded: string): Position[] {
-  // Destructuring each pair would take nearly as long as decoding it.
-  return polyline.decode(encoded).map((pair) => ({ lat: pair[0], lon: pair[1] }));
-}
+export const decodeLine = (encoded: string) => polyline.decode(encoded).map(toPosition);
 
 export function encodeRoute(segments: Segments): EncodedRoute {
   const drawn = segments.filter((segment) => segment.length > 0);
   let pointCount = 0;
   return {
-    polyline: encodeLine(drawn.flat()),
+    polyline: polyline.encode(drawn.flat().map(({ lat, lon }) => [lat, lon])),
     segmentBreaks: drawn.slice(0, -1).map((segment) => (pointCount += segment.length)),
   };
 }
 
-export function decodeRoute(route: EncodedRoute): Position[][] {
-  const points = decodeLine(route.polyline);
+function decodeSegments(route: EncodedRoute): LatLon[][] {
+  const points = polyline.decode(route.polyline);
   const starts = [0, ...route.segmentBreaks].sort((a, b) => a - b);
   return starts
     .map((start, index) => points.slice(start, starts[index + 1]))
     .filter((segment) => segment.length > 0);
 }
 
+export const decodeRoute = (route: EncodedRoute) =>
+  decodeSegments(route).map((segment) => segment.map(toPosition));
+
 /** A few dozen points of the longest segments, as one polyline each. */
-export function routeThumbnail(segments: Segments): string[] {
+function thumbnailOf(segments: LatLon[][]): string[] {
   const longest = new Set([...segments].sort((a, b) => b.length - a.length).slice(0, THUMBNAIL_SEGMENTS));
   const kept = segments.filter((segment) => longest.has(segment));
   const stride = Math.ceil(kept.reduce((sum, segment) => sum + segment.length, 0) / THUMBNAIL_POINTS);
   return kept.map((segment) =>
-    encodeLine(segment.filter((_, index) => index % stride === 0 || index === segment.length - 1)),
+    polyline.encode(segment.filter((_, index) => index % stride === 0 || index === segment.length - 1)),
   );
+}
+
+/** All that scoring and lists need of a route. It keeps no positions, since making them costs as much as decoding. */
+export function summarizeRoute(route: EncodedRoute) {
+  const segments = decodeSegments(route);
+  return { lengthM: lengthOf(segments, toPosition), thumbnail: thumbnailOf(segments) };
 }

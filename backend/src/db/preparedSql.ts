@@ -21,8 +21,8 @@ export function preparedSql<Values extends Record<string, unknown>, Row>(
 // A prepared statement has a fixed number of parameters and columns, so lists go in and come out as JSON.
 
 type Fields = Record<string, PgColumn | SQL>;
-type ValueOf<Field> = Field extends PgColumn ? GetColumnData<Field> : Field extends SQL<infer T> ? T : never;
-type RowOf<F extends Fields> = { [Key in keyof F]: ValueOf<F[Key]> };
+type ValueOf<Field> = Field extends PgColumn ? GetColumnData<Field> : Field extends SQL<infer T> ? T : number;
+type RowOf<F> = { [Key in keyof F]: ValueOf<F[Key]> };
 
 const listOf = <T>(fields: Record<string, T>, write: (name: SQL, field: T) => SQL) =>
   sql.join(
@@ -30,9 +30,12 @@ const listOf = <T>(fields: Record<string, T>, write: (name: SQL, field: T) => SQ
     sql`, `,
   );
 
-/** Rows that a statement reads like a table, with the types of these columns. Pass it `values(rows)`. */
-export function givenRows<Columns extends Record<string, PgColumn>>(columns: Columns) {
-  const definitions = listOf(columns, (name, column) => sql`${name} ${sql.raw(column.getSQLType())}`);
+/** Rows that a statement reads like a table. Each field has a column's type, or is a number. Pass it `values(rows)`. */
+export function givenRows<Columns extends Record<string, PgColumn | 'bigint'>>(columns: Columns) {
+  const definitions = listOf(
+    columns,
+    (name, type) => sql`${name} ${sql.raw(type === 'bigint' ? type : type.getSQLType())}`,
+  );
   const fields = Object.keys(columns).map((key) => [key, sql`given.${sql.identifier(key)}`]);
   return {
     table: sql`json_to_recordset(${sql.placeholder('rows')}::json) as given (${definitions})`,
@@ -41,12 +44,17 @@ export function givenRows<Columns extends Record<string, PgColumn>>(columns: Col
   };
 }
 
-/** A subquery whose rows arrive as one array. JSON has no dates, so select instants with `epochMs`. */
-export function selectList<F extends Fields>(fields: F, from: SQL) {
-  const selected = listOf(fields, (name, field) => sql`${field} as ${name}`);
-  return sql<
-    RowOf<F>[]
-  >`(select coalesce(json_agg(listed), '[]') from (select ${selected} ${from}) as listed)`;
-}
+const named = (fields: Fields) => listOf(fields, (name, field) => sql`${field} as ${name}`);
+
+/** A subquery whose rows arrive as one array. */
+export const selectList = <F extends Fields>(fields: F, from: SQL) =>
+  sql<RowOf<F>[]>`(select coalesce(json_agg(listed), '[]') from (select ${named(fields)} ${from}) as listed)`;
+
+/** Fields that arrive as one object, which is quicker to read than a column for each. */
+export const selectObject = <F extends Fields>(fields: F) =>
+  sql<RowOf<F>>`(select to_json(found) from (select ${named(fields)}) as found)`;
+
+// JSON has no dates, so instants travel as milliseconds.
 
 export const epochMs = (column: PgColumn) => sql<number>`(date_part('epoch', ${column}) * 1000)::int8`;
+export const instantAt = (ms: SQL) => sql`(timestamptz 'epoch' + (${ms}) * interval '1 millisecond')`;

@@ -48,6 +48,34 @@ describe('saving', () => {
     expect(await member.call(getActivity, { params: { id: upload.id } })).toEqual(saved);
   });
 
+  test('uploads that arrive together each get the share of their own month, even one that earns nothing', async () => {
+    const [june, july, august] = ['06', '07', '08'].map((month) => `2026-${month}-10T08:00:00.000Z`);
+    await save(await server.signUp({ houseId: 'nature' }), uploadOf({ startedAt: june, distanceM: 6000 }));
+    await save(await server.signUp(), uploadOf({ startedAt: july, distanceM: 1000 }));
+    const uploads = [
+      uploadOf({ startedAt: june, distanceM: 2000 }),
+      uploadOf({ startedAt: july, distanceM: 100 }),
+      uploadOf({ startedAt: august, distanceM: 3000 }),
+    ];
+    const members = await Promise.all(uploads.map(() => server.signUp()));
+    const replies = await Promise.all(members.map((member, index) => save(member, uploads[index])));
+
+    expect(replies.map(({ share }) => share)).toEqual([
+      { before: 0, after: 20 / 80 },
+      { before: 1, after: 1 },
+      { before: 0, after: 1 },
+    ]);
+  });
+
+  test("the share counts what a late upload takes from the runner's other activities", async () => {
+    const april = '2026-04-10T08:00:00.000Z';
+    await save(await server.signUp({ houseId: 'nature' }), uploadOf({ startedAt: april, distanceM: 6000 }));
+    const member = await server.signUp();
+    await save(member, uploadOf({ startedAt: april, distanceM: 1000 }));
+    const { share } = await save(member, uploadOf({ startedAt: april, distanceM: 4000 }));
+    expect(share).toEqual({ before: 0, after: 40 / 100 });
+  });
+
   test('needs a House, and the first one picked gets what was run before the pick', async () => {
     const member = await server.signUp({ houseId: null });
     const upload = uploadOf({ startedAt });
@@ -80,6 +108,7 @@ describe('saving', () => {
     ['movingSeconds', undefined],
     ['polyline', '~'.repeat(400) + '?'],
     ['polyline', '_p~iF~ps|'],
+    ['polyline', '_p~iF ps|U'],
   ])('a malformed %s is refused by name, and nothing is stored', async (field, value) => {
     const member = await server.signUp();
     const body = { ...uploadOf({ startedAt }), [field]: value };

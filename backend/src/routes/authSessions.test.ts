@@ -31,6 +31,15 @@ test('a token lapses after 180 days unused, and each use starts them afresh', as
   await expect(used.call(getMe)).resolves.toMatchObject({ isOperator: false });
 });
 
+test('of tokens used at the same moment, each starts afresh and no other does', async () => {
+  const [forgotten, ...used] = [await signIn(), await signIn(), await signIn()];
+  server.clock.advance({ days: 179 });
+  await Promise.all([...used, ...used].map((member) => member.call(getMe)));
+  server.clock.advance({ days: 1 });
+  const replies = await Promise.allSettled([forgotten, ...used].map((member) => member.call(getMe)));
+  expect(replies.map(({ status }) => status)).toEqual(['rejected', 'fulfilled', 'fulfilled']);
+});
+
 test('requests within an hour of a recorded use write nothing', async () => {
   const member = await signIn();
   const before = await server.db.select().from(sessions);

@@ -3,7 +3,7 @@ import type { ReplyOf } from '@charity/rules/contract/endpoint';
 import type { getMyPoints, ScoringBasis } from '@charity/rules/contract/points';
 import { monthOf } from '@charity/rules/months';
 import { progressWith, progressWithout } from '@charity/rules/progress';
-import { decodeRoute, routeThumbnail } from '@charity/rules/route';
+import { summarizeRoute } from '@charity/rules/route';
 import { housePointsWith } from '@charity/rules/scoring/share';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { SCORING_BASIS_KEY } from '../services/storedBasis';
@@ -86,7 +86,7 @@ export function cacheAnswer(client: QueryClient, id: string, saved: ActivityWith
   if (saved) {
     const { splitSeconds, polyline, segmentBreaks, userId, status, ...rest } = saved.activity;
     line = rest;
-    summary = { ...rest, thumbnail: routeThumbnail(decodeRoute(saved.activity)) };
+    summary = { ...rest, thumbnail: summarizeRoute(saved.activity).thumbnail };
   }
   updateTotals(client, id, saved?.activity);
   client.setQueryData(activityQuery(id).queryKey, saved);

@@ -35,7 +35,8 @@ const pointReasons = z.object({
 export type PointReasons = z.infer<typeof pointReasons>;
 
 // Each number of a polyline ends on a character below "_", and no coordinate needs more than seven.
-const BROKEN_POLYLINE = /[^?-~]|[_-~]{7}|[_-~]$/;
+// As one pattern, or with {7}, these would take three times as long.
+const POLYLINE_FAULTS = [/[^?-~]/, /[_-~]$/, new RegExp('[_-~]'.repeat(7))];
 
 const recording = z.object({
   id,
@@ -54,7 +55,10 @@ const recording = z.object({
   polyline: z
     .string()
     .max(500_000)
-    .refine((encoded) => !BROKEN_POLYLINE.test(encoded), 'This is not an encoded polyline.'),
+    .refine(
+      (encoded) => !POLYLINE_FAULTS.some((fault) => fault.test(encoded)),
+      'This is not an encoded polyline.',
+    ),
   /** Indexes of the route's points that start a new segment; no line joins them to the point before. */
   segmentBreaks: z.array(count.max(500_000)).max(5000),
   /** The training session that it completes. */

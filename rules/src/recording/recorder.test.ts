@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { activityUpload, type ActivityType } from '../contract/activities';
 import { formatTimePerKm } from '../format';
-import { decodeRoute, routeLengthM } from '../route';
+import { routeLengthM } from '../route';
 import { factsOf } from '../scoring/flaws';
 import { finishedRecording } from './finish';
 import type { Fix } from './fix';
@@ -153,7 +153,7 @@ describe('figures', () => {
       }
       const { upload } = finishedRecording({ ...finish(kilometre).upload }, recorder.totals);
       expect(activityUpload.parse(upload).splitSeconds).toHaveLength(Math.floor(upload.distanceM / 1000));
-      const { flaw } = factsOf(upload, Infinity, decodeRoute(upload));
+      const { flaw } = factsOf(upload, Infinity);
       expect(flaw).not.toBe('inconsistent');
       expect(upload.distanceM).toBe(before.distanceM);
     });

@@ -18,8 +18,9 @@ const WORLD_BESTS = [
 
 /** On the line between the two nearest bests. */
 function worldBestSeconds(km: number): number {
-  const index = WORLD_BESTS.slice(0, -1).findLastIndex((best) => best.km <= km);
-  const [below = WORLD_BESTS[0], above = WORLD_BESTS[1]] = WORLD_BESTS.slice(index);
+  const index = WORLD_BESTS.findLastIndex((best) => best.km <= km && best.km < LONGEST_COMPARED_KM);
+  const below = WORLD_BESTS[index] ?? WORLD_BESTS[0];
+  const above = WORLD_BESTS[index + 1] ?? WORLD_BESTS[1];
   return below.seconds + ((above.seconds - below.seconds) * (km - below.km)) / (above.km - below.km);
 }
 
@@ -33,6 +34,12 @@ function fastestSeconds(splitSeconds: readonly number[], km: number): number {
   return fastest;
 }
 
+function isTooFast(km: number, seconds: number, restSeconds: number): boolean {
+  const couldBeSprints =
+    km <= SPRINTS.km && 1000 * km <= SPRINTS.speedMps * seconds && restSeconds >= seconds;
+  return seconds < worldBestSeconds(km) && !couldBeSprints;
+}
+
 /** Whether 2 km or more, the whole or any kilometres in a row, went faster than the world best for that distance. */
 export function isRide(
   {
@@ -42,12 +49,9 @@ export function isRide(
   }: Pick<ActivityUpload, 'distanceM' | 'movingSeconds' | 'splitSeconds'>,
   elapsedSeconds: number,
 ): boolean {
-  const couldBeSprints = (km: number, seconds: number) =>
-    km <= SPRINTS.km && 1000 * km <= SPRINTS.speedMps * seconds && elapsedSeconds - movingSeconds >= seconds;
-  const tooFast = (km: number, seconds: number) =>
-    seconds < worldBestSeconds(km) && !couldBeSprints(km, seconds);
+  const restSeconds = elapsedSeconds - movingSeconds;
   for (let km = SHORTEST_RIDE_KM; km <= Math.min(splitSeconds.length, LONGEST_COMPARED_KM); km++) {
-    if (tooFast(km, fastestSeconds(splitSeconds, km))) return true;
+    if (isTooFast(km, fastestSeconds(splitSeconds, km), restSeconds)) return true;
   }
-  return distanceM >= 1000 * SHORTEST_RIDE_KM && tooFast(distanceM / 1000, movingSeconds);
+  return distanceM >= 1000 * SHORTEST_RIDE_KM && isTooFast(distanceM / 1000, movingSeconds, restSeconds);
 }

@@ -1,7 +1,7 @@
 import type { ActivityUpload, Flaw } from '../contract/activities';
 import type { ScoringFacts } from '../contract/points';
 import { isRide } from '../recording/ride';
-import { decodeRoute, routeLengthM, type Segments } from '../route';
+import { summarizeRoute } from '../route';
 
 export const MIN_SCORING_DISTANCE_M = 500;
 export const MAX_SCORING_SECONDS = 6 * 3600;
@@ -23,20 +23,20 @@ function longestDistanceM(routeM: number, movingSeconds: number): number {
 }
 
 /** Only a claim of too much is a contradiction: claiming too little gains nothing. */
-function contradictsItself(upload: ActivityUpload, route: Segments): boolean {
+function contradictsItself(upload: ActivityUpload, routeM: number): boolean {
   return (
     upload.movingSeconds > elapsedSeconds(upload) + TIME_SLACK_SECONDS ||
     upload.distanceM > upload.movingSeconds * IMPOSSIBLE_SPEED_MPS ||
-    upload.distanceM > longestDistanceM(routeLengthM(route), upload.movingSeconds)
+    upload.distanceM > longestDistanceM(routeM, upload.movingSeconds)
   );
 }
 
 /** The type plays no part, so a flaw is settled once, on arrival, and no edit can bring or remove one. */
-function flawOf(upload: ActivityUpload, route: Segments, receivedAtMs: number): Flaw | null {
+function flawOf(upload: ActivityUpload, routeM: number, receivedAtMs: number): Flaw | null {
   if (upload.distanceM < MIN_SCORING_DISTANCE_M) return 'too_short';
   if (upload.movingSeconds > MAX_SCORING_SECONDS) return 'too_long';
   if (Date.parse(upload.startedAt) > receivedAtMs + CLOCK_ERROR_MS) return 'future';
-  if (contradictsItself(upload, route)) return 'inconsistent';
+  if (contradictsItself(upload, routeM)) return 'inconsistent';
   return isRide(upload, elapsedSeconds(upload)) ? 'too_fast' : null;
 }
 
@@ -44,7 +44,7 @@ function flawOf(upload: ActivityUpload, route: Segments, receivedAtMs: number): 
 export function factsOf(
   upload: ActivityUpload,
   receivedAtMs: number,
-  route: Segments = decodeRoute(upload),
+  routeM = summarizeRoute(upload).lengthM,
 ): ScoringFacts {
   return {
     id: upload.id,
@@ -54,7 +54,7 @@ export function factsOf(
     timeZone: upload.timeZone,
     distanceM: upload.distanceM,
     movingSeconds: upload.movingSeconds,
-    flaw: flawOf(upload, route, receivedAtMs),
+    flaw: flawOf(upload, routeM, receivedAtMs),
     voided: false,
   };
 }

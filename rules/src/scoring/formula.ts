@@ -3,8 +3,8 @@ import type { PlanId } from '../contract/fields';
 import type { ScoringFacts } from '../contract/points';
 import type { PointConfig } from './config';
 
-/** An activity, with the parameters and the plan that stood when it started. */
-export interface Scorable extends ScoringFacts {
+/** The parameters and the plan that stood when an activity started. */
+export interface Terms {
   config: PointConfig;
   plan: PlanId;
 }
@@ -44,7 +44,8 @@ export const pointsPer100Km = (config: PointConfig, type: ScoringFacts['type']) 
 
 /** Integers throughout, with one floor a line: in floats, 4.1 km × 100 would floor to 409. */
 export function earnedScore(
-  { type, distanceM, config, plan }: Pick<Scorable, 'type' | 'distanceM' | 'config' | 'plan'>,
+  { type, distanceM }: Pick<ScoringFacts, 'type' | 'distanceM'>,
+  { config, plan }: Terms,
   { usualSecPerKm, bonusesUsedUp, isFasterThanUsual, followsActiveDay, startsStreak }: Comparison,
 ): Score {
   const distance = Math.floor((distanceM * pointsPer100Km(config, type)) / 100_000);

@@ -1,11 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import type { ScoringFacts } from '../contract/points';
 import { uploadOf } from '../testing/uploads';
 import { DAY_MS } from '../zones';
 import { DEFAULT_POINT_CONFIG } from './config';
 import { factsOf } from './flaws';
-import type { Scorable } from './formula';
+import type { Terms } from './formula';
 import { SCORE_REACH, scoreActivities, scoreOf } from './score';
+
+type Scorable = ScoringFacts & Terms;
+
+const scoreAll = (activities: Scorable[]) => scoreActivities(activities, (activity) => activity);
 
 function at(
   startedAt: string,
@@ -18,7 +23,7 @@ function at(
 
 /** Each one's distance, pace, plan and streak points, or why it has none. */
 function lines(...activities: Scorable[]) {
-  const scores = scoreActivities(activities);
+  const scores = scoreAll(activities);
   return activities.map(({ id }) => {
     const { zeroReason, pointLines } = scoreOf(scores, id);
     return zeroReason ?? pointLines.map(({ points }) => points).join(' ');
@@ -130,14 +135,14 @@ test('a score depends on no order, and on nothing beyond its reach', () => {
       );
     });
   const property = fc.property(fc.array(activity, { minLength: 20, maxLength: 50 }), (activities) => {
-    const scores = scoreActivities(activities);
+    const scores = scoreAll(activities);
     for (const { id, startedAtMs } of activities) {
       const near = activities.filter(
         (other) =>
           other.startedAtMs >= startedAtMs - SCORE_REACH.beforeMs &&
           other.startedAtMs <= startedAtMs + SCORE_REACH.afterMs,
       );
-      expect(scoreActivities(near.reverse()).get(id)).toEqual(scores.get(id));
+      expect(scoreAll(near.reverse()).get(id)).toEqual(scores.get(id));
     }
   });
   fc.assert(property, { seed: 1, numRuns: 60 });

@@ -1,7 +1,8 @@
 import { dayAt, zoneNamed } from '../clock';
+import type { ScoringFacts } from '../contract/points';
 import { paceSecPerKm } from '../format';
 import { DAY_MS } from '../zones';
-import { earnedScore, zeroScore, type Scorable, type Score } from './formula';
+import { earnedScore, zeroScore, type Score, type Terms } from './formula';
 import { LONGEST_OVERLAP_MS, overlapped } from './overlaps';
 
 export const PACE_WINDOW_DAYS = 30;
@@ -13,12 +14,12 @@ const PACE_WINDOW_MS = PACE_WINDOW_DAYS * DAY_MS;
  */
 export const SCORE_REACH = { beforeMs: PACE_WINDOW_MS + LONGEST_OVERLAP_MS, afterMs: LONGEST_OVERLAP_MS };
 
-const byStart = (a: Scorable, b: Scorable) => a.startedAtMs - b.startedAtMs || (a.id < b.id ? -1 : 1);
+const byStart = (a: ScoringFacts, b: ScoringFacts) => a.startedAtMs - b.startedAtMs || (a.id < b.id ? -1 : 1);
 
 /** For each run, the runs of the 30 days before it, taken together. */
-function usualEfforts(scoring: Scorable[]) {
+function usualEfforts(scoring: ScoringFacts[]) {
   const runs = scoring.filter(({ type }) => type === 'run');
-  const usual = new Map<Scorable, { seconds: number; metres: number }>();
+  const usual = new Map<ScoringFacts, { seconds: number; metres: number }>();
   let [seconds, metres, oldest] = [0, 0, 0];
   for (const run of runs) {
     for (let old = runs[oldest]; old && old.startedAtMs < run.startedAtMs - PACE_WINDOW_MS;) {
@@ -37,9 +38,13 @@ function usualEfforts(scoring: Scorable[]) {
  * Scores one runner's activities, by id. The order they are given in makes no difference.
  * Those that start before `fromMs` are only compared with.
  */
-export function scoreActivities(activities: readonly Scorable[], fromMs = -Infinity): Map<string, Score> {
+export function scoreActivities<Activity extends ScoringFacts>(
+  activities: readonly Activity[],
+  termsOf: (activity: Activity) => Terms,
+  fromMs = -Infinity,
+): Map<string, Score> {
   const scores = new Map<string, Score>();
-  const sound: Scorable[] = [];
+  const sound: Activity[] = [];
   for (const activity of activities) {
     const reason = activity.voided ? 'voided' : activity.flaw;
     if (reason) scores.set(activity.id, zeroScore(reason));
@@ -53,14 +58,16 @@ export function scoreActivities(activities: readonly Scorable[], fromMs = -Infin
   const efforts = usualEfforts(scoring);
   scoring.forEach((activity, index) => {
     if (activity.startedAtMs < fromMs) return;
-    const allowance = activity.config.bonusActivitiesPerDay;
+    const terms = termsOf(activity);
+    const allowance = terms.config.bonusActivitiesPerDay;
     const zone = zoneNamed(activity.timeZone);
-    const dayOf = ({ startedAtMs }: Scorable) => dayAt(startedAtMs, zone);
-    const today = dayOf(activity);
+    const today = dayAt(activity.startedAtMs, zone);
     // While today's allowance lasts, this many reach back to the last activity before today.
-    const latestDays = scoring.slice(Math.max(0, index - allowance), index).map(dayOf);
+    const latestDays = scoring
+      .slice(Math.max(0, index - allowance), index)
+      .map(({ startedAtMs }) => dayAt(startedAtMs, zone));
     const usual = efforts.get(activity);
-    const score = earnedScore(activity, {
+    const score = earnedScore(activity, terms, {
       usualSecPerKm: usual ? paceSecPerKm(usual.metres, usual.seconds) : null,
       isFasterThanUsual:
         !!usual && activity.movingSeconds * usual.metres < usual.seconds * activity.distanceM,

@@ -57,7 +57,6 @@ export const rankBands = pgTable(
 
 /** Bands widen as points rise and runners thin out: 5 points wide at 100, 25 at 2,500. */
 export const bandOf = (points: SQL) => sql`floor(sqrt(16::float8 * (${points})))::int`;
-export const bandOfPoints = (points: number) => Math.floor(Math.sqrt(16 * points));
 
 /** The most points that a band holds. */
 export const topOfBand = (band: SQL) => sql`(((${band} + 1) * (${band} + 1) - 1) / 16)`;

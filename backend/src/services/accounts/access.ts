@@ -37,7 +37,7 @@ export function requireAccess({ clock }: Context, target: Target, caller: Signed
   }
   if (target.access !== 'operator') return;
   if (!caller.isOperator) throw refusal(403, 'operators_only', 'Only an operator can do this.');
-  if (clock.now().getTime() - caller.signedInAt.getTime() >= OPERATOR_SIGN_IN_LIFE_MS) {
+  if (clock.now().getTime() - caller.signedInAtMs >= OPERATOR_SIGN_IN_LIFE_MS) {
     throw refusal(401, 'sign_in_again', 'An operator signs in again every 24 hours. Do so, then try again.');
   }
 }

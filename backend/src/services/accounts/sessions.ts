@@ -5,6 +5,7 @@ import type { Caller, Context } from '../../core/context';
 import { sha256 } from '../../core/hash';
 import { batched } from '../../db/batched';
 import { oncePerDatabase } from '../../db/prepared';
+import { epochMs, selectObject } from '../../db/preparedSql';
 import { sessions } from '../../db/schema/sessions';
 import { users } from '../../db/schema/users';
 import { isOperator, readMe } from './accounts';
@@ -14,24 +15,56 @@ const UNUSED_LIFE_MS = 180 * 86_400_000;
 const RECORD_USE_EVERY_MS = 3_600_000;
 
 export interface SignedInCaller extends Caller {
-  signedInAt: Date;
+  signedInAtMs: number;
   isSuspended: boolean;
 }
 
+// The subquery hides the list's length, so that PostgreSQL keeps one plan instead of making one for each call.
+const isAsked = sql`${sessions.tokenHash} = any((select ${sql.placeholder('tokenHashes')}::text[])::text[])`;
+
 const selectSessions = oncePerDatabase((db) =>
   db
-    .select({ session: sessions, email: users.email, suspensionReason: users.suspensionReason })
+    .select({
+      session: selectObject({
+        tokenHash: sessions.tokenHash,
+        userId: sessions.userId,
+        isReviewer: sessions.isReviewer,
+        createdAtMs: epochMs(sessions.createdAt),
+        lastUsedAtMs: epochMs(sessions.lastUsedAt),
+        email: users.email,
+        suspensionReason: users.suspensionReason,
+      }),
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    // The subquery hides the list's length, so that PostgreSQL keeps one plan instead of making one for each call.
-    .where(sql`${sessions.tokenHash} = any((select ${sql.placeholder('tokenHashes')}::text[])::text[])`)
+    .where(isAsked)
     .prepare('find_sessions'),
 );
 
 const findSession = batched(1, async (db, tokenHashes: readonly string[]) => {
   const rows = await selectSessions(db).execute({ tokenHashes });
-  const byHash = new Map(rows.map((row) => [row.session.tokenHash, row]));
+  const byHash = new Map(rows.map(({ session }) => [session.tokenHash, session]));
   return tokenHashes.map((tokenHash) => byHash.get(tokenHash));
+});
+
+const updateLastUse = oncePerDatabase((db) => {
+  // A locked session is being ended, or has its use recorded by another server. Waiting could deadlock.
+  const free = db
+    .select({ tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .where(isAsked)
+    .for('update', { skipLocked: true });
+  return db
+    .update(sessions)
+    .set({ lastUsedAt: sql`${sql.placeholder('now')}` })
+    .where(sql`${sessions.tokenHash} = any(array${free})`)
+    .prepare('record_session_use');
+});
+
+const recordUse = batched(1, async (db, uses: readonly { tokenHash: string; now: Date }[]) => {
+  const tokenHashes = uses.map(({ tokenHash }) => tokenHash);
+  await updateLastUse(db).execute({ tokenHashes, now: uses.at(-1)?.now });
+  return tokenHashes;
 });
 
 /** Undefined for a token that is unknown or has lapsed. */
@@ -39,21 +72,19 @@ export async function findCaller(
   { db, clock, settings }: Context,
   token: string,
 ): Promise<SignedInCaller | undefined> {
-  const found = await findSession(db, sha256(token));
-  if (!found) return undefined;
-  const { session, email, suspensionReason } = found;
+  const session = await findSession(db, sha256(token));
+  if (!session) return undefined;
+  const { email, suspensionReason } = session;
   const now = clock.now();
-  const unusedMs = now.getTime() - session.lastUsedAt.getTime();
+  const unusedMs = now.getTime() - session.lastUsedAtMs;
   if (unusedMs >= UNUSED_LIFE_MS || (session.isReviewer && email !== settings.reviewer?.email))
     return undefined;
-  if (unusedMs >= RECORD_USE_EVERY_MS) {
-    await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.tokenHash, session.tokenHash));
-  }
+  if (unusedMs >= RECORD_USE_EVERY_MS) await recordUse(db, { tokenHash: session.tokenHash, now });
   return {
     id: session.userId,
     email,
     isOperator: isOperator(settings, email),
-    signedInAt: session.createdAt,
+    signedInAtMs: session.createdAtMs,
     isSuspended: suspensionReason !== null,
   };
 }

@@ -7,7 +7,6 @@ import { refusal } from '../../core/refusals';
 import { batched } from '../../db/batched';
 import type { Db, Tx } from '../../db/types';
 import { lockAccount } from '../accounts/accounts';
-import { readHousePoints } from '../scoring/houseTotals';
 import { readLedger, readLedgers } from '../scoring/ledger';
 import { inRunnersTurn, lockFreeRunners } from '../scoring/runnerLocks';
 import { updateScores } from '../scoring/storedScore';
@@ -26,8 +25,8 @@ import {
 export const MAX_NEARBY_ACTIVITIES = 5000;
 /** From this many on, a runner's saves are slow enough to be kept apart from other runners'. */
 const MANY_NEARBY_ACTIVITIES = 300;
-/** With two, the server works on one while the database works on the other. More would only be smaller. */
-const BATCHES_AT_ONCE = 2;
+/** Enough for the server to have one to work on while the database has the others. More would only be smaller. */
+const BATCHES_AT_ONCE = 3;
 
 export function saveUpload({ db, clock }: Context, userId: string, upload: ActivityUpload) {
   return inRunnersTurn(userId, async () => {
@@ -94,14 +93,14 @@ async function store(tx: Tx, uploads: ScoredUpload[]): Promise<Map<string, Activ
     tx,
     changes.map(({ score }) => score),
   );
-  await addToTotals(tx, [...stored.map(({ row }) => deltaOf(row, 1)), ...changes.map(({ delta }) => delta)]);
+  const pointsByMonth = await addToTotals(tx, [
+    ...stored.map(({ row }) => deltaOf(row, 1)),
+    ...changes.map(({ delta }) => delta),
+  ]);
 
-  const pointsByMonth = new Map<string, HousePoints>();
   const replies = new Map<string, ActivityWithShare>();
   for (const { row, reasons } of stored) {
-    const month = monthOf(row.startedAt);
-    const housePoints = pointsByMonth.get(month) ?? (await readHousePoints(tx, month));
-    pointsByMonth.set(month, housePoints);
+    const housePoints = pointsByMonth.get(monthOf(row.startedAt)) as HousePoints;
     replies.set(row.userId, toActivityWithShare(row, housePoints, reasons));
   }
   return replies;

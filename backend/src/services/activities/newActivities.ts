@@ -1,7 +1,7 @@
 import type { ActivityUpload } from '@charity/rules/contract/activities';
 import type { HouseId } from '@charity/rules/houses';
 import { bestSeconds } from '@charity/rules/progress';
-import { decodeRoute, routeThumbnail } from '@charity/rules/route';
+import { summarizeRoute } from '@charity/rules/route';
 import { factsOf } from '@charity/rules/scoring/flaws';
 import { scoreOf } from '@charity/rules/scoring/score';
 import { utcOffsetMinutes } from '@charity/rules/zones';
@@ -16,17 +16,17 @@ import { toStored } from '../scoring/storedScore';
 
 /** All that can be worked out from an upload alone, before any lock is taken. */
 export function receiveUpload(userId: string, upload: ActivityUpload, receivedAt: Date) {
-  const route = decodeRoute(upload);
-  const facts = factsOf(upload, receivedAt.getTime(), route);
+  const { lengthM, thumbnail } = summarizeRoute(upload);
+  const facts = factsOf(upload, receivedAt.getTime(), lengthM);
   const span = spanAround(userId, facts.startedAtMs);
-  return { userId, upload, receivedAt, facts, span, thumbnail: routeThumbnail(route) };
+  return { userId, upload, receivedAt, facts, span, thumbnail };
 }
 export type ReceivedUpload = ReturnType<typeof receiveUpload>;
 
 /** The upload's row, and what it changes in its runner's other scores. */
 export function scoreUpload(received: ReceivedUpload, ledger: Ledger, houseId: HouseId) {
   const { userId, upload, receivedAt, facts, thumbnail } = received;
-  const scores = scoreLedger(ledger, [{ ...facts, houseId, receivedAtMs: receivedAt.getTime() }]);
+  const scores = scoreLedger(ledger, [{ receivedAtMs: receivedAt.getTime(), ...facts }]);
   const score = scoreOf(scores, upload.id);
   // A field of the contract that is missing here, or that has no column, fails the type check.
   const row: ActivityRow & Record<keyof ActivityUpload, unknown> = {

@@ -2,9 +2,9 @@ import type { ScoringFacts } from '@charity/rules/contract/points';
 import type { HouseId } from '@charity/rules/houses';
 import { SCORE_REACH } from '@charity/rules/scoring/score';
 import type { ConfigChange, HousePick, PlanSpan } from '@charity/rules/scoring/terms';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { oncePerDatabase } from '../../db/prepared';
-import { epochMs, givenRows, selectList } from '../../db/preparedSql';
+import { epochMs, givenRows, instantAt, selectList, selectObject } from '../../db/preparedSql';
 import { activities } from '../../db/schema/activities';
 import { houseHistory } from '../../db/schema/houseHistory';
 import { planPeriods } from '../../db/schema/planPeriods';
@@ -21,13 +21,15 @@ export interface Span {
 
 export interface Entry extends ScoringFacts {
   receivedAtMs: number;
-  houseId: HouseId;
 }
 
 /** All that the scores of the activities in a span depend on, from one snapshot. */
 export interface Ledger {
   span: Span;
-  entries: (Entry & StoredScore)[];
+  /** The activities in the span, and those around it that they are compared with. */
+  entries: Entry[];
+  /** What those in the span earn so far. */
+  scores: (StoredScore & { id: string; startedAtMs: number; houseId: HouseId })[];
   plans: PlanSpan[];
   configs: ConfigChange[];
   housePicks: HousePick[];
@@ -40,8 +42,15 @@ export const spanAround = (userId: string, startedAtMs: number): Span => ({
   toMs: startedAtMs + SCORE_REACH.beforeMs,
 });
 
-const asked = givenRows({ userId: activities.userId, from: activities.startedAt, to: activities.startedAt });
-const { userId, from, to } = asked.row;
+const asked = givenRows({ userId: activities.userId, fromMs: 'bigint', toMs: 'bigint' });
+const { userId, fromMs, toMs } = asked.row;
+const from = instantAt(sql`${fromMs} - ${SCORE_REACH.beforeMs}`.inlineParams());
+const to = instantAt(sql`${toMs} + ${SCORE_REACH.afterMs}`.inlineParams());
+
+// The limit is a subquery so that PostgreSQL plans once, instead of for each value.
+const startingBetween = (first: SQL, last: SQL) =>
+  sql`from ${activities} where ${activities.userId} = ${userId} and ${activities.startedAt} between ${first} and ${last}
+    limit (select ${sql.placeholder('maxEntries')}::int)`;
 
 const entries = selectList(
   {
@@ -55,12 +64,18 @@ const entries = selectList(
     movingSeconds: activities.movingSeconds,
     flaw: activities.flaw,
     voided: sql<boolean>`${activities.voidNote} is not null`,
+  },
+  startingBetween(from, to),
+);
+
+const scores = selectList(
+  {
+    id: activities.id,
+    startedAtMs: epochMs(activities.startedAt),
     houseId: activities.houseIdAtTime,
     ...scoreColumns,
   },
-  // The limit is a subquery so that PostgreSQL plans once, instead of for each value.
-  sql`from ${activities} where ${activities.userId} = ${userId} and ${activities.startedAt} between ${from} and ${to}
-    limit (select ${sql.placeholder('maxEntries')}::int)`,
+  startingBetween(instantAt(fromMs), instantAt(toMs)),
 );
 
 const plans = selectList(
@@ -87,7 +102,10 @@ const housePicks = selectList(
 );
 
 const selectLedgers = oncePerDatabase((db) =>
-  db.select({ entries, plans, configs, housePicks }).from(asked.table).prepare('read_ledgers'),
+  db
+    .select({ ledger: selectObject({ entries, scores, plans, configs, housePicks }) })
+    .from(asked.table)
+    .prepare('read_ledgers'),
 );
 
 /** One for each span, in order. A ledger that holds `maxEntries` may have been cut short. */
@@ -96,13 +114,8 @@ export async function readLedgers(
   spans: Span[],
   maxEntries: number | null = null,
 ): Promise<Ledger[]> {
-  const reaches = spans.map((span) => ({
-    userId: span.userId,
-    from: new Date(span.fromMs - SCORE_REACH.beforeMs),
-    to: new Date(span.toMs + SCORE_REACH.afterMs),
-  }));
-  const found = await selectLedgers(db).execute({ ...asked.values(reaches), maxEntries });
-  return found.map((ledger, index) => ({ ...ledger, span: spans[index] as Span }));
+  const found = await selectLedgers(db).execute({ maxEntries, ...asked.values(spans) });
+  return found.map(({ ledger }, index) => ({ span: spans[index] as Span, ...ledger }));
 }
 
 export async function readLedger(db: Db, span: Span): Promise<Ledger> {

@@ -1,5 +1,5 @@
 import { monthOf } from '@charity/rules/months';
-import type { Scorable, Score } from '@charity/rules/scoring/formula';
+import type { Score, Terms } from '@charity/rules/scoring/formula';
 import { scoreActivities, scoreOf } from '@charity/rules/scoring/score';
 import { configAt, planAt } from '@charity/rules/scoring/terms';
 import { eq } from 'drizzle-orm';
@@ -13,29 +13,30 @@ import { addToTotals, type Delta } from './totals';
 /** Bounds the memory that scoring many runners again takes. */
 const LEDGERS_AT_ONCE = 200;
 
-function withTerms(entry: Entry, { configs, plans }: Ledger): Scorable {
+function termsOf(entry: Entry, { configs, plans }: Ledger): Terms {
   // A phone whose clock runs ahead must not be given parameters that were set after its upload.
   const config = configAt(configs, Math.min(entry.startedAtMs, entry.receivedAtMs));
-  // Not a spread: copying every entry is a measurable part of a save.
-  return Object.assign(entry, { config, plan: planAt(plans, entry.startedAtMs) });
+  return { config, plan: planAt(plans, entry.startedAtMs) };
 }
 
 /** By id. Only the scores within the ledger's span are right: the other entries are there to be compared with. */
 export function scoreLedger(ledger: Ledger, uploaded: Entry[] = []): Map<string, Score> {
-  const scorable = [...ledger.entries, ...uploaded].map((entry) => withTerms(entry, ledger));
-  return scoreActivities(scorable, ledger.span.fromMs);
+  return scoreActivities(
+    [...ledger.entries, ...uploaded],
+    (entry) => termsOf(entry, ledger),
+    ledger.span.fromMs,
+  );
 }
 
 /** The stored scores of the ledger's span that differ from these, each with what that does to the totals. */
-export function changedScores({ entries, span }: Ledger, scores: Map<string, Score>) {
+export function changedScores(ledger: Ledger, scores: Map<string, Score>) {
   const changes: { score: NewScore; delta: Delta }[] = [];
-  for (const entry of entries) {
-    const { id, startedAtMs, houseId } = entry;
-    if (startedAtMs < span.fromMs || startedAtMs > span.toMs) continue;
+  for (const stored of ledger.scores) {
+    const { id, startedAtMs, houseId } = stored;
     const score = toStored(scoreOf(scores, id));
-    if (isSameScore(score, entry)) continue;
-    const amounts = { points: score.points - entry.points, distanceM: 0, activityCount: 0 };
-    const delta = { userId: span.userId, month: monthOf(startedAtMs), houseId, ...amounts };
+    if (isSameScore(score, stored)) continue;
+    const amounts = { points: score.points - stored.points, distanceM: 0, activityCount: 0 };
+    const delta = { userId: ledger.span.userId, month: monthOf(startedAtMs), houseId, ...amounts };
     changes.push({ score: { id, ...score }, delta });
   }
   return changes;

@@ -1,59 +1,40 @@
-import { getTableColumns, getTableName, sql, type InferSelectModel, type SQL } from 'drizzle-orm';
-import { alias, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
-import { oncePerDatabase } from '../../db/prepared';
-import { givenRows } from '../../db/preparedSql';
+import { getTableColumns, sql, type InferSelectModel, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias, type PgColumn, type PgTable, type PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Db } from '../../db/types';
 
-/** Adds rows to a table of running totals: `amounts` are summed, and the table's other columns are its key. */
-export function runningTotals<Table extends PgTable, Amount extends string>(
-  typedTable: Table,
-  amounts: (Amount & keyof InferSelectModel<Table>)[],
-) {
-  type Row = InferSelectModel<Table> & Record<Amount, number>;
-  const table: PgTable = typedTable;
-  const columns: Record<string, PgColumn> = getTableColumns(table);
-  const excluded: Record<string, PgColumn> = getTableColumns(alias(table, 'excluded'));
-  const key = Object.entries(columns).filter(([name]) => !amounts.some((amount) => amount === name));
-  const keyOf = (row: Record<string, unknown>) => key.map(([name]) => row[name]).join();
-  const given = givenRows(columns);
-  const givenKey = key.map(([name]) => given.row[name] as SQL);
+type ColumnName<Table extends PgTable> = keyof InferSelectModel<Table> & string;
 
-  const upsert = (db: Db) =>
+/** Between them, `key` and `amounts` give each column of the table a value, read from `from`. */
+interface Additions<Table extends PgTable, Amount extends ColumnName<Table>> {
+  key: Record<Exclude<ColumnName<Table>, NoInfer<Amount>>, SQLWrapper>;
+  amounts: Record<Amount, SQLWrapper>;
+  from: SQL;
+}
+
+/** The statement that sums the amounts by key, and adds them to a table of running totals. */
+export function addTo<Table extends PgTable, Amount extends ColumnName<Table>>(
+  db: Db,
+  table: Table,
+  { key, amounts, from }: Additions<Table, Amount>,
+) {
+  const columns: [string, PgColumn][] = Object.entries(getTableColumns(table));
+  const excluded: Record<string, PgColumn> = getTableColumns(alias<PgTable, string>(table, 'excluded'));
+  const values: Record<string, SQLWrapper> = { ...key, ...amounts };
+  const selected = columns.map(([name]) => (name in key ? values[name] : sql`sum(${values[name]})`));
+  const keyPositions = sql.raw(columns.flatMap(([name], index) => (name in key ? index + 1 : [])).join());
+  const added = columns
+    .filter(([name]) => name in amounts)
+    .map(([name, column]) => [name, sql`${column} + ${excluded[name]}`] as const);
+  return (
     db
       .insert(table)
       // Every transaction takes its rows in the same order, so two cannot deadlock.
-      .select(sql`select * from ${given.table} order by ${sql.join(givenKey, sql`, `)}`)
+      .select(
+        sql`select ${sql.join(selected, sql`, `)} ${from} group by ${keyPositions} order by ${keyPositions}`,
+      )
       .onConflictDoUpdate({
-        target: key.map(([, column]) => column),
-        set: Object.fromEntries(amounts.map((name) => [name, sql`${columns[name]} + ${excluded[name]}`])),
-      });
-  const name = `add_to_${getTableName(table)}`;
-  const add = oncePerDatabase((db) => upsert(db).prepare(name));
-  const addAndRead = oncePerDatabase((db) => upsert(db).returning().prepare(`${name}_and_read`));
-
-  /** One statement may touch a total only once. */
-  function sumByKey(rows: Row[]): Map<string, Row> {
-    const sums = new Map<string, Row>();
-    for (const row of rows) {
-      const rowKey = keyOf(row);
-      const sum: Record<Amount, number> | undefined = sums.get(rowKey);
-      if (sum) for (const name of amounts) sum[name as Amount] += row[name];
-      else sums.set(rowKey, { ...row });
-    }
-    return sums;
-  }
-
-  return {
-    async add(tx: Db, rows: Row[]): Promise<void> {
-      if (rows.length > 0) await add(tx).execute(given.values([...sumByKey(rows).values()]));
-    },
-
-    /** Returns each total that it touched, and how much it added to it. */
-    async addAndRead(tx: Db, rows: Row[]): Promise<{ total: Row; added: Row }[]> {
-      if (rows.length === 0) return [];
-      const sums = sumByKey(rows);
-      const totals = await addAndRead(tx).execute(given.values([...sums.values()]));
-      return totals.map((total) => ({ total: total as Row, added: sums.get(keyOf(total)) as Row }));
-    },
-  };
+        target: columns.flatMap(([name, column]) => (name in key ? column : [])),
+        set: Object.fromEntries(added) as PgUpdateSetSource<Table>,
+      })
+  );
 }

@@ -9,7 +9,7 @@ import type { ErrorReply } from '@charity/rules/contract/errors';
 import type { ScoringBasis, ScoringFacts } from '@charity/rules/contract/points';
 import { paceSecPerKm } from '@charity/rules/format';
 import { monthOf } from '@charity/rules/months';
-import { decodeRoute, routeThumbnail } from '@charity/rules/route';
+import { summarizeRoute } from '@charity/rules/route';
 import { factsOf, MAX_SCORING_SECONDS, MIN_SCORING_DISTANCE_M } from '@charity/rules/scoring/flaws';
 import { previewScores } from '@charity/rules/scoring/preview';
 import { scoreOf } from '@charity/rules/scoring/score';
@@ -46,10 +46,10 @@ function digestOf(upload: ActivityUpload) {
   const known = digests.get(upload.id);
   const figures = [upload.startedAt, upload.endedAt, upload.distanceM, upload.movingSeconds].join();
   if (known?.polyline === upload.polyline && known.figures === figures) return known;
-  const route = decodeRoute(upload);
+  const { lengthM, thumbnail } = summarizeRoute(upload);
   // The device's clock stamped it, so only the server can tell that it starts in the future.
-  const facts = factsOf(upload, Date.parse(upload.endedAt), route);
-  const digest = { polyline: upload.polyline, figures, facts, thumbnail: routeThumbnail(route) };
+  const facts = factsOf(upload, Date.parse(upload.endedAt), lengthM);
+  const digest = { polyline: upload.polyline, figures, facts, thumbnail };
   if (digests.size >= DIGESTS_KEPT) digests.clear();
   digests.set(upload.id, digest);
   return digest;
